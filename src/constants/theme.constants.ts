@@ -51,3 +51,5 @@ export const FONTS = {
 
 /** Window width, in points, from which tabs become a sidebar and sheets become dialogs. */
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
+
+export const RAISED_SHADOW = { boxShadow: "0 6px 20px rgba(6, 11, 40, 0.22)" } as const;

@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { ScrollView } from "react-native";
+
+import { AppText } from "@/component/AppText";
+import { Button, type ButtonProps } from "@/component/Button";
+import type { IconName } from "@/component/Icon";
+import type { Tone } from "@/component/tone-styles";
+import { ToneIcon } from "@/component/ToneIcon";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
+
+type EmptyStateProps = {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: Tone;
+  action?: ButtonProps;
+};
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = "info",
+  action,
+}: EmptyStateProps): ReactElement {
+  const { isShort } = useWindowLayout();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow items-center justify-center gap-2 p-6"
+    >
+      {!isShort && <ToneIcon tone={tone} icon={icon} />}
+      <AppText role="heading" variant="heading" className="mt-2 max-w-sm text-center">
+        {title}
+      </AppText>
+      <AppText variant="bodySmall" tone="muted" className="max-w-xs text-center">
+        {message}
+      </AppText>
+      {action && <Button className="mt-3 min-w-44" {...action} />}
+    </ScrollView>
+  );
+}

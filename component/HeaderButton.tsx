@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { Pressable } from "react-native";
+
+import { AppText } from "@/component/AppText";
+import { Icon, type IconName } from "@/component/Icon";
+
+type HeaderButtonProps = {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  isLabelVisible?: boolean;
+};
+
+export function HeaderButton({
+  icon,
+  label,
+  onPress,
+  isLabelVisible = false,
+}: HeaderButtonProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      className="h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full bg-headerMuted/20 px-3 hover:bg-headerMuted/25 active:opacity-70"
+    >
+      <Icon name={icon} size={20} color="paper" />
+      {isLabelVisible && (
+        <AppText variant="labelSmall" tone="paper" maxFontSizeMultiplier={1.2}>
+          {label}
+        </AppText>
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+import { AppText } from "@/component/AppText";
+import { Icon, type IconName } from "@/component/Icon";
+
+type ListRowProps = {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Replaces the icon, for example with a thumbnail. */
+  leading?: ReactNode;
+  /** Replaces the chevron. It sits outside the pressable area, so it may be a control. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+};
+
+/** A row without a frame: put it in a `ListSection`, or in a `Panel` of its own. */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  onPress,
+  isDestructive = false,
+  isDisabled = false,
+}: ListRowProps): ReactElement {
+  const contentClasses = "min-h-14 flex-1 flex-row items-center gap-3 px-4 py-2.5";
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} color={isDestructive ? "dangerStrong" : "primary"} />}
+      <View className="flex-1">
+        <AppText variant="label" tone={isDestructive ? "danger" : "ink"} numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="bodySmall" tone="muted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {onPress && trailing === undefined && <Icon name="chevron-forward" size={18} color="muted" />}
+    </>
+  );
+  return (
+    <View className="flex-row items-center">
+      {onPress ? (
+        <Pressable
+          role="button"
+          aria-label={title}
+          accessibilityHint={subtitle}
+          disabled={isDisabled}
+          onPress={() => onPress()}
+          className={`${contentClasses} ${isDisabled ? "opacity-60" : "hover:bg-background active:bg-primaryTint"}`}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View className={contentClasses}>{content}</View>
+      )}
+      {trailing ? <View className="pr-3">{trailing}</View> : null}
+    </View>
+  );
+}

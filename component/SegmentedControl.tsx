@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+
+import { AppText } from "@/component/AppText";
+import type { Option } from "@/component/ChipBar";
+
+type SegmentedControlProps<Value> = {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-xl bg-control p-[3px]">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const container = isSelected ? "border-border bg-paper" : "border-transparent";
+        return (
+          <Pressable
+            key={option.label}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            className={`min-h-11 shrink grow items-center justify-center rounded-[10px] border px-3 active:opacity-70 ${container}`}
+          >
+            <AppText
+              variant="labelSmall"
+              tone={isSelected ? "primary" : "secondary"}
+              className="text-center"
+            >
+              {option.label}
+            </AppText>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement, Ref } from "react";
+import { TextInput, View, type TextInputProps } from "react-native";
+
+import { AppText, MAX_FONT_SCALE } from "@/component/AppText";
+import { Icon, type IconName } from "@/component/Icon";
+import { COLORS } from "@/src/constants/theme.constants";
+
+const SURFACE_STYLES = {
+  paper: {
+    input: "bg-paper text-ink",
+    border: "border-borderStrong",
+    invalidBorder: "border-danger",
+    label: "secondary",
+    hint: "muted",
+    error: "danger",
+  },
+  night: {
+    input: "bg-nightRaised text-paper",
+    border: "border-nightBorder",
+    invalidBorder: "border-nightDanger",
+    label: "headerMuted",
+    hint: "nightMuted",
+    error: "nightDanger",
+  },
+} as const;
+
+export type TextFieldProps = Omit<TextInputProps, "className" | "style"> & {
+  label: string;
+  errorMessage?: string;
+  icon?: IconName;
+  surface?: keyof typeof SURFACE_STYLES;
+  ref?: Ref<TextInput>;
+};
+
+export function TextField({
+  label,
+  errorMessage,
+  icon,
+  surface = "paper",
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = SURFACE_STYLES[surface];
+  const border = errorMessage ? styles.invalidBorder : styles.border;
+  const height = inputProps.multiline ? "min-h-24" : "min-h-[50px]";
+  return (
+    <View className="gap-1.5">
+      <AppText variant="labelSmall" tone={styles.label}>
+        {label}
+      </AppText>
+      <View className="justify-center">
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={COLORS[styles.hint]}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          textAlignVertical={inputProps.multiline ? "top" : "center"}
+          disableFullscreenUI
+          className={`rounded-xl border py-3 pr-3.5 font-body text-[16px] ${icon ? "pl-11" : "pl-3.5"} ${height} ${border} ${styles.input}`}
+          {...inputProps}
+        />
+        {icon && (
+          <View className="pointer-events-none absolute left-3.5">
+            <Icon name={icon} size={20} color={styles.hint} />
+          </View>
+        )}
+      </View>
+      {errorMessage !== undefined && (
+        <AppText role="alert" aria-live="polite" variant="bodySmall" tone={styles.error}>
+          {errorMessage}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+import { AppText } from "@/component/AppText";
+import { Icon } from "@/component/Icon";
+
+type ThumbnailTileProps = {
+  title: string;
+  /** The picture. It sets its own aspect ratio. */
+  children: ReactNode;
+  /** A caption, or a row of pills. */
+  detail?: ReactNode;
+  onPress: () => void;
+  onLongPress?: () => void;
+  role?: "button" | "radio" | "checkbox";
+  isSelected?: boolean;
+};
+
+export function ThumbnailTile({
+  title,
+  children,
+  detail,
+  onPress,
+  onLongPress,
+  role = "button",
+  isSelected = false,
+}: ThumbnailTileProps): ReactElement {
+  const container = isSelected
+    ? "border-primary bg-primaryTint"
+    : "border-border bg-paper hover:border-progress";
+  return (
+    <Pressable
+      role={role}
+      aria-label={title}
+      aria-checked={role === "button" ? undefined : isSelected}
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      className={`grow overflow-hidden rounded-xl border active:opacity-70 ${container}`}
+    >
+      <View className="border-b border-border bg-paper">{children}</View>
+      <View className="gap-1 px-2.5 py-2">
+        <AppText variant="labelSmall" numberOfLines={2}>
+          {title}
+        </AppText>
+        {typeof detail === "string" ? (
+          <AppText variant="caption" tone="secondary" numberOfLines={1}>
+            {detail}
+          </AppText>
+        ) : (
+          detail
+        )}
+      </View>
+      {isSelected && <View className="absolute inset-0 rounded-[11px] border border-primary" />}
+      {(isSelected || role === "checkbox") && <SelectionMark isSelected={isSelected} />}
+    </Pressable>
+  );
+}
+
+function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
+  const container = isSelected ? "border-primary bg-primary" : "border-muted bg-paper";
+  return (
+    <View
+      className={`absolute right-2 top-2 h-6 w-6 items-center justify-center rounded-full border ${container}`}
+    >
+      {isSelected && <Icon name="checkmark" size={16} color="paper" />}
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState, type ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+const TILE_WIDTH = 230;
+const MIN_COLUMN_COUNT = 2;
+/** With each cell's 4 points of padding, this makes the 16-point gutter. */
+const GRID_PADDING = 12;
+
+type TileGridProps<Item> = {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderTile: (item: Item) => ReactElement;
+  header?: ReactElement | null;
+  /** Room under the last row, for a floating button. */
+  bottomPadding?: number;
+};
+
+/** A virtualized grid whose column count follows its width. */
+export function TileGrid<Item>({
+  items,
+  getKey,
+  renderTile,
+  header,
+  bottomPadding = GRID_PADDING,
+}: TileGridProps<Item>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const windowWidth = useWindowDimensions().width;
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const gridWidth = measuredWidth || windowWidth;
+  return (
+    <View className="flex-1" onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}>
+      <FlashList
+        data={items}
+        numColumns={Math.max(MIN_COLUMN_COUNT, Math.round(gridWidth / TILE_WIDTH))}
+        keyExtractor={getKey}
+        renderItem={({ item }) => <View className="grow p-1">{renderTile(item)}</View>}
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingHorizontal: GRID_PADDING,
+          paddingBottom: bottomPadding + insets.bottom,
+        }}
+      />
+    </View>
+  );
+}

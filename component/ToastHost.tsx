@@ -1,0 +1,67 @@
+import { useEffect, type ReactElement } from "react";
+import { AccessibilityInfo, Pressable, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "@/component/AppText";
+import { RAISED_SHADOW } from "@/src/constants/theme.constants";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
+import { hideToast, useToastStore } from "@/src/stores/toast.store";
+
+const MESSAGE_DURATION_MS = 3_000;
+/** An error or an Undo offer needs time to read and to reach. */
+const EXTENDED_DURATION_MS = 10_000;
+/** Clears the tab bar and the floating button above it. */
+const BOTTOM_OFFSET = 144;
+const SHORT_WINDOW_BOTTOM_OFFSET = 12;
+
+export function ToastHost(): ReactElement | null {
+  const toast = useToastStore((state) => state.toast);
+  const insets = useSafeAreaInsets();
+  const { isShort } = useWindowLayout();
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const isExtended = toast.action !== undefined || toast.tone === "danger";
+    const timer = setTimeout(hideToast, isExtended ? EXTENDED_DURATION_MS : MESSAGE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, tone, action } = toast;
+  return (
+    <View
+      pointerEvents={action ? "box-none" : "none"}
+      className="absolute inset-x-4 items-center"
+      style={{ bottom: insets.bottom + (isShort ? SHORT_WINDOW_BOTTOM_OFFSET : BOTTOM_OFFSET) }}
+    >
+      <View
+        style={RAISED_SHADOW}
+        className={`min-h-12 max-w-full flex-row items-center rounded-xl ${tone === "danger" ? "bg-dangerStrong" : "bg-ink"}`}
+      >
+        <AppText
+          role="alert"
+          variant="bodySmall"
+          tone="paper"
+          className="max-w-md shrink px-4 py-3"
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Pressable
+            role="button"
+            className="min-h-12 justify-center px-4 active:opacity-60"
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          >
+            <AppText variant="labelSmall" tone={tone === "danger" ? "paper" : "accent"}>
+              {action.label}
+            </AppText>
+          </Pressable>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import { memo, type ReactElement, type ReactNode } from "react";
+import { KeyboardAvoidingView, useWindowDimensions, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import Modal from "react-native-modal";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { NestedModalQueue, useModalQueue } from "@/component/modal/modal-queue";
+import { COLORS } from "@/src/constants/theme.constants";
+
+const PLACEMENTS = {
+  bottom: { classes: "justify-end", animationIn: "slideInUp", animationOut: "slideOutDown" },
+  side: { classes: "items-end", animationIn: "slideInRight", animationOut: "slideOutRight" },
+  center: {
+    classes: "items-center justify-center p-4",
+    animationIn: "fadeIn",
+    animationOut: "fadeOut",
+  },
+} as const;
+
+const ANIMATION_DURATION_MS = 180;
+const FILL_STYLE = { flex: 1, margin: 0 };
+
+export type ModalPlacement = keyof typeof PLACEMENTS;
+
+type ModalLayerProps = {
+  label: string;
+  isVisible: boolean;
+  placement: ModalPlacement;
+  onClose: () => void;
+  onHidden?: () => void;
+  children: ReactNode;
+};
+
+/** Keeps the last visible content on screen while the modal closes. */
+const ModalContent = memo(
+  function ModalContent({ children }: { isClosing: boolean; children: ReactNode }): ReactNode {
+    return children;
+  },
+  (_, nextProps) => nextProps.isClosing,
+);
+
+/** The native modal under every sheet and dialog. Its content is mounted only while it is open. */
+export function ModalLayer({
+  label,
+  isVisible,
+  placement,
+  onClose,
+  onHidden,
+  children,
+}: ModalLayerProps): ReactElement | null {
+  const { isFirst, dequeue } = useModalQueue(isVisible);
+  const { width, height } = useWindowDimensions();
+  const duration = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
+  if (!isFirst) return null;
+
+  const { classes, animationIn, animationOut } = PLACEMENTS[placement];
+  return (
+    <Modal
+      aria-label={label}
+      isVisible={isVisible}
+      onBackButtonPress={onClose}
+      onModalHide={() => {
+        dequeue();
+        onHidden?.();
+      }}
+      animationIn={animationIn}
+      animationOut={animationOut}
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropTransitionInTiming={duration}
+      backdropTransitionOutTiming={1}
+      backdropColor={COLORS.night}
+      backdropOpacity={0.5}
+      deviceWidth={width}
+      deviceHeight={height}
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+      statusBarTranslucent
+      navigationBarTranslucent
+      style={FILL_STYLE}
+    >
+      <GestureHandlerRootView style={FILL_STYLE}>
+        <KeyboardAvoidingView behavior="padding" className="flex-1">
+          <View className={`flex-1 ${classes}`} onAccessibilityEscape={onClose}>
+            <View
+              className="absolute inset-0"
+              onStartShouldSetResponder={() => true}
+              onResponderRelease={onClose}
+            />
+            <NestedModalQueue>
+              <ModalContent isClosing={!isVisible}>{children}</ModalContent>
+            </NestedModalQueue>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

@@ -1,0 +1,18 @@
+const path = require("node:path");
+
+const { getSentryExpoConfig } = require("@sentry/react-native/metro");
+const { withNativeWind } = require("nativewind/metro");
+
+/** Builds the Metro config of an Expo root: this directory, or the development root. */
+function createMetroConfig(projectRoot) {
+  const config = getSentryExpoConfig(projectRoot);
+  config.resolver.assetExts.push("wasm");
+  return withNativeWind(config, {
+    input: path.join(__dirname, "app/global.css"),
+    configPath: path.join(__dirname, "tailwind.config.ts"),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+}
+
+module.exports = { createMetroConfig };
