@@ -1,0 +1,43 @@
+import { memo, type ReactElement } from "react";
+import { Path, Text, type PathProps } from "react-native-svg";
+
+import { FONTS } from "@/src/constants/theme.constants";
+import type { PathStyle, ScenePrimitive, TextPrimitive } from "@/src/domain/scene/scene.types";
+
+type ScenePrimitivesProps = { primitives: ScenePrimitive[] };
+
+/** Returns the props of a `Path`, static or animated, that is painted with `style`. */
+export function getPathProps(style: PathStyle): PathProps {
+  return { fill: "none", strokeLinecap: "round", strokeLinejoin: "round", ...style };
+}
+
+function renderText(
+  { text, x, y, fontSize, fill, rotation }: TextPrimitive,
+  key: number,
+): ReactElement {
+  return (
+    <Text
+      key={key}
+      x={x}
+      y={y}
+      fill={fill}
+      fontFamily={FONTS.display}
+      fontSize={fontSize}
+      textAnchor="middle"
+      transform={rotation ? `rotate(${rotation} ${x} ${y})` : undefined}
+    >
+      {text}
+    </Text>
+  );
+}
+
+/** Draws primitives inside an `Svg` whose view box is in scene units. */
+export const ScenePrimitives = memo(function ScenePrimitives({ primitives }: ScenePrimitivesProps) {
+  return primitives.map((primitive, index) =>
+    primitive.type === "path" ? (
+      <Path key={index} d={primitive.d} {...getPathProps(primitive.style)} />
+    ) : (
+      renderText(primitive, index)
+    ),
+  );
+});
