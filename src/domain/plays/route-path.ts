@@ -1,0 +1,107 @@
+import { LINE_OF_SCRIMMAGE_PLAYER_Y } from "@/src/constants/field.constants";
+import { MAX_LINE_X } from "@/src/domain/plays/create-line";
+import { allowPoints, findPath, listOpenings, requirePoints } from "@/src/domain/plays/find-path";
+import {
+  getDistanceToSegment,
+  isClearOfMarkers,
+  MARKER_CLEARANCE,
+} from "@/src/domain/plays/path-obstacles";
+import {
+  getFormationEdge,
+  isInBackfield,
+  type SideSign,
+} from "@/src/domain/plays/player-positions";
+import { MOTIONS, type MotionId, type MotionPreset } from "@/src/domain/presets/motions";
+import { ROUTES, type RouteId, type RoutePreset } from "@/src/domain/presets/routes";
+import type { Point } from "@/src/types/card.types";
+import type { LinePoint } from "@/src/types/document.types";
+
+export type PathContext = {
+  start: Point;
+  side: SideSign;
+  /** The other offensive players, whose markers the path goes around. */
+  teammates: Point[];
+};
+
+const DETOUR_OFFSETS: Point[] = [
+  { x: 1.5, y: 0 },
+  { x: -1.5, y: 0 },
+  { x: 0, y: 1.4 },
+  { x: 0, y: -1.4 },
+  { x: 1.2, y: -1.2 },
+  { x: -1.2, y: -1.2 },
+];
+/** How far outside the last blocker a back releases on a receiver's route. */
+const RELEASE_WIDTH = 2.3;
+
+function planLeg(from: Point, to: LinePoint, { side, teammates }: PathContext): LinePoint[] {
+  if (from.y > 0 && to.y > 0) return [to];
+  const obstructions = teammates.filter(
+    (teammate) => getDistanceToSegment(teammate, { from, to }) < MARKER_CLEARANCE,
+  );
+  const firstObstruction = obstructions[0];
+  if (!firstObstruction) return [to];
+  const detours = obstructions
+    .flatMap(({ x, y }) => DETOUR_OFFSETS.map((step) => ({ x: x + step.x * side, y: y + step.y })))
+    .filter((point) => isClearOfMarkers(point, teammates));
+  const gaps = listOpenings({ x: to.x, y: LINE_OF_SCRIMMAGE_PLAYER_Y }, teammates, 3);
+  const stages = [allowPoints(...detours), allowPoints(...detours, ...gaps), requirePoints(to)];
+  return findPath(from, stages, { markers: teammates, segments: [] }).slice(1);
+}
+
+function moveOffMarkers(point: LinePoint, teammates: Point[]): LinePoint {
+  let { y } = point;
+  while (!isClearOfMarkers({ x: point.x, y }, teammates)) y -= 0.5;
+  return { ...point, y };
+}
+
+/** Connects `context.start` to each of `waypoints` in turn, around the markers of teammates. */
+export function connectWaypoints(waypoints: LinePoint[], context: PathContext): LinePoint[] {
+  const points: LinePoint[] = [{ x: context.start.x, y: context.start.y }];
+  for (const waypoint of waypoints) {
+    const to = moveOffMarkers(waypoint, context.teammates);
+    points.push(...planLeg(points[points.length - 1]!, to, context));
+  }
+  return points;
+}
+
+/** Narrows a route that would leave the field, so that it keeps its shape near the sideline. */
+function placeWaypoints(route: RoutePreset, originX: number, side: SideSign): LinePoint[] {
+  const width = Math.max(...route.waypoints.map((waypoint) => waypoint.outward));
+  const availableWidth = Math.max(0, MAX_LINE_X - 0.5 - originX * side);
+  const outwardScale = width > availableWidth ? availableWidth / width : 1;
+  return route.waypoints.map(({ outward, depth, isCorner }) => ({
+    x: originX + side * outward * (outward > 0 ? outwardScale : 1),
+    y: depth,
+    isCorner,
+  }));
+}
+
+function listBackWaypoints(routeId: RouteId, context: PathContext): LinePoint[] {
+  const { start, side, teammates } = context;
+  const route = ROUTES[routeId];
+  if (route.group === "back" || route.group === "screen") {
+    // These routes are defined for a back behind the guard, wherever he aligns.
+    return placeWaypoints(route, side * Math.max(2, start.x * side), side);
+  }
+  const releaseX = side * (getFormationEdge(teammates, side) + RELEASE_WIDTH);
+  const release = { x: releaseX - side * 0.7, y: Math.max(start.y + 1, -3), isCorner: false };
+  return [release, ...placeWaypoints(route, releaseX, side)];
+}
+
+export function getRoutePath(routeId: RouteId, context: PathContext): LinePoint[] {
+  const waypoints = isInBackfield(context.start)
+    ? listBackWaypoints(routeId, context)
+    : placeWaypoints(ROUTES[routeId], context.start.x, context.side);
+  return connectWaypoints(waypoints, context);
+}
+
+export function getMotionPath(motionId: MotionId, context: PathContext): LinePoint[] {
+  const motion: MotionPreset = MOTIONS[motionId];
+  const waypoints = motion.waypoints.map(({ widthRatio, outward, y, isCorner }) => ({
+    x: context.start.x * widthRatio + context.side * outward,
+    y,
+    isCorner,
+  }));
+  return connectWaypoints(waypoints, context);
+}
