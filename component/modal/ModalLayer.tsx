@@ -75,7 +75,6 @@ export function ModalLayer({
       deviceHeight={height}
       supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
       statusBarTranslucent
-      navigationBarTranslucent
       style={FILL_STYLE}
     >
       <GestureHandlerRootView style={FILL_STYLE}>

@@ -4,6 +4,7 @@ import {
   useContext,
   useEffect,
   useId,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -34,6 +35,7 @@ export function useModalQueue(isRequested: boolean): { isFirst: boolean; dequeue
   const queue = useContext(ModalQueueContext);
   const isQueued = useStore(queue, (ids) => ids.includes(id));
   const isFirst = useStore(queue, (ids) => ids[0] === id);
+  const hasOpened = useRef(false);
 
   const dequeue = useCallback(
     () => queue.setState((ids) => ids.filter((queuedId) => queuedId !== id), true),
@@ -42,7 +44,8 @@ export function useModalQueue(isRequested: boolean): { isFirst: boolean; dequeue
 
   useEffect(() => {
     if (isRequested && !isQueued) queue.setState((ids) => [...ids, id], true);
-    if (!isRequested && isQueued && !isFirst) dequeue();
+    if (!isRequested && isQueued && !hasOpened.current) dequeue();
+    hasOpened.current = isFirst && (isRequested || hasOpened.current);
   }, [isRequested, isQueued, isFirst, queue, id, dequeue]);
 
   useEffect(() => dequeue, [dequeue]);

@@ -1,0 +1,1 @@
+export { NotFoundScreen as CardsScreen } from "@/app/navigation/not-found-screen";

@@ -1,0 +1,1 @@
+export { NotFoundScreen as RecentlyDeletedScreen } from "@/app/navigation/not-found-screen";

@@ -1,0 +1,1 @@
+export { NotFoundScreen as CustomItemScreen } from "@/app/navigation/not-found-screen";

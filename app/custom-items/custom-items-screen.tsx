@@ -1,0 +1,1 @@
+export { NotFoundScreen as CustomItemsScreen } from "@/app/navigation/not-found-screen";

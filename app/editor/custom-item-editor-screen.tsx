@@ -1,0 +1,1 @@
+export { NotFoundScreen as CustomItemEditorScreen } from "@/app/navigation/not-found-screen";

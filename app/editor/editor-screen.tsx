@@ -1,0 +1,1 @@
+export { NotFoundScreen as EditorScreen } from "@/app/navigation/not-found-screen";

@@ -1,0 +1,1 @@
+export { NotFoundScreen as ImportScreen } from "@/app/navigation/not-found-screen";

@@ -1,0 +1,41 @@
+import type { LinkingOptions } from "@react-navigation/native";
+import { createURL } from "expo-linking";
+
+import type { RootStackParamList } from "@/src/types/navigation.types";
+
+const ID_LIST_SEPARATOR = ",";
+
+export const LINKING_PATHS: NonNullable<LinkingOptions<RootStackParamList>["config"]> = {
+  // A linked screen opens on top of the tabs, so Back always has a destination.
+  initialRouteName: "Tabs",
+  screens: {
+    Tabs: {
+      screens: { Cards: "", Scripts: "scripts", Playbooks: "playbooks", Settings: "settings" },
+    },
+    Paywall: "plans",
+    NewCard: "new-card",
+    Presets: "presets",
+    Editor: "cards/:cardId",
+    RecentlyDeleted: "recently-deleted",
+    Script: "scripts/:scriptId",
+    Playbook: "playbooks/:playbookId",
+    Import: "import",
+    Practice: "practice",
+    Print: {
+      path: "print",
+      parse: { cardIds: (value: string) => value.split(ID_LIST_SEPARATOR) },
+      stringify: { cardIds: (cardIds: string[]) => cardIds.join(ID_LIST_SEPARATOR) },
+    },
+    Terminology: "terminology",
+    CustomItems: "custom-items",
+    CustomItem: "custom-items/:itemId",
+    CustomItemEditor: "custom-item-editor/:kind",
+    Passkeys: "passkeys",
+    VersionHistory: "history/:documentId",
+    NotFound: "*",
+  },
+};
+
+export function createLinkingOptions(): LinkingOptions<RootStackParamList> {
+  return { prefixes: [createURL("/")], config: LINKING_PATHS };
+}

@@ -1,0 +1,1 @@
+export { NotFoundScreen as NewCardScreen } from "@/app/navigation/not-found-screen";

@@ -1,0 +1,1 @@
+export { NotFoundScreen as PaywallScreen } from "@/app/navigation/not-found-screen";

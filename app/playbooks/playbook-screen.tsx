@@ -1,0 +1,1 @@
+export { NotFoundScreen as PlaybookScreen } from "@/app/navigation/not-found-screen";

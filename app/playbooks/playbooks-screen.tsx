@@ -1,0 +1,1 @@
+export { NotFoundScreen as PlaybooksScreen } from "@/app/navigation/not-found-screen";

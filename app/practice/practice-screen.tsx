@@ -1,0 +1,1 @@
+export { NotFoundScreen as PracticeScreen } from "@/app/navigation/not-found-screen";

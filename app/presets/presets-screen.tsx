@@ -1,0 +1,1 @@
+export { NotFoundScreen as PresetsScreen } from "@/app/navigation/not-found-screen";

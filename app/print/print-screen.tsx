@@ -1,0 +1,1 @@
+export { NotFoundScreen as PrintScreen } from "@/app/navigation/not-found-screen";

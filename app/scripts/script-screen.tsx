@@ -1,0 +1,1 @@
+export { NotFoundScreen as ScriptScreen } from "@/app/navigation/not-found-screen";

@@ -1,0 +1,1 @@
+export { NotFoundScreen as ScriptsScreen } from "@/app/navigation/not-found-screen";

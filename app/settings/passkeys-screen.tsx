@@ -1,0 +1,1 @@
+export { NotFoundScreen as PasskeysScreen } from "@/app/navigation/not-found-screen";

@@ -1,0 +1,1 @@
+export { NotFoundScreen as SettingsScreen } from "@/app/navigation/not-found-screen";

@@ -1,0 +1,1 @@
+export { NotFoundScreen as VersionHistoryScreen } from "@/app/navigation/not-found-screen";

@@ -1,0 +1,1 @@
+export { NotFoundScreen as TerminologyScreen } from "@/app/navigation/not-found-screen";

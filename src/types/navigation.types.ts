@@ -1,0 +1,54 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type CustomItemKind = "formation" | "front" | "coverage";
+
+export type TabParamList = {
+  Cards: undefined;
+  Scripts: undefined;
+  Playbooks: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Paywall: undefined;
+  NewCard: undefined;
+  Presets: undefined;
+  /** A saved card, or a new one that exists only as a draft. */
+  Editor: { cardId: string };
+  RecentlyDeleted: undefined;
+  Script: { scriptId: string };
+  Playbook: { playbookId: string };
+  Import: undefined;
+  Practice: { scriptId?: string; playbookId?: string };
+  Print: { cardIds?: string[]; scriptId?: string; playbookId?: string } | undefined;
+  Terminology: undefined;
+  CustomItems: undefined;
+  CustomItem: { itemId: string };
+  /** Edits `itemId`, or creates an item from the given starting lineup. */
+  CustomItemEditor: {
+    kind: CustomItemKind;
+    itemId?: string;
+    formationId?: string;
+    frontId?: string;
+    coverageId?: string;
+  };
+  Passkeys: undefined;
+  VersionHistory: { documentId: string };
+  NotFound: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  // React Navigation reads this namespace to type `useNavigation`.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParamList {}
+  }
+}
