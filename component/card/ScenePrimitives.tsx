@@ -11,19 +11,17 @@ export function getPathProps(style: PathStyle): PathProps {
   return { fill: "none", strokeLinecap: "round", strokeLinejoin: "round", ...style };
 }
 
-function renderText(
-  { text, x, y, fontSize, fill, rotation }: TextPrimitive,
-  key: number,
-): ReactElement {
+function renderText(primitive: TextPrimitive, key: number): ReactElement {
+  const { text, x, y, fontSize, fill, font = "display", anchor = "middle", rotation } = primitive;
   return (
     <Text
       key={key}
       x={x}
       y={y}
       fill={fill}
-      fontFamily={FONTS.display}
+      fontFamily={FONTS[font]}
       fontSize={fontSize}
-      textAnchor="middle"
+      textAnchor={anchor}
       transform={rotation ? `rotate(${rotation} ${x} ${y})` : undefined}
     >
       {text}

@@ -6,7 +6,9 @@ import type {
   CardScene,
   PathPrimitive,
   SceneDrawing,
+  ScenePrimitive,
   TextPrimitive,
+  ViewBox,
 } from "@/src/domain/scene/scene.types";
 import { escapeMarkup } from "@/src/utils/markup.util";
 
@@ -31,17 +33,29 @@ function renderPath({ d, style }: PathPrimitive): string {
   return `<path d="${d}"${attributes}/>`;
 }
 
-function renderText({ text, x, y, fontSize, fill, rotation }: TextPrimitive): string {
+function renderText(primitive: TextPrimitive): string {
+  const { text, x, y, fontSize, fill, font, anchor, rotation } = primitive;
   const attributes =
-    renderAttribute("fill", fill) + (rotation ? ` transform="rotate(${rotation} ${x} ${y})"` : "");
+    renderAttribute("fill", fill) +
+    renderAttribute("font-family", font && `${FONTS[font]},sans-serif`) +
+    renderAttribute("text-anchor", anchor) +
+    (rotation ? ` transform="rotate(${rotation} ${x} ${y})"` : "");
   return `<text x="${x}" y="${y}" font-size="${fontSize}"${attributes}>${escapeMarkup(text)}</text>`;
 }
 
+export function renderPrimitives(primitives: ScenePrimitive[]): string {
+  return primitives
+    .map((primitive) => (primitive.type === "path" ? renderPath(primitive) : renderText(primitive)))
+    .join("");
+}
+
+/** `content` is SVG markup, such as the output of `renderPrimitives`. */
+export function renderSvg(viewBox: ViewBox, content: string): string {
+  return `<svg viewBox="${formatViewBox(viewBox)}" ${ROOT_ATTRIBUTES}>${content}</svg>`;
+}
+
 export function renderSceneSvg(scene: CardScene): string {
-  const elements = flattenScene(scene).map((primitive) =>
-    primitive.type === "path" ? renderPath(primitive) : renderText(primitive),
-  );
-  return `<svg viewBox="${formatViewBox(scene.viewBox)}" ${ROOT_ATTRIBUTES}>${elements.join("")}</svg>`;
+  return renderSvg(scene.viewBox, renderPrimitives(flattenScene(scene)));
 }
 
 /** Renders the value of a card's stored `thumbnail` field. */

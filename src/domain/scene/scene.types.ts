@@ -21,7 +21,9 @@ export type PathStyle = {
 
 export type PathPrimitive = { type: "path"; d: string; style: PathStyle };
 
-/** Text in the display font, centered on `x`, with its baseline at `y`. */
+export type FontName = "display" | "body";
+
+/** One line of text, anchored at `x`, with its baseline at `y`. */
 export type TextPrimitive = {
   type: "text";
   text: string;
@@ -29,6 +31,10 @@ export type TextPrimitive = {
   y: number;
   fontSize: number;
   fill: string;
+  /** Defaults to "display". */
+  font?: FontName;
+  /** Defaults to "middle". */
+  anchor?: "start" | "middle" | "end";
   /** Degrees clockwise around (`x`, `y`). */
   rotation?: number;
 };

@@ -6,40 +6,41 @@ import type {
   ScriptRow,
 } from "@/src/types/document.types";
 
-export type CardsById = ReadonlyMap<string, PlayCard>;
+/** A whole card, or a summary of one. */
+type CardReference = { id: string; deleted?: boolean };
 
-export type VisibleRow = ScriptRow & { card: PlayCard };
+export type CardsById<Card = PlayCard> = ReadonlyMap<string, Card>;
 
-export type VisibleSection = PlaybookSection & { cards: PlayCard[] };
+export type VisibleRow<Card = PlayCard> = ScriptRow & { card: Card };
 
-function findVisibleCard(cardId: string, cardsById: CardsById): PlayCard | undefined {
-  const card = cardsById.get(cardId);
-  return card?.deleted ? undefined : card;
-}
+export type VisibleSection<Card = PlayCard> = PlaybookSection & { cards: Card[] };
 
 /** Returns the cards of `cardIds` that exist and are not deleted, in that order. */
-export function getVisibleCards(cardIds: readonly string[], cardsById: CardsById): PlayCard[] {
-  return cardIds.flatMap((cardId) => findVisibleCard(cardId, cardsById) ?? []);
+export function getVisibleCards<Card extends CardReference>(
+  cardIds: readonly string[],
+  cardsById: CardsById<Card>,
+): Card[] {
+  return cardIds.flatMap((cardId) => {
+    const card = cardsById.get(cardId);
+    return card && !card.deleted ? [card] : [];
+  });
 }
 
 /** Returns the rows whose card is visible, in stored order, with `seq` renumbered from 1. */
-export function getVisibleRows(
+export function getVisibleRows<Card extends CardReference>(
   script: Pick<PlayScript, "rows">,
-  cardsById: CardsById,
-): VisibleRow[] {
+  cardsById: CardsById<Card>,
+): VisibleRow<Card>[] {
   return script.rows
-    .flatMap((row) => {
-      const card = findVisibleCard(row.cardId, cardsById);
-      return card ? [{ ...row, card }] : [];
-    })
+    .flatMap((row) => getVisibleCards([row.cardId], cardsById).map((card) => ({ ...row, card })))
     .map((row, index) => ({ ...row, seq: index + 1 }));
 }
 
 /** Returns every section, empty ones included, with its visible cards. `cardIds` is unchanged. */
-export function getVisibleSections(
+export function getVisibleSections<Card extends CardReference>(
   playbook: Pick<Playbook, "sections">,
-  cardsById: CardsById,
-): VisibleSection[] {
+  cardsById: CardsById<Card>,
+): VisibleSection<Card>[] {
   return playbook.sections.map((section) => ({
     ...section,
     cards: getVisibleCards(section.cardIds, cardsById),

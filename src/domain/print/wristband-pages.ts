@@ -1,0 +1,94 @@
+import type { BandCall } from "@/src/domain/print/band-calls";
+import { formatPath, INK_STROKE } from "@/src/domain/print/page-elements";
+import { addFooters, getContentBox, getPageSize } from "@/src/domain/print/page-frame";
+import type {
+  Box,
+  PageElement,
+  PrintDocument,
+  PrintOptions,
+  Size,
+} from "@/src/domain/print/print.types";
+import {
+  choosePanelGrid,
+  getPanelSize,
+  getWristbandCapacity,
+  layoutPanel,
+  type Panel,
+} from "@/src/domain/print/wristband-panel";
+import { chunkArray } from "@/src/utils/array.util";
+
+const CUT_MARK_OFFSET = 2;
+const CUT_MARK_LENGTH = 7;
+/** The room for cut marks on each side of a panel. */
+const PANEL_MARGIN = CUT_MARK_OFFSET + CUT_MARK_LENGTH;
+
+type Sheet = { pageSize: Size; panelBoxes: Box[] };
+
+/** Places as many panels as fit on one page, centered horizontally. */
+function arrangePanels(pageSize: Size, panelSize: Size): Sheet {
+  const box = getContentBox(pageSize);
+  const stepX = panelSize.width + 2 * PANEL_MARGIN;
+  const stepY = panelSize.height + 2 * PANEL_MARGIN;
+  const columnCount = Math.floor(box.width / stepX);
+  const left = box.x + (box.width - columnCount * stepX) / 2 + PANEL_MARGIN;
+  const length = columnCount * Math.floor(box.height / stepY);
+  const panelBoxes = Array.from({ length }, (_, index) => ({
+    ...panelSize,
+    x: left + (index % columnCount) * stepX,
+    y: box.y + PANEL_MARGIN + Math.floor(index / columnCount) * stepY,
+  }));
+  return { pageSize, panelBoxes };
+}
+
+function createCutMarks({ x, y, width, height }: Box): PageElement {
+  const horizontalMarks = [x - PANEL_MARGIN, x + width + CUT_MARK_OFFSET].flatMap((startX) =>
+    [y, y + height].map((edgeY) => formatPath`M${startX} ${edgeY}h${CUT_MARK_LENGTH}`),
+  );
+  const verticalMarks = [y - PANEL_MARGIN, y + height + CUT_MARK_OFFSET].flatMap((startY) =>
+    [x, x + width].map((edgeX) => formatPath`M${edgeX} ${startY}v${CUT_MARK_LENGTH}`),
+  );
+  const d = [...horizontalMarks, ...verticalMarks].join("");
+  return { type: "path", d, style: { ...INK_STROKE, strokeWidth: 0.4 } };
+}
+
+/** Spreads the calls evenly over the panels of one band. */
+function createPanels(title: string, calls: BandCall[], { wristband }: PrintOptions): Panel[] {
+  const callsPerPanel = Math.ceil(calls.length / wristband.panelCount);
+  const grid = choosePanelGrid(callsPerPanel, wristband);
+  return chunkArray(calls, callsPerPanel).map((panelCalls, index, panels) => ({
+    title,
+    label: panels.length > 1 ? `${index + 1} of ${panels.length}` : "",
+    calls: panelCalls,
+    grid,
+  }));
+}
+
+/**
+ * Lays out inserts at true size, in the orientation that holds more of them. Returns no pages when
+ * `calls` exceeds `getWristbandCapacity`, because a band must not leave out a call.
+ */
+export function layoutWristbands(
+  title: string,
+  calls: BandCall[],
+  options: PrintOptions,
+): PrintDocument {
+  const { wristband, paper } = options;
+  const portrait = arrangePanels(getPageSize(paper, "portrait"), getPanelSize(wristband));
+  const landscape = arrangePanels(getPageSize(paper, "landscape"), getPanelSize(wristband));
+  const { pageSize, panelBoxes } =
+    landscape.panelBoxes.length > portrait.panelBoxes.length ? landscape : portrait;
+  if (calls.length === 0 || calls.length > getWristbandCapacity(wristband)) {
+    return { title, pageSize, pages: [] };
+  }
+  const band = createPanels(title, calls, options);
+  const panels = Array.from({ length: wristband.copyCount }, () => band).flat();
+  const pages = chunkArray(panels, panelBoxes.length).map((pagePanels) =>
+    panelBoxes.flatMap((box, index) => {
+      const panel = pagePanels[index];
+      return panel ? [...layoutPanel(panel, box, options), createCutMarks(box)] : [];
+    }),
+  );
+  const size = `${wristband.widthInches} x ${wristband.heightInches} in`;
+  const caption = `Each insert measures ${size}. Print at 100%, not "fit to page".`;
+  return { title, pageSize, pages: addFooters(pages, pageSize, caption) };
+}
