@@ -1,0 +1,30 @@
+"""The files with which iOS and Android let the app use this domain's passkeys."""
+
+from django.conf import settings
+from django.http import Http404, HttpRequest, JsonResponse
+from django.views.decorators.http import require_safe
+
+
+@require_safe
+def serve_apple_association(request: HttpRequest) -> JsonResponse:
+    if not settings.IOS_APP_IDS:
+        raise Http404
+    return JsonResponse({"webcredentials": {"apps": settings.IOS_APP_IDS}})
+
+
+@require_safe
+def serve_android_association(request: HttpRequest) -> JsonResponse:
+    if not settings.ANDROID_PACKAGE_NAME:
+        raise Http404
+    statement = {
+        "relation": [
+            "delegate_permission/common.handle_all_urls",
+            "delegate_permission/common.get_login_creds",
+        ],
+        "target": {
+            "namespace": "android_app",
+            "package_name": settings.ANDROID_PACKAGE_NAME,
+            "sha256_cert_fingerprints": settings.ANDROID_CERT_FINGERPRINTS,
+        },
+    }
+    return JsonResponse([statement], safe=False)
