@@ -32,7 +32,7 @@ function generateSchema(): void {
   runPython(findPython(), [
     "manage.py",
     "spectacular",
-    "--settings=config.settings.test",
+    "--settings=config.settings.tooling",
     "--validate",
     "--fail-on-warn",
     `--file=${outputFile}`,

@@ -60,7 +60,8 @@ def convert_validation_error(error: ValidationError) -> RejectionError:
     if error.errors(include_input=False)[0]["type"] == "union_tag_invalid":
         return RejectionError(RejectionCode.UNKNOWN_KIND, "kind is not a known document kind.")
     field_path, messages = next(iter(get_field_errors(error).items()))
-    return RejectionError(RejectionCode.INVALID_DOCUMENT, f"{field_path}: {messages[0]}")
+    message = f"{field_path or 'document'}: {messages[0]}"
+    return RejectionError(RejectionCode.INVALID_DOCUMENT, message)
 
 
 def parse_edit(raw_document: object, device_id: str | None, now: datetime) -> Edit:

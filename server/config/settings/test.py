@@ -1,4 +1,4 @@
-"""Settings for pytest, mypy and schema generation."""
+"""Settings for pytest."""
 
 import os
 import secrets
