@@ -57,7 +57,7 @@ function createFormation(layout: FormationLayout, personnel: OffensivePersonnel)
     personnelId: personnel.id,
     players: [
       ...OFFENSIVE_LINE,
-      createSlot("Q", "quarterback", layout.positions.Q),
+      createSlot("Q", "quarterback", layout.quarterback),
       ...createGroup(personnel.runningBacks, "runningBack"),
       ...createGroup(personnel.tightEnds, "tightEnd"),
       ...createGroup(personnel.wideReceivers, "wideReceiver"),

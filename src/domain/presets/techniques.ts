@@ -24,3 +24,8 @@ export const TECHNIQUES = {
 } as const satisfies Record<string, TechniqueDefinition>;
 
 export type Technique = keyof typeof TECHNIQUES;
+
+/** From the center outward. The edge is outside the last attached blocker. */
+export const GAPS = ["a", "b", "c", "edge"] as const;
+
+export type Gap = (typeof GAPS)[number];

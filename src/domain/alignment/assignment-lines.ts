@@ -1,0 +1,138 @@
+import type { FormationAnalysis } from "@/src/domain/alignment/analyze-formation";
+import {
+  toCardDefender,
+  type Assignment,
+  type Defender,
+  type RushAssignment,
+  type ZoneAssignment,
+} from "@/src/domain/alignment/defender";
+import { getSideAt } from "@/src/domain/alignment/landmarks";
+import { getRushPath } from "@/src/domain/alignment/rush-path";
+import { getDistance } from "@/src/domain/geometry/geometry.util";
+import { CONTACT_DISTANCE } from "@/src/domain/plays/block-path";
+import { createLine } from "@/src/domain/plays/create-line";
+import { ZONES } from "@/src/domain/presets/zones";
+import type { CardDrawing, Point } from "@/src/types/card.types";
+import type { ActionLine, CardPlayer, PlayerSlot, Zone } from "@/src/types/document.types";
+
+export type AssignmentDrawing = { lines: ActionLine[]; zones: Zone[] };
+
+/** The card that an assignment is drawn on. `players` holds both teams. */
+export type DefenseContext = { formation: FormationAnalysis; players: readonly PlayerSlot[] };
+
+export const MATCHED_MAN_KEY = "man:match";
+/** A shorter drop has no room for an arrowhead outside the marker. */
+const MIN_ARROW_LENGTH = 2;
+
+/** The id of the line that a coverage or a pressure gives to `slotId`. */
+export function getCalledLineId(slotId: string): string {
+  return `${slotId}-call`;
+}
+
+export function getZoneId(slotId: string): string {
+  return `${slotId}-zone`;
+}
+
+/** The point `distance` yards from `to`, toward `from`. */
+function getPointBefore(from: Point, to: Point, distance: number): Point {
+  const ratio = Math.min(0.5, distance / (getDistance(from, to) || 1));
+  return { x: to.x + (from.x - to.x) * ratio, y: to.y + (from.y - to.y) * ratio };
+}
+
+export function createZone(defender: CardPlayer, { side, zoneId }: ZoneAssignment): Zone {
+  const { label, offset, depth, width, height } = ZONES[zoneId];
+  return {
+    id: getZoneId(defender.slotId),
+    playerSlotId: defender.slotId,
+    shape: "ellipse",
+    cx: offset === 0 ? 0 : side.sign * offset,
+    cy: depth,
+    w: width,
+    h: height,
+    label,
+  };
+}
+
+export function createDropLine(
+  id: string,
+  defender: CardPlayer,
+  zone: Zone,
+  presetKey: string,
+): ActionLine {
+  const center = { x: zone.cx, y: zone.cy };
+  const points = [{ x: defender.x, y: defender.y }, center];
+  const line = createLine({ id, player: defender, role: "drop", points, presetKey });
+  return getDistance(defender, center) < MIN_ARROW_LENGTH ? { ...line, end: "none" } : line;
+}
+
+/** A `target` who is not among the context's players gets a line but is not named by it. */
+export function createManLine(
+  context: DefenseContext,
+  request: { id: string; defender: CardPlayer; target: PlayerSlot; presetKey: string },
+): ActionLine {
+  const { id, defender, target, presetKey } = request;
+  const start = { x: defender.x, y: defender.y };
+  const points = [start, getPointBefore(start, target, CONTACT_DISTANCE)];
+  const line = createLine({ id, player: defender, role: "man", points, presetKey });
+  return context.players.includes(target) ? { ...line, targetSlotId: target.slotId } : line;
+}
+
+/** Names the gap from the rusher's own side, so that the key stays true when the card flips. */
+export function getRushKey(
+  formation: FormationAnalysis,
+  defender: PlayerSlot,
+  { side, gap, isLoop }: RushAssignment,
+  kind: "blitz" | "stunt",
+): string {
+  const isFar = getSideAt(formation, defender.x, side) !== side;
+  const item = `${isLoop ? "loop-" : ""}${isFar ? "far-" : ""}${gap}`;
+  return `${kind === "stunt" ? "stunt" : "rush"}:${item}`;
+}
+
+export function createRushLine(
+  { formation, players }: DefenseContext,
+  request: { id: string; defender: CardPlayer; rush: RushAssignment; kind: "blitz" | "stunt" },
+): ActionLine {
+  const { id, defender, rush, kind } = request;
+  const points = getRushPath(formation, defender, rush, players);
+  const presetKey = getRushKey(formation, defender, rush, kind);
+  return { ...createLine({ id, player: defender, role: "rush", points, presetKey }), kind };
+}
+
+function drawAssignment(
+  context: DefenseContext,
+  defender: CardPlayer,
+  assignment: Assignment,
+): AssignmentDrawing {
+  const id = getCalledLineId(defender.slotId);
+  if (assignment.type === "zone") {
+    const zone = createZone(defender, assignment);
+    const line = createDropLine(id, defender, zone, `zone:${assignment.zoneId}`);
+    return { lines: [line], zones: [zone] };
+  }
+  if (assignment.type === "man") {
+    const request = { id, defender, target: assignment.target, presetKey: MATCHED_MAN_KEY };
+    return { lines: [createManLine(context, request)], zones: [] };
+  }
+  const kind = assignment.isLoop ? "stunt" : "blitz";
+  return { lines: [createRushLine(context, { id, defender, rush: assignment, kind })], zones: [] };
+}
+
+/** Draws `defenders` with their assignments. `otherPlayers` is the rest of the card. */
+export function drawDefenders(
+  formation: FormationAnalysis,
+  defenders: Defender[],
+  otherPlayers: readonly PlayerSlot[],
+): CardDrawing {
+  const players = defenders.map(toCardDefender);
+  const context = { formation, players: [...otherPlayers, ...players] };
+  const drawings = players.flatMap((player, index) => {
+    const assignment = defenders[index]?.assignment;
+    return assignment ? [drawAssignment(context, player, assignment)] : [];
+  });
+  return {
+    players,
+    lines: drawings.flatMap((drawing) => drawing.lines),
+    zones: drawings.flatMap((drawing) => drawing.zones),
+  };
+}
