@@ -18,14 +18,9 @@ const ASCII_WIDTHS: Record<FontName, number[]> = {
   ],
 };
 
-/** Punctuation that is no wider than the ASCII character that it maps to. */
-const ASCII_EQUIVALENTS: Record<string, string> = {
-  "·": ".",
-  "‘": ",",
-  "’": ",",
-  "“": '"',
-  "”": '"',
-  "–": "0",
+const PUNCTUATION_WIDTHS: Record<FontName, Record<string, number>> = {
+  body: { "·": 29, "…": 87, "‘": 27, "’": 27, "“": 45, "”": 45, "–": 50 },
+  display: { "·": 23, "…": 71, "‘": 19, "’": 19, "“": 36, "”": 36, "–": 38 },
 };
 
 /** Upper bounds for characters that a fallback font may draw. */
@@ -40,7 +35,8 @@ function getAsciiWidth(character: string, font: FontName): number | undefined {
 function getCharacterWidth(character: string, font: FontName): number {
   return (
     getAsciiWidth(character, font) ??
-    getAsciiWidth(ASCII_EQUIVALENTS[character] ?? character.normalize("NFD"), font) ??
+    PUNCTUATION_WIDTHS[font][character] ??
+    getAsciiWidth(character.normalize("NFD"), font) ??
     (EMOJI_PATTERN.test(character) ? EMOJI_WIDTH : FULL_WIDTH)
   );
 }

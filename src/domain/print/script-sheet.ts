@@ -1,5 +1,5 @@
 import { COLORS } from "@/src/constants/theme.constants";
-import { getCallKey, type CallNumbers } from "@/src/domain/print/band-calls";
+import type { CallNumbers } from "@/src/domain/print/band-calls";
 import { createDiagram } from "@/src/domain/print/card-frame";
 import {
   createBottomRule,
@@ -10,7 +10,6 @@ import {
   insetBox,
   PALE_STROKE,
   splitTop,
-  type TextStyle,
 } from "@/src/domain/print/page-elements";
 import {
   addFooters,
@@ -28,6 +27,15 @@ import type {
   PrintOptions,
   PrintSource,
 } from "@/src/domain/print/print.types";
+import {
+  defineColumns,
+  getNotes,
+  hasLongNotes,
+  NOTE_STYLE,
+  placeColumns,
+  type Column,
+  type Paragraph,
+} from "@/src/domain/print/sheet-columns";
 import { wrapTextWithin } from "@/src/domain/print/text-fitting";
 import { formatCount } from "@/src/utils/format.util";
 
@@ -39,84 +47,7 @@ const CELL_PADDING = 4;
 /** Keeps the tallest possible row within one page. */
 const MAX_PARAGRAPH_LINE_COUNT = 32;
 
-const NUMBER_STYLE: TextStyle = { font: "display", fontSize: 12, anchor: "middle" };
-const CALL_STYLE: TextStyle = { font: "display", fontSize: 11.5 };
-const NOTE_STYLE: TextStyle = { font: "body", fontSize: 8 };
-const DETAIL_STYLE: TextStyle = { font: "body", fontSize: 6.8, fill: COLORS.secondary };
-
-type Paragraph = [text: string, style: TextStyle];
-
-/** Columns without a `width` share the rest. The one without `getParagraphs` holds the diagram. */
-type ColumnDefinition = {
-  title: string;
-  width?: number;
-  isCentered?: boolean;
-  getParagraphs?: (entry: PrintEntry) => Paragraph[];
-};
-type Column = ColumnDefinition & { x: number; width: number };
-
 type SheetRow = { height: number; layout: (box: Box) => PageElement[] };
-
-function defineNumberColumn(
-  title: string,
-  getValue: (entry: PrintEntry) => string | number | undefined,
-): ColumnDefinition {
-  return {
-    title,
-    width: 31,
-    isCentered: true,
-    getParagraphs: (entry) => [[String(getValue(entry) ?? ""), NUMBER_STYLE]],
-  };
-}
-
-function defineColumns(
-  source: PrintSource,
-  callNumbers: CallNumbers,
-  hasDiagrams: boolean,
-): ColumnDefinition[] {
-  const hasOwnCalls = listEntries(source).some((entry) => entry.ownCall);
-  const scriptColumns: ColumnDefinition[] = [
-    defineNumberColumn("#", (entry) => entry.sequenceNumber),
-    defineNumberColumn("Hash", (entry) => entry.hash),
-    {
-      title: "Down, dist.",
-      width: 56,
-      getParagraphs: (entry) => [[entry.situation ?? "", CALL_STYLE]],
-    },
-  ];
-  const ownCallColumn: ColumnDefinition = {
-    title: "Our call",
-    getParagraphs: (entry) => [[entry.ownCall ?? "", CALL_STYLE]],
-  };
-  return [
-    ...(source.kind === "script" ? scriptColumns : []),
-    ...(hasDiagrams ? [{ title: "Diagram", width: 92 }] : []),
-    {
-      title: "Card",
-      getParagraphs: ({ card, cardInfo }) => [
-        [card.name, CALL_STYLE],
-        [cardInfo, DETAIL_STYLE],
-      ],
-    },
-    ...(hasOwnCalls ? [ownCallColumn] : []),
-    defineNumberColumn("Band", (entry) => callNumbers[getCallKey(entry)]),
-    {
-      title: "Notes",
-      getParagraphs: (entry) => [[entry.rowNotes ?? entry.card.notes, NOTE_STYLE]],
-    },
-  ];
-}
-
-function placeColumns(definitions: ColumnDefinition[], box: Box): Column[] {
-  const fixedWidth = definitions.reduce((total, column) => total + (column.width ?? 0), 0);
-  const flexibleCount = definitions.filter((column) => column.width === undefined).length;
-  let right = box.x;
-  return definitions.map((column) => {
-    const width = column.width ?? (box.width - fixedWidth) / flexibleCount;
-    right += width;
-    return { ...column, x: right - width, width };
-  });
-}
 
 function getCellBox({ x, width }: Column, rowBox: Box): Box {
   return insetBox({ ...rowBox, x, width }, CELL_PADDING);
@@ -149,13 +80,20 @@ function createEntryRow(entry: PrintEntry, columns: Column[], options: PrintOpti
       ? createTextCell(column.getParagraphs(entry), column.width - 2 * CELL_PADDING)
       : diagramCell),
   }));
-  return {
-    height: Math.max(TEXT_ROW_HEIGHT, ...cells.map((cell) => cell.height)),
-    layout: (box) => [
-      ...cells.flatMap((cell) => cell.layout(getCellBox(cell.column, box))),
+  const cellsHeight = Math.max(TEXT_ROW_HEIGHT, ...cells.map((cell) => cell.height));
+  const rowWidth = columns.reduce((total, column) => total + column.width, 0);
+  const longNotes = hasLongNotes(entry)
+    ? createTextCell([[getNotes(entry), NOTE_STYLE]], rowWidth - 2 * CELL_PADDING)
+    : undefined;
+  function layout(box: Box): PageElement[] {
+    const [cellsBox, notesBox] = splitTop(box, cellsHeight);
+    return [
+      ...cells.flatMap((cell) => cell.layout(getCellBox(cell.column, cellsBox))),
+      ...(longNotes?.layout(insetBox(notesBox, CELL_PADDING)) ?? []),
       createBottomRule(box, PALE_STROKE),
-    ],
-  };
+    ];
+  }
+  return { height: cellsHeight + (longNotes?.height ?? 0), layout };
 }
 
 /** Joins a section's title to its first row, so that the title never ends a page. */

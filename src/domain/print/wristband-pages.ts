@@ -11,7 +11,6 @@ import type {
 import {
   choosePanelGrid,
   getPanelSize,
-  getWristbandCapacity,
   layoutPanel,
   type Panel,
 } from "@/src/domain/print/wristband-panel";
@@ -51,10 +50,11 @@ function createCutMarks({ x, y, width, height }: Box): PageElement {
   return { type: "path", d, style: { ...INK_STROKE, strokeWidth: 0.4 } };
 }
 
-/** Spreads the calls evenly over the panels of one band. */
+/** Spreads the calls evenly over the panels of one band. Returns none if they do not fit. */
 function createPanels(title: string, calls: BandCall[], { wristband }: PrintOptions): Panel[] {
+  const grid = choosePanelGrid(calls, wristband);
+  if (!grid || calls.length === 0) return [];
   const callsPerPanel = Math.ceil(calls.length / wristband.panelCount);
-  const grid = choosePanelGrid(callsPerPanel, wristband);
   return chunkArray(calls, callsPerPanel).map((panelCalls, index, panels) => ({
     title,
     label: panels.length > 1 ? `${index + 1} of ${panels.length}` : "",
@@ -65,7 +65,7 @@ function createPanels(title: string, calls: BandCall[], { wristband }: PrintOpti
 
 /**
  * Lays out inserts at true size, in the orientation that holds more of them. Returns no pages when
- * `calls` exceeds `getWristbandCapacity`, because a band must not leave out a call.
+ * `calls` do not fit at a readable size, because a band must not leave out or cut short a call.
  */
 export function layoutWristbands(
   title: string,
@@ -77,9 +77,6 @@ export function layoutWristbands(
   const landscape = arrangePanels(getPageSize(paper, "landscape"), getPanelSize(wristband));
   const { pageSize, panelBoxes } =
     landscape.panelBoxes.length > portrait.panelBoxes.length ? landscape : portrait;
-  if (calls.length === 0 || calls.length > getWristbandCapacity(wristband)) {
-    return { title, pageSize, pages: [] };
-  }
   const band = createPanels(title, calls, options);
   const panels = Array.from({ length: wristband.copyCount }, () => band).flat();
   const pages = chunkArray(panels, panelBoxes.length).map((pagePanels) =>

@@ -1,15 +1,14 @@
 import { COLORS } from "@/src/constants/theme.constants";
 import type { BandCall } from "@/src/domain/print/band-calls";
 import { createDiagram } from "@/src/domain/print/card-frame";
-import { measureText } from "@/src/domain/print/font-metrics";
 import {
   createRectangle,
   createTextBlock,
   createTextLine,
   getGridCell,
+  getTextBlockHeight,
   INK_STROKE,
   insetBox,
-  LINE_HEIGHT_RATIO,
   splitLeft,
   splitTop,
   type Grid,
@@ -23,11 +22,12 @@ import type {
   Size,
   WristbandOptions,
 } from "@/src/domain/print/print.types";
-import { wrapTextWithin } from "@/src/domain/print/text-fitting";
+import { wrapText, wrapTextWithin } from "@/src/domain/print/text-fitting";
 
 const TITLE_HEIGHT = 11;
 const MAX_CALL_ROW_HEIGHT = 28;
 const MIN_FONT_SIZE = 5.5;
+const FONT_SIZE_STEP = 0.25;
 const CELL_STROKE = { ...INK_STROKE, strokeWidth: 0.4 };
 
 /** The smallest cells that a player can still read. A cell is scaled up from these proportions. */
@@ -36,65 +36,75 @@ const MIN_CELL_SIZES: Record<WristbandOptions["content"], Size> = {
   diagrams: { width: 56, height: 42 },
 };
 
+type CallRow = { fontSize: number; numberBox: Box; textBox: Box };
+
 export function getPanelSize({ widthInches, heightInches }: WristbandOptions): Size {
   return { width: widthInches * POINTS_PER_INCH, height: heightInches * POINTS_PER_INCH };
 }
 
-/** Returns the size of a panel's table in smallest cells, not rounded. */
-function measureInCells(wristband: WristbandOptions): { columns: number; rows: number } {
-  const { width, height } = getPanelSize(wristband);
-  const cell = MIN_CELL_SIZES[wristband.content];
-  return { columns: width / cell.width, rows: (height - TITLE_HEIGHT) / cell.height };
+function getTableBox(panelBox: Box): Box {
+  return splitTop(panelBox, TITLE_HEIGHT)[1];
 }
 
-/** Returns how many calls all panels of one band hold at a readable size. */
-export function getWristbandCapacity(wristband: WristbandOptions): number {
-  const { columns, rows } = measureInCells(wristband);
-  return Math.floor(columns) * Math.floor(rows) * wristband.panelCount;
+function countDigits(calls: BandCall[]): number {
+  return Math.max(2, ...calls.map((call) => String(call.number).length));
 }
 
-/** Chooses the column count that gives `callCount` calls the largest cells. */
-export function choosePanelGrid(callCount: number, wristband: WristbandOptions): Grid {
-  const { columns, rows } = measureInCells(wristband);
-  const tableHeight = getPanelSize(wristband).height - TITLE_HEIGHT;
-  const minRowCount =
-    wristband.content === "calls" ? Math.ceil(tableHeight / MAX_CALL_ROW_HEIGHT) : 1;
-  const getScale = (grid: Grid): number =>
-    Math.min(columns / grid.columnCount, rows / grid.rowCount);
-  const grids = Array.from({ length: Math.floor(columns) }, (_, index) => ({
-    columnCount: index + 1,
-    rowCount: Math.max(minRowCount, Math.ceil(callCount / (index + 1))),
-    gap: 0,
-  }));
-  return grids.reduce((best, grid) => (getScale(grid) > getScale(best) ? grid : best));
+function splitCallRow(box: Box, digitCount: number): CallRow {
+  const fontSize = Math.min(box.height * 0.74, box.width / 8.5);
+  const [numberBox, restBox] = splitLeft(box, fontSize * (0.5 * digitCount + 0.5));
+  return { fontSize, numberBox, textBox: insetBox(restBox, fontSize * 0.25) };
 }
 
-/** Sets a call on one line if that is at least as large as on two. */
-function layoutCallText(text: string, box: Box, fontSize: number): PageElement[] {
-  const style: TextStyle = { font: "display", fontSize, minFontSize: MIN_FONT_SIZE };
-  const twoLineStyle = {
-    ...style,
-    fontSize: Math.min(fontSize, box.height / 2 / LINE_HEIGHT_RATIO),
-  };
-  const isOneLine =
-    twoLineStyle.fontSize < MIN_FONT_SIZE ||
-    measureText(text, "display", twoLineStyle.fontSize) <= box.width;
-  if (isOneLine) return createTextLine(text, box, style);
-  return createTextBlock(wrapTextWithin(text, twoLineStyle, box.width, 2), box, twoLineStyle);
+/** Returns the largest setting, on one line or more, that holds all of `text` and is readable. */
+function fitCallText(text: string, row: CallRow): { lines: string[]; style: TextStyle } | null {
+  for (let fontSize = row.fontSize; fontSize >= MIN_FONT_SIZE; fontSize -= FONT_SIZE_STEP) {
+    const style: TextStyle = { font: "display", fontSize };
+    const lines = wrapText(text, style, row.textBox.width);
+    if (getTextBlockHeight(lines, fontSize) <= row.textBox.height) return { lines, style };
+  }
+  return null;
+}
+
+/**
+ * Chooses the grid with the largest cells for one panel's share of `calls`. Returns `null` if no
+ * grid is readable and, on a band of calls, spells out each of them.
+ */
+export function choosePanelGrid(calls: BandCall[], wristband: WristbandOptions): Grid | null {
+  const tableBox = getTableBox({ x: 0, y: 0, ...getPanelSize(wristband) });
+  const minCell = MIN_CELL_SIZES[wristband.content];
+  const hasDiagrams = wristband.content === "diagrams";
+  const cellCount = Math.ceil(calls.length / wristband.panelCount);
+  const minRowCount = hasDiagrams ? 1 : Math.ceil(tableBox.height / MAX_CALL_ROW_HEIGHT);
+  const candidates = Array.from({ length: tableBox.width / minCell.width }, (_, index) => {
+    const rowCount = Math.max(minRowCount, Math.ceil(cellCount / (index + 1)));
+    const grid = { columnCount: index + 1, rowCount, gap: 0 };
+    const cell = getGridCell(tableBox, grid, 0, 0);
+    const scale = Math.min(cell.width / minCell.width, cell.height / minCell.height);
+    return { grid, scale, row: splitCallRow(cell, countDigits(calls)) };
+  });
+  const best = candidates
+    .filter(({ scale }) => scale >= 1)
+    .sort((first, second) => second.scale - first.scale)
+    .find(({ row }) => hasDiagrams || calls.every((call) => fitCallText(call.text, row)));
+  return best?.grid ?? null;
 }
 
 function layoutCallRow(call: BandCall, box: Box, digitCount: number): PageElement[] {
-  const fontSize = Math.min(box.height * 0.74, box.width / 8.5);
-  const [numberBox, textBox] = splitLeft(box, fontSize * (0.5 * digitCount + 0.5));
+  const row = splitCallRow(box, digitCount);
+  const style: TextStyle = { font: "display", fontSize: row.fontSize, minFontSize: MIN_FONT_SIZE };
+  const fitted = fitCallText(call.text, row);
   return [
-    createRectangle(numberBox, { fill: COLORS.ink, stroke: COLORS.paper, strokeWidth: 0.4 }),
-    ...createTextLine(String(call.number), numberBox, {
-      font: "display",
-      fontSize,
+    createRectangle(row.numberBox, { fill: COLORS.ink, stroke: COLORS.paper, strokeWidth: 0.4 }),
+    ...createTextLine(String(call.number), row.numberBox, {
+      ...style,
       fill: COLORS.paper,
       anchor: "middle",
     }),
-    ...layoutCallText(call.text, insetBox(textBox, fontSize * 0.25), fontSize),
+    // Only the caption of a diagram can be too long, and is then truncated.
+    ...(fitted
+      ? createTextBlock(fitted.lines, row.textBox, fitted.style)
+      : createTextLine(call.text, row.textBox, style)),
   ];
 }
 
@@ -125,7 +135,7 @@ export function layoutPanel(panel: Panel, box: Box, options: PrintOptions): Page
   const [titleBox, tableBox] = splitTop(box, TITLE_HEIGHT);
   const [nameBox, labelBox] = splitLeft(insetBox(titleBox, 4), box.width - 34);
   const titleStyle: TextStyle = { font: "display", fontSize: 8 };
-  const digitCount = Math.max(2, String(calls.at(-1)?.number).length);
+  const digitCount = countDigits(calls);
   const hasDiagrams = options.wristband.content === "diagrams";
   const cells = calls.flatMap((call, index) => {
     const cell = hasDiagrams

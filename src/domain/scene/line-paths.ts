@@ -11,7 +11,7 @@ import { buildPolylinePath } from "@/src/domain/scene/shape-paths";
 import type { Point } from "@/src/types/card.types";
 import type { LinePoint } from "@/src/types/document.types";
 
-export type EndShape = "triangle" | "dart" | "chevron" | "doubleChevron" | "tee" | "none";
+export type EndShape = "triangle" | "hollowTriangle" | "dart" | "chevron" | "tee" | "none";
 
 /** `endSize` is the length of an arrowhead or a T-end, in yards. */
 export type LineShape = { isZigzag: boolean; endShape: EndShape; endSize: number };
@@ -80,6 +80,7 @@ function buildEndPath(tip: Point, direction: Point, { endShape, endSize }: LineS
         offsetPoint(tip, direction, 0, endSize / 2),
       ]);
     case "triangle":
+    case "hollowTriangle":
       return `${buildChevronPath(tip, direction, endSize)}z`;
     case "dart": {
       const notch = offsetPoint(tip, direction, -endSize * DART_NOTCH_RATIO, 0);
@@ -87,16 +88,7 @@ function buildEndPath(tip: Point, direction: Point, { endShape, endSize }: LineS
     }
     case "chevron":
       return buildChevronPath(tip, direction, endSize * 0.8);
-    case "doubleChevron":
-      return [tip, offsetPoint(tip, direction, -endSize / 2, 0)]
-        .map((chevronTip) => buildChevronPath(chevronTip, direction, endSize * 0.7))
-        .join("");
   }
-}
-
-export function isFilledEnd(endShape: EndShape): boolean {
-  "worklet";
-  return endShape === "triangle" || endShape === "dart";
 }
 
 /** Builds the path data of a line whose `points` are in yards. Both are empty for a single point. */
@@ -108,8 +100,9 @@ export function buildLinePaths(points: LinePoint[], shape: LineShape): LinePaths
 
   const tip = lastSegment.end;
   const direction = getUnitVector(lastSegment.startControl, tip);
-  // The body stops inside a filled arrowhead, so that its round cap does not blunt the tip.
-  const inset = isFilledEnd(shape.endShape)
+  const isClosedEnd = ["triangle", "hollowTriangle", "dart"].includes(shape.endShape);
+  // The body stops inside a closed arrowhead, so that its round cap does not blunt the tip.
+  const inset = isClosedEnd
     ? Math.min(shape.endSize * 0.6, getDistance(lastSegment.startControl, tip))
     : 0;
   const bodyEnd = offsetPoint(tip, direction, -inset, 0);

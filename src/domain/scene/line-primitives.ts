@@ -1,10 +1,5 @@
 import { COLORS } from "@/src/constants/theme.constants";
-import {
-  buildLinePaths,
-  isFilledEnd,
-  type EndShape,
-  type LineShape,
-} from "@/src/domain/scene/line-paths";
+import { buildLinePaths, type EndShape, type LineShape } from "@/src/domain/scene/line-paths";
 import { getStrokeColor } from "@/src/domain/scene/scene-colors";
 import { toSceneLength } from "@/src/domain/scene/scene-units";
 import type {
@@ -33,7 +28,7 @@ const KIND_STYLES: Record<LineKind, { arrowhead: EndShape; weight: number }> = {
   motion: { arrowhead: "triangle", weight: 0.75 },
   coverage: { arrowhead: "chevron", weight: 0.85 },
   blitz: { arrowhead: "dart", weight: 1.35 },
-  stunt: { arrowhead: "doubleChevron", weight: 1 },
+  stunt: { arrowhead: "hollowTriangle", weight: 1 },
 };
 
 const PURPOSE_WEIGHTS: Record<LinePurpose, number> = { carry: 1.65, fake: 0.85, ballFlight: 1.15 };
@@ -43,6 +38,12 @@ function getDashArray(line: LineProperties, strokeWidth: number): string | undef
   // Round caps lengthen each dash by the stroke width, so a dash of length 1 is a dot.
   if (line.purpose === "ballFlight") return `1 ${2 * strokeWidth}`;
   return `${toSceneLength(0.45)} ${toSceneLength(0.3) + strokeWidth}`;
+}
+
+function getEndStyle(endShape: EndShape, stroke: string, strokeWidth: number): PathStyle {
+  if (endShape === "triangle" || endShape === "dart") return { fill: stroke };
+  if (endShape !== "hollowTriangle") return { stroke, strokeWidth };
+  return { fill: COLORS.paper, stroke, strokeWidth: Math.round(strokeWidth * 0.7) };
 }
 
 export function getLineAppearance(line: LineProperties, theme: SceneTheme): LineAppearance {
@@ -59,7 +60,7 @@ export function getLineAppearance(line: LineProperties, theme: SceneTheme): Line
       endSize: sizes.endSize * Math.sqrt(weight),
     },
     bodyStyle: { stroke, strokeWidth, strokeDasharray: getDashArray(line, strokeWidth) },
-    endStyle: isFilledEnd(endShape) ? { fill: stroke } : { stroke, strokeWidth },
+    endStyle: getEndStyle(endShape, stroke, strokeWidth),
   };
 }
 

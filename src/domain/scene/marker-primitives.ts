@@ -1,5 +1,6 @@
 import { MARKER_RADIUS, MIN_PLAYER_DISTANCE } from "@/src/constants/field.constants";
 import { COLORS, PLAYER_COLORS } from "@/src/constants/theme.constants";
+import { isOffensiveLineman } from "@/src/domain/alignment/analyze-formation";
 import { clampValue, getDistance } from "@/src/domain/geometry/geometry.util";
 import { getLabelColor, getStrokeColor } from "@/src/domain/scene/scene-colors";
 import { createCenteredText, toSceneLength } from "@/src/domain/scene/scene-units";
@@ -20,7 +21,6 @@ const MARKER_SIZES: Record<SceneVariant, { radius: number; outlineWidth: number 
 const SQUARE_TO_CIRCLE_RATIO = 0.9;
 const NUMBER_BADGE = { offset: 0.8, radius: 0.55, fontSize: 0.85 };
 
-const LINEMAN_ROLES = new Set(["center", "guard", "tackle"]);
 const DEFAULT_LINEMAN_LETTERS = new Set(["LT", "LG", "C", "RG", "RT", "T", "G"]);
 
 /** Shrinks a marker, down to half the minimum spacing, so that it clears its nearest neighbor. */
@@ -35,9 +35,9 @@ function getMarkerRadius(player: CardPlayer, players: CardPlayer[], variant: Sce
   return fittedRadius;
 }
 
-function getVisibleLetter({ team, role, letter }: CardPlayer): string {
-  const isLineman = team === "offense" && LINEMAN_ROLES.has(role);
-  return isLineman && DEFAULT_LINEMAN_LETTERS.has(letter) ? "" : letter;
+function getVisibleLetter(player: CardPlayer): string {
+  const isBlank = isOffensiveLineman(player) && DEFAULT_LINEMAN_LETTERS.has(player.letter);
+  return isBlank ? "" : player.letter;
 }
 
 function isHollow(player: CardPlayer, theme: SceneTheme): boolean {
