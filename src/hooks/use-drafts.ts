@@ -1,0 +1,20 @@
+import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { useAccount } from "@/src/context/SessionContext";
+import type { CardDraft, DraftService } from "@/src/services/drafts/draft.service";
+
+export function useDraftService(): DraftService {
+  return useAccount().drafts;
+}
+
+/** Every draft, most recently saved first. */
+export function useDrafts(): UseQueryResult<CardDraft[]> {
+  const { user, drafts } = useAccount();
+  const queryClient = useQueryClient();
+  useEffect(
+    () => drafts.subscribe(() => queryClient.invalidateQueries({ queryKey: [user.id, "drafts"] })),
+    [drafts, queryClient, user.id],
+  );
+  return useQuery({ queryKey: [user.id, "drafts"], queryFn: drafts.listDrafts, gcTime: 0 });
+}

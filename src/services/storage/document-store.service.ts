@@ -1,0 +1,41 @@
+import { openDeviceDatabase } from "@/src/services/storage/device-database";
+import { writeMetadata } from "@/src/services/storage/device-metadata";
+import { createDocumentReader, type DocumentReader } from "@/src/services/storage/document-reader";
+import { createDocumentWriter, type DocumentWriter } from "@/src/services/storage/document-writer";
+import { createRecordStore, type RecordStore } from "@/src/services/storage/record-store";
+import type { Clock, Services, Unsubscribe } from "@/src/types/services.types";
+import type { DocumentChange } from "@/src/types/storage.types";
+
+export type DocumentStore = DocumentReader &
+  DocumentWriter & {
+    /** Reports every committed change, whether local or pulled. */
+    subscribeToChanges(listener: (changes: DocumentChange[]) => void): Unsubscribe;
+  };
+
+export function getDatabaseName(userId: string): string {
+  return `${userId}.db`;
+}
+
+/** Opens the user's database, and creates or migrates it if necessary. */
+export async function openRecordStore(
+  { databases, createId }: Pick<Services, "databases" | "createId">,
+  userId: string,
+): Promise<RecordStore> {
+  const connection = await databases.openDatabase(getDatabaseName(userId));
+  const records = createRecordStore(await openDeviceDatabase(connection));
+  await records.write(async ({ sql, metadata }) => {
+    if (!metadata.deviceId) await writeMetadata(sql, { deviceId: createId() });
+  });
+  return records;
+}
+
+export function createDocumentStore(records: RecordStore, clock: Clock): DocumentStore {
+  return {
+    ...createDocumentReader(records),
+    ...createDocumentWriter(records, clock),
+    subscribeToChanges: (listener) =>
+      records.subscribe(({ changes }) => {
+        if (changes.length > 0) listener(changes);
+      }),
+  };
+}

@@ -1,0 +1,81 @@
+/** How a record changes on each answer of the server. `undefined` leaves the record as it is. */
+import type { PushResult, SyncedDocument } from "@/src/generated/types.gen";
+import {
+  createReadableContent,
+  createUnreadableContent,
+  type DocumentRecord,
+  INITIAL_SYNC_STATE,
+} from "@/src/services/storage/document-record";
+import { isReadableDocument } from "@/src/services/storage/document-validation";
+
+/** A restore of the server can lower the count. */
+function setConflictCount(record: DocumentRecord, conflictCount: number): DocumentRecord {
+  const acknowledgedConflictCount = Math.min(record.acknowledgedConflictCount, conflictCount);
+  return { ...record, conflictCount, acknowledgedConflictCount };
+}
+
+/** Conflicts that happened before this device first saw the document are not reported. */
+function adoptServerVersion(
+  record: DocumentRecord | undefined,
+  { conflictCount, ...document }: SyncedDocument,
+): DocumentRecord {
+  return {
+    ...INITIAL_SYNC_STATE,
+    ...(isReadableDocument(document)
+      ? createReadableContent(document)
+      : createUnreadableContent(document)),
+    baseUpdatedAt: document.updatedAt,
+    conflictCount,
+    acknowledgedConflictCount: Math.min(
+      record?.acknowledgedConflictCount ?? conflictCount,
+      conflictCount,
+    ),
+  };
+}
+
+export function queueForResend(record: DocumentRecord, editNumber: number): DocumentRecord {
+  return { ...record, pendingEditNumber: editNumber, isUnconfirmed: 0 };
+}
+
+export function applyPulledDocument(
+  record: DocumentRecord | undefined,
+  document: SyncedDocument,
+  takeEditNumber: () => number,
+): DocumentRecord | undefined {
+  if (!record) return adoptServerVersion(record, document);
+  const keptRecord = setConflictCount(record, document.conflictCount);
+  // A pending edit stays. The result of its push will carry the server's version if that wins.
+  if (record.pendingEditNumber !== null || record.updatedAt === document.updatedAt) {
+    const isUnchanged = record.conflictCount === document.conflictCount && !record.isUnconfirmed;
+    return isUnchanged ? undefined : { ...keptRecord, isUnconfirmed: 0 };
+  }
+  if (!record.isUnconfirmed) return adoptServerVersion(record, document);
+  // The restored server may have lost this device's version. A later one replaces the server's;
+  // an earlier one loses as a conflict, which keeps it in the history.
+  const isLater = record.updatedAt > document.updatedAt;
+  const baseUpdatedAt = isLater ? document.updatedAt : record.baseUpdatedAt;
+  return queueForResend({ ...keptRecord, baseUpdatedAt }, takeEditNumber());
+}
+
+export function applyPushResult(
+  record: DocumentRecord | undefined,
+  result: PushResult,
+  sentEditNumber: number | undefined,
+): DocumentRecord | undefined {
+  if (!record || record.pendingEditNumber !== sentEditNumber) return undefined;
+  if (result.status === "rejected") {
+    return { ...record, rejectionCode: result.code ?? "invalid_document" };
+  }
+  if (result.document) return adoptServerVersion(record, result.document);
+  const { updatedAt = record.updatedAt, conflictCount = record.conflictCount } = result;
+  if (updatedAt !== record.updatedAt) {
+    // The server clamped or raised the timestamp.
+    return adoptServerVersion(record, { ...JSON.parse(record.body), updatedAt, conflictCount });
+  }
+  return {
+    ...setConflictCount(record, conflictCount),
+    baseUpdatedAt: updatedAt,
+    pendingEditNumber: null,
+    rejectionCode: null,
+  };
+}
