@@ -1,13 +1,22 @@
-import type { PrintOptions } from "@/src/domain/print/print.types";
+import { z } from "zod";
 
-export const WRISTBAND_SIZES = {
-  adult: { widthInches: 4.75, heightInches: 2.75 },
-  youth: { widthInches: 3.5, heightInches: 2.5 },
-} as const;
+import type { PrintOptions, WristbandSize } from "@/src/domain/print/print.types";
 
-/** In inches. The largest insert fits both papers with its cut marks. */
-export const WRISTBAND_WIDTH_RANGE = { minimum: 1.5, maximum: 7 };
-export const WRISTBAND_HEIGHT_RANGE = { minimum: 1, maximum: 5 };
+const ADULT_WRISTBAND_SIZE = { widthInches: 4.75, heightInches: 2.75 };
+const YOUTH_WRISTBAND_SIZE = { widthInches: 3.5, heightInches: 2.5 };
+export const WRISTBAND_SIZES: WristbandSize[] = [ADULT_WRISTBAND_SIZE, YOUTH_WRISTBAND_SIZE];
+
+function createInchesSchema(minimum: number, maximum: number): z.ZodNumber {
+  const error = `Enter a number from ${minimum} to ${maximum}.`;
+  return z.number({ error }).min(minimum, error).max(maximum, error);
+}
+
+/** The largest insert fits both papers with its cut marks. */
+export const wristbandSizeSchema = z.object({
+  widthInches: createInchesSchema(1.5, 7),
+  heightInches: createInchesSchema(1, 5),
+});
+
 export const MAX_WRISTBAND_COPY_COUNT = 60;
 
 export const DEFAULT_PRINT_OPTIONS: PrintOptions = {
@@ -18,5 +27,5 @@ export const DEFAULT_PRINT_OPTIONS: PrintOptions = {
   hasSheetDiagrams: true,
   isScoutDefense: false,
   isBlackAndWhite: false,
-  wristband: { ...WRISTBAND_SIZES.adult, panelCount: 1, content: "calls", copyCount: 4 },
+  wristband: { ...ADULT_WRISTBAND_SIZE, panelCount: 1, content: "calls", copyCount: 4 },
 };

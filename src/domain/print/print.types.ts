@@ -44,9 +44,10 @@ export type Paper = "letter" | "a4";
 export type CardsPerPage = 1 | 2 | 4;
 export type PanelCount = 1 | 2 | 3;
 
-export type WristbandOptions = {
-  widthInches: number;
-  heightInches: number;
+/** The size of one panel. */
+export type WristbandSize = { widthInches: number; heightInches: number };
+
+export type WristbandOptions = WristbandSize & {
   panelCount: PanelCount;
   content: "calls" | "diagrams";
   copyCount: number;

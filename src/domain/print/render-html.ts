@@ -44,3 +44,9 @@ export function embedFonts(html: string, fonts: EmbeddedFont[]): string {
   );
   return html.replace("<style>", () => `<style>${fontFaces.join("")}`);
 }
+
+/** Names a PDF after its document, without the characters that a file system or URL reserves. */
+export function getPdfFileName({ title }: PrintDocument): string {
+  const name = title.replace(/[^\p{L}\p{N}_-]+/gu, " ").trim();
+  return `${name || "Chalkdeck"}.pdf`;
+}
