@@ -1,5 +1,6 @@
 /** Block geometry. Every function here takes a drawing whose play side is +x. */
 import { LINE_OF_SCRIMMAGE_PLAYER_Y, MARKER_RADIUS } from "@/src/constants/field.constants";
+import { isOnLine } from "@/src/domain/alignment/analyze-formation";
 import { clampValue, getDistance } from "@/src/domain/geometry/geometry.util";
 import {
   allowPoints,
@@ -9,7 +10,6 @@ import {
   type PathStage,
 } from "@/src/domain/plays/find-path";
 import { getObstacleCost, type PathObstacles } from "@/src/domain/plays/path-obstacles";
-import { isOnLine } from "@/src/domain/plays/player-positions";
 import { BLOCKS, type BlockId } from "@/src/domain/presets/blocks";
 import type { Point } from "@/src/types/card.types";
 import type { LinePoint } from "@/src/types/document.types";

@@ -61,3 +61,14 @@ export function createLine(request: LineRequest): ActionLine {
     presetKey: request.presetKey,
   };
 }
+
+/** Renames each line whose id an earlier line already has. */
+export function makeLineIdsUnique(lines: ActionLine[]): ActionLine[] {
+  const usedIds = new Set<string>();
+  return lines.map((line) => {
+    let { id } = line;
+    for (let suffix = 2; usedIds.has(id); suffix += 1) id = `${line.id}-${suffix}`;
+    usedIds.add(id);
+    return id === line.id ? line : { ...line, id };
+  });
+}

@@ -28,6 +28,15 @@ export function allowPoints(...points: LinePoint[]): PathStage {
   return { ...requirePoints(...points), isOptional: true };
 }
 
+/** Makes each option of `stage` cost `weight` for each yard between it and `x`. */
+export function preferX(stage: PathStage, x: number, weight: number): PathStage {
+  const options = stage.options.map(({ point }) => ({
+    point,
+    cost: Math.abs(point.x - x) * weight,
+  }));
+  return { ...stage, options };
+}
+
 /** The `count` grid positions at the depth of `preferred`, nearest first, that no marker covers. */
 export function listOpenings(preferred: Point, markers: Point[], count: number): Point[] {
   const centerX = snapToGrid(preferred.x);

@@ -1,4 +1,5 @@
-import { isInBackfield, isLineman, isOnLine } from "@/src/domain/plays/player-positions";
+import { isOffensiveLineman, isOnLine } from "@/src/domain/alignment/analyze-formation";
+import { isInBackfield } from "@/src/domain/plays/player-positions";
 import { BLOCKS, type BlockId } from "@/src/domain/presets/blocks";
 import { MOTIONS, type MotionId } from "@/src/domain/presets/motions";
 import { ROUTES, type RouteId } from "@/src/domain/presets/routes";
@@ -57,7 +58,7 @@ export function reversePresetKey(presetKey: string): string {
 }
 
 function isMotionAvailable(motionId: string, player: CardPlayer): boolean {
-  if (isLineman(player) || isOnLine(player)) return false;
+  if (isOffensiveLineman(player) || isOnLine(player)) return false;
   return (MENUS.motion[motionId]?.group === "back") === isInBackfield(player);
 }
 

@@ -1,8 +1,9 @@
+import { isOnLine } from "@/src/domain/alignment/analyze-formation";
 import { mirrorDrawing } from "@/src/domain/card/flip-card";
 import { mirrorPoint } from "@/src/domain/geometry/geometry.util";
 import { getBlockPath } from "@/src/domain/plays/block-path";
 import { findBlockTarget, findComboTarget } from "@/src/domain/plays/block-target";
-import { createLine, fitPointsToField } from "@/src/domain/plays/create-line";
+import { createLine, fitPointsToField, makeLineIdsUnique } from "@/src/domain/plays/create-line";
 import { parsePresetKey, type MenuChoice } from "@/src/domain/plays/menu-items";
 import { listLineSegments } from "@/src/domain/plays/path-obstacles";
 import {
@@ -10,7 +11,6 @@ import {
   getOppositeSide,
   getPointSide,
   getSideSign,
-  isOnLine,
   type SideSign,
 } from "@/src/domain/plays/player-positions";
 import { getMotionPath, getRoutePath } from "@/src/domain/plays/route-path";
@@ -122,7 +122,7 @@ function moveLineToStart(line: ActionLine, start: Point): ActionLine {
  */
 export function redrawLine(card: MenuCard, line: ActionLine): ActionLine {
   const player = card.players.find((candidate) => candidate.slotId === line.playerSlotId);
-  if (!player || line.purpose === "ballFlight") return line;
+  if (!player) return line;
   const menuLine = createMenuLine(card, player.slotId, line.presetKey ?? "");
   if (!menuLine) {
     return moveLineToStart(
@@ -149,11 +149,8 @@ export function setMenuLine<T extends MenuCard>(card: T, slotId: string, presetK
   if (!menuLine) return card;
   const keptLines = card.lines.filter(
     (line) =>
-      line.id !== menuLine.id &&
-      (line.playerSlotId !== slotId ||
-        line.kind !== menuLine.kind ||
-        line.purpose === "ballFlight"),
+      line.playerSlotId !== slotId || line.kind !== menuLine.kind || line.purpose === "ballFlight",
   );
-  const updatedCard = { ...card, lines: [...keptLines, menuLine] };
+  const updatedCard = { ...card, lines: makeLineIdsUnique([...keptLines, menuLine]) };
   return menuLine.kind === "motion" ? redrawLinesAfterMotion(updatedCard, slotId) : updatedCard;
 }

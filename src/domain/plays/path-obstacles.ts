@@ -31,8 +31,12 @@ function getRatioRange(start: number, end: number, minimum: number, maximum: num
   return first < second ? [first, second] : [second, first];
 }
 
-/** The length of `other` within LINE_CLEARANCE of `segment`: short for a crossing, long if parallel. */
-export function getOverlapLength(segment: Segment, other: Segment): number {
+/** The length of `other` within `clearance` of `segment`: short for a crossing, long if parallel. */
+export function getOverlapLength(
+  segment: Segment,
+  other: Segment,
+  clearance = LINE_CLEARANCE,
+): number {
   const { from, to } = segment;
   const length = getDistance(from, to);
   if (length === 0) return 0;
@@ -45,8 +49,8 @@ export function getOverlapLength(segment: Segment, other: Segment): number {
   const across = getRatioRange(
     startY * unitX - startX * unitY,
     endY * unitX - endX * unitY,
-    -LINE_CLEARANCE,
-    LINE_CLEARANCE,
+    -clearance,
+    clearance,
   );
   const along = getRatioRange(
     startX * unitX + startY * unitY,

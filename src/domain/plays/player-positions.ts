@@ -1,11 +1,11 @@
+import { isOnLine } from "@/src/domain/alignment/analyze-formation";
 import type { Point } from "@/src/types/card.types";
-import type { CardPlayer, Direction } from "@/src/types/document.types";
+import type { Direction } from "@/src/types/document.types";
 
 /** 1 is the offense's right and -1 its left. */
 export type SideSign = 1 | -1;
 
 const BACKFIELD_HALF_WIDTH = 4;
-const OFF_LINE_Y = -2;
 /** The widest split between two blockers of one line. */
 const MAX_LINE_SPLIT = 3;
 const TACKLE_X = 4;
@@ -24,16 +24,8 @@ export function getPointSide(point: Point, centerSide: SideSign): SideSign {
   return point.x > 0 ? 1 : -1;
 }
 
-export function isOnLine(point: Point): boolean {
-  return point.y > OFF_LINE_Y;
-}
-
 export function isInBackfield(point: Point): boolean {
   return !isOnLine(point) && Math.abs(point.x) <= BACKFIELD_HALF_WIDTH;
-}
-
-export function isLineman(player: CardPlayer): boolean {
-  return player.role === "center" || player.role === "guard" || player.role === "tackle";
 }
 
 /** The distance from the ball to the last attached blocker on `side`, wings included. */

@@ -3,10 +3,14 @@ import { MAX_LINE_X } from "@/src/domain/plays/create-line";
 import { allowPoints, findPath, listOpenings, requirePoints } from "@/src/domain/plays/find-path";
 import {
   getDistanceToSegment,
+  getOverlapLength,
   isClearOfMarkers,
+  listSegments,
   MARKER_CLEARANCE,
+  type Segment,
 } from "@/src/domain/plays/path-obstacles";
 import {
+  findLowestCost,
   getFormationEdge,
   isInBackfield,
   type SideSign,
@@ -33,6 +37,17 @@ const DETOUR_OFFSETS: Point[] = [
 ];
 /** How far outside the last blocker a back releases on a receiver's route. */
 const RELEASE_WIDTH = 2.3;
+/** Tried in order; +x is toward the receiver's sideline. */
+const ROUTE_SHIFTS: Point[] = [
+  { x: 0, y: 0 },
+  { x: -2, y: 0 },
+  { x: 2, y: 0 },
+  { x: 0, y: 1.5 },
+  { x: -2, y: 1.5 },
+];
+const ROUTE_CLEARANCE = 0.6;
+/** Two routes that stay within ROUTE_CLEARANCE for longer than this are on top of each other. */
+const MAX_CROSSING_LENGTH = 2.6;
 
 function planLeg(from: Point, to: LinePoint, { side, teammates }: PathContext): LinePoint[] {
   if (from.y > 0 && to.y > 0) return [to];
@@ -70,8 +85,8 @@ function placeWaypoints(route: RoutePreset, originX: number, side: SideSign): Li
   const width = Math.max(...route.waypoints.map((waypoint) => waypoint.outward));
   const availableWidth = Math.max(0, MAX_LINE_X - 0.5 - originX * side);
   const outwardScale = width > availableWidth ? availableWidth / width : 1;
-  return route.waypoints.map(({ outward, depth, isCorner }) => ({
-    x: originX + side * outward * (outward > 0 ? outwardScale : 1),
+  return route.waypoints.map(({ outward, depth, isCorner, isFromBall }) => ({
+    x: isFromBall ? side * outward : originX + side * outward * (outward > 0 ? outwardScale : 1),
     y: depth,
     isCorner,
   }));
@@ -89,11 +104,44 @@ function listBackWaypoints(routeId: RouteId, context: PathContext): LinePoint[] 
   return [release, ...placeWaypoints(route, releaseX, side)];
 }
 
-export function getRoutePath(routeId: RouteId, context: PathContext): LinePoint[] {
-  const waypoints = isInBackfield(context.start)
+function listWaypoints(routeId: RouteId, context: PathContext, shift: Point): LinePoint[] {
+  const { start, side } = context;
+  const shiftedStart = { x: start.x + shift.x * side, y: start.y };
+  const waypoints = isInBackfield(start)
     ? listBackWaypoints(routeId, context)
-    : placeWaypoints(ROUTES[routeId], context.start.x, context.side);
-  return connectWaypoints(waypoints, context);
+    : placeWaypoints(ROUTES[routeId], shiftedStart.x, side);
+  const hasStem = shift.x !== 0 && waypoints[0]?.x === shiftedStart.x;
+  const release = hasStem
+    ? [{ x: shiftedStart.x, y: Math.min(start.y + 1.5, 0.5), isCorner: false }]
+    : [];
+  return [...release, ...waypoints.map((point) => ({ ...point, y: point.y + shift.y }))];
+}
+
+function getTotalOverlap(points: Point[], otherSegments: Segment[]): number {
+  let overlap = 0;
+  for (const segment of listSegments(points)) {
+    for (const other of otherSegments) {
+      const length = getOverlapLength(segment, other, ROUTE_CLEARANCE);
+      if (length > MAX_CROSSING_LENGTH) overlap += length;
+    }
+  }
+  return overlap;
+}
+
+/** Shifts the route sideways or deeper where it would run along `otherSegments`. */
+export function getRoutePath(
+  routeId: RouteId,
+  context: PathContext,
+  otherSegments: Segment[] = [],
+): LinePoint[] {
+  const candidates: { points: LinePoint[]; overlap: number }[] = [];
+  for (const shift of ROUTE_SHIFTS) {
+    const points = connectWaypoints(listWaypoints(routeId, context, shift), context);
+    const overlap = getTotalOverlap(points, otherSegments);
+    if (overlap === 0) return points;
+    candidates.push({ points, overlap });
+  }
+  return findLowestCost(candidates, ({ overlap }) => overlap)!.points;
 }
 
 export function getMotionPath(motionId: MotionId, context: PathContext): LinePoint[] {

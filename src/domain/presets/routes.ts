@@ -6,6 +6,8 @@ export type RouteWaypoint = {
   /** Yards from the line of scrimmage, so that a break has the same depth from any alignment. */
   depth: number;
   isCorner?: false;
+  /** Measures `outward` from the ball, so that a crossing route crosses from any alignment. */
+  isFromBall?: true;
 };
 
 export type RoutePreset = { name: string; group: RouteGroup; waypoints: RouteWaypoint[] };
@@ -16,6 +18,10 @@ function breakAt(outward: number, depth: number): RouteWaypoint {
 
 function curveAt(outward: number, depth: number): RouteWaypoint {
   return { outward, depth, isCorner: false };
+}
+
+function crossTo(farSideWidth: number, depth: number): RouteWaypoint {
+  return { outward: -farSideWidth, depth, isFromBall: true };
 }
 
 function defineRoute(name: string, group: RouteGroup, ...waypoints: RouteWaypoint[]): RoutePreset {
@@ -32,13 +38,13 @@ export const ROUTES = {
   snag: defineRoute("Snag", "quick", breakAt(-5, 6), breakAt(-5.5, 4)),
   sit: defineRoute("Sit", "quick", breakAt(-1.5, 6), breakAt(-2.5, 4.5)),
   whip: defineRoute("Whip", "quick", breakAt(-3, 4), breakAt(3, 4)),
-  shallow: defineRoute("Shallow", "quick", curveAt(-2, 1.5), curveAt(-7, 3.3), breakAt(-22, 4)),
+  shallow: defineRoute("Shallow", "quick", curveAt(-2, 1.5), curveAt(-7, 3.3), crossTo(11, 4)),
   curl: defineRoute("Curl", "medium", breakAt(0, 12), breakAt(-1.5, 10)),
   comeback: defineRoute("Comeback", "medium", breakAt(0, 15), breakAt(2.5, 12)),
   out: defineRoute("Out", "medium", breakAt(0, 10), breakAt(6, 10)),
   dig: defineRoute("Dig", "medium", breakAt(0, 12), breakAt(-11, 12)),
   sail: defineRoute("Sail", "medium", curveAt(0, 7), curveAt(2, 10.5), breakAt(10, 13)),
-  over: defineRoute("Over", "medium", curveAt(-1, 4), curveAt(-7, 10.5), breakAt(-22, 17)),
+  over: defineRoute("Over", "medium", curveAt(-1, 4), curveAt(-7, 10.5), crossTo(13, 17)),
   go: defineRoute("Go", "deep", breakAt(0, 22)),
   seam: defineRoute("Seam", "deep", curveAt(0, 8), breakAt(-0.5, 20)),
   fade: defineRoute("Fade", "deep", curveAt(1.5, 3), curveAt(3.2, 10), breakAt(4, 20)),

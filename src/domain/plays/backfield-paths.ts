@@ -1,0 +1,117 @@
+/** The paths of ball carriers, fakes and quarterbacks, with the play side at +x. */
+import { LINE_OF_SCRIMMAGE_PLAYER_Y } from "@/src/constants/field.constants";
+import { DEFENSIVE_LINE_Y } from "@/src/domain/plays/block-path";
+import type { LineRole } from "@/src/domain/plays/create-line";
+import {
+  allowPoints,
+  findPath,
+  listOpenings,
+  preferX,
+  requirePoints,
+  type PathStage,
+} from "@/src/domain/plays/find-path";
+import { addLine, getObstacles, type PlaySketch } from "@/src/domain/plays/play-sketch";
+import type { Point } from "@/src/types/card.types";
+import type { ActionLine, CardPlayer, LinePoint } from "@/src/types/document.types";
+
+const LINEBACKER_Y = 5;
+const CARRY_END_Y = 8.5;
+/** A hole this wide is outside the tight end, so the carrier bends toward it in the backfield. */
+export const OUTSIDE_HOLE_X = 7;
+
+function curveThrough(points: LinePoint[]): LinePoint[] {
+  return points.map((point) => ({ ...point, isCorner: false }));
+}
+
+/** Draws a smooth line from `start` through `stages`, away from markers and earlier lines. */
+export function addCurve(
+  sketch: PlaySketch,
+  player: CardPlayer,
+  role: LineRole,
+  stages: PathStage[],
+  start: Point = player,
+): ActionLine {
+  const points = findPath(start, stages, getObstacles(sketch, player));
+  return addLine(sketch, player, role, curveThrough(points));
+}
+
+/** Optional first steps that take a back in front of, behind or beside the other backs. */
+export function listFirstSteps(start: Point, targetX: number): PathStage {
+  const direction = targetX >= start.x ? 1 : -1;
+  const steps = [
+    { x: start.x + direction * 1.6, y: start.y + 1.4 },
+    { x: start.x + direction * 1.5, y: start.y + 2.4 },
+    { x: start.x + direction * 2, y: start.y - 1.3 },
+    { x: start.x + direction * 2.5, y: start.y + 0.2 },
+  ];
+  return allowPoints(...steps);
+}
+
+/** From the backfield through the hole to past the linebackers. */
+export function listCarryStages(sketch: PlaySketch, start: Point, holeX: number): PathStage[] {
+  const markers = [...sketch.offense, ...sketch.defenders];
+  const listRow = (y: number, count: number, weight: number): PathStage =>
+    preferX(requirePoints(...listOpenings({ x: holeX, y }, markers, count)), holeX, weight);
+  const isOutside = holeX >= OUTSIDE_HOLE_X;
+  const bendY = Math.min(-3.8, Math.max(start.y + 1.5, -5));
+  const approach = isOutside
+    ? requirePoints({ x: holeX - 3, y: bendY }, { x: holeX - 2.5, y: bendY - 1 })
+    : allowPoints(...listOpenings({ x: holeX, y: -3 }, markers, 4).filter(({ y }) => y > start.y));
+  return [
+    listFirstSteps(start, holeX),
+    approach,
+    listRow(LINE_OF_SCRIMMAGE_PLAYER_Y, 3, 1.5),
+    listRow(DEFENSIVE_LINE_Y, 4, 0.6),
+    { ...listRow(LINEBACKER_Y, 4, 0), isOptional: true },
+    listRow(CARRY_END_Y, 5, 0.2),
+  ];
+}
+
+/** A fake that ends behind the line at `holeX`, or just outside the line for a wide one. */
+export function addRunFake(sketch: PlaySketch, back: CardPlayer, holeX: number): void {
+  const y = Math.abs(holeX) >= OUTSIDE_HOLE_X ? -3.8 : -2.6;
+  const ends = [0, 1, -1].map((offset) => ({ x: holeX + offset, y }));
+  const stages = [
+    listFirstSteps(back, holeX),
+    preferX(requirePoints(...ends, { x: holeX, y: y - 1.2 }), holeX, 1),
+  ];
+  addCurve(sketch, back, "fake", stages);
+}
+
+/** A fake around the end on `side`, behind the backs who are in the way. */
+export function addFakeAway(sketch: PlaySketch, player: CardPlayer, side: number): void {
+  const x = side * Math.max(0, player.x * side);
+  const depths = [-1.7, -1.2, -2.8, 0].map((depth) => Math.min(player.y, -3.5) + depth);
+  addCurve(sketch, player, "fake", [
+    allowPoints({ x: player.x + side * 1.3, y: player.y - 1.2 }),
+    requirePoints(...depths.map((y) => ({ x: x + side * 3.5, y }))),
+    requirePoints(...depths.map((y) => ({ x: x + side * 7.5, y: y + 0.8 }))),
+  ]);
+}
+
+export function addDropBack(sketch: PlaySketch, quarterback: CardPlayer): void {
+  const { x, y } = quarterback;
+  const depth = sketch.formation.quarterbackAlignment === "underCenter" ? 3 : 2.5;
+  const ends = [0, 1.7, -1.7].map((offset) => ({ x: x + offset, y: y - depth }));
+  const sidesteps = [1.3, -1.3].map((offset) => ({ x: x + offset, y: y - 1.4 }));
+  addCurve(sketch, quarterback, "footwork", [allowPoints(...sidesteps), requirePoints(...ends)]);
+}
+
+export function addBootleg(sketch: PlaySketch, quarterback: CardPlayer): void {
+  const { x, y } = quarterback;
+  const deepestY = Math.min(y - 1, ...sketch.formation.backs.map((back) => back.y)) - 1.6;
+  addCurve(sketch, quarterback, "route", [
+    requirePoints(
+      { x: x - 1.5, y: y - 1.8 },
+      { x: x + 1.4, y: y - 1.4 },
+      { x: x + 0.5, y: y - 1.8 },
+    ),
+    requirePoints({ x: x + 4, y: deepestY }),
+    requirePoints({ x: x + 10, y: -6 }),
+  ]);
+}
+
+/** The flight of the ball from the quarterback to `catchPoint`. */
+export function addThrow(sketch: PlaySketch, quarterback: CardPlayer, catchPoint: Point): void {
+  addLine(sketch, quarterback, "ballFlight", [quarterback, catchPoint]);
+}

@@ -1,0 +1,149 @@
+import { isOnLine } from "@/src/domain/alignment/analyze-formation";
+import {
+  addCurve,
+  addDropBack,
+  addFakeAway,
+  addThrow,
+  listCarryStages,
+  listFirstSteps,
+  OUTSIDE_HOLE_X,
+} from "@/src/domain/plays/backfield-paths";
+import { isFirstLevel } from "@/src/domain/plays/block-target";
+import { allowPoints, requirePoints, type PathStage } from "@/src/domain/plays/find-path";
+import type { BlockingPlan } from "@/src/domain/plays/key-blocks";
+import {
+  addBlock,
+  addLine,
+  addRoute,
+  listTeammates,
+  type BlockAssignment,
+  type PlaySketch,
+} from "@/src/domain/plays/play-sketch";
+import { getMotionPath } from "@/src/domain/plays/route-path";
+import { planRunBlocking } from "@/src/domain/plays/run-blocking";
+import { getRunRoles, type RunRoles } from "@/src/domain/plays/run-roles";
+import type { RunConcept } from "@/src/domain/presets/concepts/concept.types";
+import type { Point } from "@/src/types/card.types";
+import type { ActionLine, CardPlayer } from "@/src/types/document.types";
+
+function addJetMotion(sketch: PlaySketch, runner: CardPlayer): Point {
+  const teammates = listTeammates(sketch, runner);
+  const points = getMotionPath("jet", { start: runner, side: -1, teammates });
+  addLine(sketch, runner, "motion", points, { presetKey: "motion:jet" });
+  return points[points.length - 1]!;
+}
+
+/** Takes a wing behind the quarterback and the backs, to where he can catch a pitch. */
+function getWingLoop(sketch: PlaySketch, wing: CardPlayer): { stages: PathStage[]; end: Point } {
+  const backfield = sketch.offense.filter(({ x }) => Math.abs(x) < 3);
+  const end = { x: 0, y: Math.min(-4, ...backfield.map(({ y }) => y)) - 1.6 };
+  return { stages: [requirePoints({ x: wing.x * 0.55, y: end.y + 0.8 }), requirePoints(end)], end };
+}
+
+function addCarry(
+  sketch: PlaySketch,
+  concept: RunConcept,
+  carrier: CardPlayer,
+  holeX: number,
+): ActionLine {
+  if (concept.carrier === "jetRunner") {
+    const start = addJetMotion(sketch, carrier);
+    return addCurve(sketch, carrier, "carry", listCarryStages(sketch, start, holeX), start);
+  }
+  if (concept.carrier === "backsideWing") {
+    const { stages, end } = getWingLoop(sketch, carrier);
+    return addCurve(sketch, carrier, "carry", [...stages, ...listCarryStages(sketch, end, holeX)]);
+  }
+  const isQuarterbackDraw = concept.action === "draw" && carrier === sketch.formation.quarterback;
+  if (concept.action === "counter" || isQuarterbackDraw) {
+    const step = isQuarterbackDraw
+      ? { x: carrier.x + 1.2, y: carrier.y - 2 }
+      : { x: carrier.x - 1.9, y: carrier.y + 1 };
+    const stages = [requirePoints(step), ...listCarryStages(sketch, step, holeX)];
+    return addCurve(sketch, carrier, "carry", stages);
+  }
+  return addCurve(sketch, carrier, "carry", listCarryStages(sketch, carrier, holeX));
+}
+
+/** The quarterback attacks the last read, and the pitch man stays wider and deeper. */
+function addOption(sketch: PlaySketch, plan: BlockingPlan, roles: RunRoles): void {
+  const { quarterback, carrier, pitchMan } = roles;
+  const keyX = plan.readDefenders[plan.readDefenders.length - 1]?.x ?? 0;
+  const keepX = Math.max(keyX, sketch.formation.right.edgeX) + 2;
+  const pitchPoint = { x: keepX - 2.5, y: -3.7 };
+  addCurve(sketch, quarterback, quarterback === carrier ? "carry" : "fake", [
+    listFirstSteps(quarterback, keepX),
+    requirePoints(pitchPoint),
+    requirePoints({ x: keepX, y: -1 }),
+    requirePoints({ x: keepX + 0.5, y: 3 }, { x: keepX - 0.5, y: 3 }),
+  ]);
+  if (!pitchMan) return;
+  const isWing = !sketch.formation.backs.includes(pitchMan);
+  const catchPoint = { x: keepX + 1.5, y: -6 };
+  addCurve(sketch, pitchMan, "route", [
+    ...(isWing ? getWingLoop(sketch, pitchMan).stages : [listFirstSteps(pitchMan, keepX)]),
+    requirePoints({ x: keepX - 3, y: -7 }),
+    requirePoints(catchPoint),
+    requirePoints({ x: keepX + 5.5, y: -1 }, { x: keepX + 7, y: -3.5 }),
+  ]);
+  // The pitch starts on the quarterback's path, so it belongs to no player.
+  const pitch = addLine(sketch, quarterback, "ballFlight", [pitchPoint, catchPoint]);
+  delete pitch.playerSlotId;
+}
+
+function addZoneReadKeep(sketch: PlaySketch, plan: BlockingPlan, quarterback: CardPlayer): void {
+  const keepX = Math.min(plan.readDefenders[0]?.x ?? 0, sketch.formation.left.edgeX) - 2.5;
+  addCurve(sketch, quarterback, "fake", [
+    allowPoints({ x: quarterback.x - 2, y: quarterback.y - 1.4 }),
+    requirePoints({ x: keepX + 2.5, y: -5.2 }, { x: keepX + 2.5, y: -4 }),
+    requirePoints({ x: keepX, y: 0.5 }, { x: keepX - 1, y: 0.5 }),
+  ]);
+}
+
+function addQuarterbackAction(
+  sketch: PlaySketch,
+  concept: RunConcept,
+  plan: BlockingPlan,
+  { quarterback, passReceiver }: RunRoles,
+  carry: ActionLine,
+): void {
+  if (concept.passOption && passReceiver) {
+    const { points } = addRoute(sketch, passReceiver, concept.passOption.route, 1);
+    addThrow(sketch, quarterback, points[points.length - 2]!);
+  } else if (concept.action === "toss") {
+    const minimumX = plan.holeX >= OUTSIDE_HOLE_X ? 3 : -Infinity;
+    const catchPoint = carry.points.slice(1).find(({ x }) => x >= minimumX) ?? carry.points[1]!;
+    addThrow(sketch, quarterback, catchPoint);
+  } else if (concept.action === "zoneRead") {
+    addZoneReadKeep(sketch, plan, quarterback);
+  } else if (concept.action === "draw") {
+    addDropBack(sketch, quarterback);
+  } else {
+    addFakeAway(sketch, quarterback, -1);
+  }
+}
+
+function isShortBlock({ blocker, blockId, target }: BlockAssignment): boolean {
+  if (blockId === "combo" || blockId === "stalk") return true;
+  return isOnLine(blocker) && blockId !== "kick" && target !== undefined && isFirstLevel(target);
+}
+
+export function drawRun(sketch: PlaySketch, concept: RunConcept, quarterback: CardPlayer): void {
+  const roles = getRunRoles(sketch.formation, concept, quarterback);
+  const plan = planRunBlocking(sketch, concept, roles);
+  const { action } = concept;
+  // Lines with one possible path come first, so that the others find room around them.
+  const shortBlocks = plan.assignments.filter(isShortBlock);
+  const longBlocks = plan.assignments.filter((assignment) => !isShortBlock(assignment));
+  for (const assignment of [...shortBlocks, ...longBlocks])
+    addBlock(sketch, assignment, plan.holeX);
+  if (action !== "speedOption") {
+    const carry = addCarry(sketch, concept, roles.carrier, plan.holeX);
+    if (action !== "tripleOption" && roles.carrier !== quarterback) {
+      addQuarterbackAction(sketch, concept, plan, roles, carry);
+    }
+  }
+  if (action === "speedOption" || action === "tripleOption") addOption(sketch, plan, roles);
+  const fakeSide = concept.carrier === "shallowestBack" ? 1 : -1;
+  for (const back of roles.fakingBacks) addFakeAway(sketch, back, fakeSide);
+}

@@ -1,0 +1,141 @@
+/** Chooses the defenders of reads, pullers, lead backs and receivers, with the play side at +x. */
+import { isOnLine } from "@/src/domain/alignment/analyze-formation";
+import { getDistance } from "@/src/domain/geometry/geometry.util";
+import { isFirstLevel } from "@/src/domain/plays/block-target";
+import type { BlockAssignment, PlaySketch } from "@/src/domain/plays/play-sketch";
+import { findLowestCost } from "@/src/domain/plays/player-positions";
+import type { BlockId } from "@/src/domain/presets/blocks";
+import type { KeyBlock } from "@/src/domain/presets/concepts/concept.types";
+import type { Point } from "@/src/types/card.types";
+import type { CardPlayer } from "@/src/types/document.types";
+import { solveAssignment } from "@/src/utils/assignment.util";
+
+/** The blocks chosen so far, and the defenders whom nobody blocks or reads yet. */
+export type BlockingPlan = {
+  sketch: PlaySketch;
+  holeX: number;
+  assignments: BlockAssignment[];
+  readDefenders: CardPlayer[];
+  freeDefenders: CardPlayer[];
+};
+
+const BOX_MARGIN = 3;
+const BOX_DEPTH = 8;
+const MAX_FORCE_DISTANCE = 7;
+/** A trap takes the first lineman past the center's shade. */
+const MIN_TRAP_X = 1.5;
+
+export function createBlockingPlan(sketch: PlaySketch, holeX: number): BlockingPlan {
+  return { sketch, holeX, assignments: [], readDefenders: [], freeDefenders: sketch.defenders };
+}
+
+export function isInBox({ formation }: PlaySketch, defender: Point): boolean {
+  return (
+    defender.y <= BOX_DEPTH &&
+    defender.x <= formation.right.edgeX + BOX_MARGIN &&
+    defender.x >= formation.left.edgeX - BOX_MARGIN
+  );
+}
+
+/** The defenders on the line in the box, from the back side to the play side. */
+export function listDefensiveLine(sketch: PlaySketch): CardPlayer[] {
+  return sketch.defenders
+    .filter((defender) => isFirstLevel(defender) && isInBox(sketch, defender))
+    .sort((first, second) => first.x - second.x);
+}
+
+export function addAssignment(plan: BlockingPlan, assignment: BlockAssignment): void {
+  plan.assignments.push(assignment);
+  plan.freeDefenders = plan.freeDefenders.filter((defender) => defender !== assignment.target);
+}
+
+export function addRead(plan: BlockingPlan, defender: CardPlayer | undefined): void {
+  if (!defender) return;
+  plan.readDefenders.push(defender);
+  plan.freeDefenders = plan.freeDefenders.filter((other) => other !== defender);
+}
+
+/** The free defender off the line who is nearest `point`. */
+export function findSecondLevel(plan: BlockingPlan, point: Point): CardPlayer | undefined {
+  const candidates = plan.freeDefenders.filter((defender) => !isFirstLevel(defender));
+  return findLowestCost(candidates, (defender) => getDistance(defender, point));
+}
+
+/** The end man on the line, or the force defender when a tight end or wing can block the end down. */
+function findKickOutTarget(plan: BlockingPlan, blocker: CardPlayer): CardPlayer | undefined {
+  const { right } = plan.sketch.formation;
+  const end = listDefensiveLine(plan.sketch).pop();
+  const edgeX = right.attached.find(({ player }) => player !== blocker)?.player.x ?? right.tackleX;
+  if (end && end.x >= edgeX) return end;
+  const forcePoint = { x: edgeX + 3, y: 2 };
+  const force = findSecondLevel(plan, forcePoint);
+  const isForceNear =
+    force && force.x >= edgeX && getDistance(force, forcePoint) <= MAX_FORCE_DISTANCE;
+  return isForceNear ? force : end;
+}
+
+function findKeyTarget(
+  plan: BlockingPlan,
+  blocker: CardPlayer,
+  keyBlock: KeyBlock,
+): CardPlayer | undefined {
+  const { sketch, holeX } = plan;
+  switch (keyBlock) {
+    case "kickOut":
+      return findKickOutTarget(plan, blocker);
+    case "trap":
+      return listDefensiveLine(sketch).find((defender) => defender.x >= MIN_TRAP_X);
+    case "backsideEnd":
+      return listDefensiveLine(sketch)[0];
+    case "linebacker":
+      return findSecondLevel(plan, { x: holeX, y: 4 });
+    case "alley":
+      return findSecondLevel(plan, { x: sketch.formation.right.edgeX + 3, y: 5 });
+  }
+}
+
+function getKeyBlockId(blocker: CardPlayer, keyBlock: KeyBlock): BlockId {
+  if (keyBlock === "kickOut" || keyBlock === "trap") return "kick";
+  if (keyBlock === "backsideEnd") return "base";
+  if (isOnLine(blocker)) return "wrap";
+  return keyBlock === "alley" ? "arc" : "lead";
+}
+
+/** Leaves `blocker` without an assignment when his defender is absent or taken. */
+export function assignKeyBlock(plan: BlockingPlan, blocker: CardPlayer, keyBlock: KeyBlock): void {
+  const target = findKeyTarget(plan, blocker, keyBlock);
+  if (!target || !plan.freeDefenders.includes(target)) return;
+  addAssignment(plan, { blocker, blockId: getKeyBlockId(blocker, keyBlock), target });
+  // The carrier runs inside a kick-out, wherever that defender aligns.
+  if (keyBlock === "trap") plan.holeX = target.x - 1.5;
+  if (keyBlock === "kickOut") plan.holeX = Math.min(plan.holeX, target.x - 1.5);
+}
+
+/** Gives each of `blockers` his own defender among `candidates`, by the lowest total distance. */
+export function assignNearest(
+  plan: BlockingPlan,
+  blockers: CardPlayer[],
+  candidates: CardPlayer[],
+  blockId: BlockId,
+): void {
+  const unmatchedCost = 10_000;
+  const costs = blockers.map((blocker) => [
+    ...candidates.map(({ x, y }) => (x - blocker.x) ** 2 + 0.4 * (y - blocker.y) ** 2),
+    ...blockers.map(() => unmatchedCost),
+  ]);
+  solveAssignment(costs).forEach((column, row) => {
+    const target = candidates[column];
+    if (target) addAssignment(plan, { blocker: blockers[row]!, blockId, target });
+  });
+}
+
+/** Detached receivers take the defenders over them, and leave the inside linebackers to the line. */
+export function assignPerimeter(plan: BlockingPlan, receivers: CardPlayer[]): void {
+  const { left, right } = plan.sketch.formation;
+  const candidates = plan.freeDefenders.filter(
+    (defender) =>
+      !isInBox(plan.sketch, defender) ||
+      (!isFirstLevel(defender) && (defender.x > right.edgeX + 1 || defender.x < left.edgeX - 1)),
+  );
+  assignNearest(plan, receivers, candidates, "stalk");
+}

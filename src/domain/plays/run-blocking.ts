@@ -1,0 +1,63 @@
+import { OUTSIDE_HOLE_X } from "@/src/domain/plays/backfield-paths";
+import {
+  addRead,
+  assignKeyBlock,
+  assignPerimeter,
+  createBlockingPlan,
+  listDefensiveLine,
+  type BlockingPlan,
+} from "@/src/domain/plays/key-blocks";
+import { assignLineBlocks, assignSpareBlockers } from "@/src/domain/plays/line-blocks";
+import type { PlaySketch } from "@/src/domain/plays/play-sketch";
+import type { RunRoles } from "@/src/domain/plays/run-roles";
+import type { KeyBlock, RunConcept } from "@/src/domain/presets/concepts/concept.types";
+import type { CardPlayer } from "@/src/types/document.types";
+
+/** Blocks on linemen come first, because they move the hole that the others lead through. */
+const KEY_BLOCK_ORDER: KeyBlock[] = ["kickOut", "trap", "backsideEnd", "alley", "linebacker"];
+
+function addReads(plan: BlockingPlan, { action }: RunConcept): void {
+  const defensiveLine = listDefensiveLine(plan.sketch);
+  const { tackleX } = plan.sketch.formation.right;
+  if (action === "zoneRead") addRead(plan, defensiveLine[0]);
+  if (action === "speedOption") addRead(plan, defensiveLine[defensiveLine.length - 1]);
+  if (action === "tripleOption") {
+    // The first lineman on or outside the tackle is the dive key, and the next is the pitch key.
+    const keys = defensiveLine.filter((defender) => defender.x >= tackleX - 0.5);
+    keys.slice(0, 2).forEach((key) => addRead(plan, key));
+  }
+}
+
+/** A run around the end stays outside the last blocker and the last lineman, unless he is kicked out. */
+function getInitialHoleX(sketch: PlaySketch, concept: RunConcept): number {
+  if (concept.holeX < OUTSIDE_HOLE_X) return concept.holeX;
+  const endX = listDefensiveLine(sketch).pop()?.x ?? 0;
+  return Math.max(concept.holeX, sketch.formation.right.edgeX + 1.5, endX + 1.5);
+}
+
+/** Chooses every blocker's defender for `concept` against the defenders of `sketch`. */
+export function planRunBlocking(
+  sketch: PlaySketch,
+  concept: RunConcept,
+  roles: RunRoles,
+): BlockingPlan {
+  const { quarterback, carrier, pitchMan, passReceiver, keyBlockers, fakingBacks } = roles;
+  const { backs, left, right } = sketch.formation;
+  const ballHandlers = [quarterback, carrier, pitchMan, passReceiver, ...fakingBacks];
+  const blockers = sketch.offense.filter((player) => !ballHandlers.includes(player));
+  const isDetached = (player: CardPlayer): boolean =>
+    [...left.detached, ...right.detached].some((receiver) => receiver.player === player);
+
+  const plan = createBlockingPlan(sketch, getInitialHoleX(sketch, concept));
+  addReads(plan, concept);
+  assignPerimeter(plan, blockers.filter(isDetached));
+  for (const keyBlock of KEY_BLOCK_ORDER) {
+    for (const keyBlocker of keyBlockers) {
+      if (keyBlocker.keyBlock === keyBlock) assignKeyBlock(plan, keyBlocker.blocker, keyBlock);
+    }
+  }
+  const lineBlockers = blockers.filter((player) => !isDetached(player) && !backs.includes(player));
+  assignLineBlocks(plan, concept, lineBlockers);
+  assignSpareBlockers(plan, concept, blockers);
+  return plan;
+}

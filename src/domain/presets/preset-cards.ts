@@ -1,0 +1,132 @@
+import { createCard } from "@/src/domain/card/create-card";
+import {
+  getConcept,
+  listConcepts,
+  PLAY_TYPE_NAMES,
+  type AvailableConcept,
+  type PlayType,
+} from "@/src/domain/card/concepts";
+import { PRESET_CATALOG, type Catalog, type Formation } from "@/src/domain/catalog/catalog";
+import { PRESET_FRONTS } from "@/src/domain/presets/fronts";
+import type { PresetFront } from "@/src/domain/presets/fronts/front.types";
+import {
+  FEATURED_CALLS,
+  FORMATIONS_BY_DEFENSIVE_PERSONNEL,
+  FRONTS_BY_PERSONNEL,
+  GOAL_LINE_COVERAGE_IDS,
+  PRESET_COVERAGE_IDS,
+} from "@/src/domain/presets/preset-matchups";
+import { getPressure } from "@/src/domain/presets/pressures";
+import type { CardContent, CardRequest } from "@/src/types/card.types";
+
+/** A preset card before it is drawn. `buildPresetCard` draws it. */
+export type PresetCard = { id: string; request: CardRequest; playType: PlayType };
+
+const BLOCKED_PLAY_TYPES: PlayType[] = ["run", "screen", "rpo"];
+
+let presetCards: PresetCard[] | undefined;
+
+/** An offensive preset has one front, so its id does not name it. */
+function getPresetId({ side, formationId, frontId, coverageId, conceptId }: CardRequest): string {
+  const parts = side === "defense" ? [frontId, conceptId ?? coverageId] : [formationId, conceptId];
+  return ["preset", ...parts].filter(Boolean).join("-");
+}
+
+function createPreset(request: CardRequest): PresetCard {
+  const playType = getConcept(request.conceptId)?.playType ?? "coverage";
+  const coverageId = getPressure(request.conceptId)?.coverageId;
+  return {
+    id: getPresetId(request),
+    request: { ...request, ...(coverageId && { coverageId }) },
+    playType,
+  };
+}
+
+function getInTurn(items: string[] | undefined, index: number): string | undefined {
+  return items?.[index % items.length];
+}
+
+function listFormationPresets(formation: Formation): PresetCard[] {
+  const formationId = formation.id;
+  const concepts = listConcepts({ side: "offense", formationId }, PRESET_CATALOG);
+  return concepts.map(({ id: conceptId, playType, playDirections }: AvailableConcept, index) => {
+    const featuredCall = FEATURED_CALLS.find(
+      (call) => call.formationId === formationId && call.conceptId === conceptId,
+    );
+    const frontId =
+      featuredCall?.frontId ?? getInTurn(FRONTS_BY_PERSONNEL[formation.personnelId], index);
+    return createPreset({
+      side: "offense",
+      formationId,
+      conceptId,
+      ...(BLOCKED_PLAY_TYPES.includes(playType) && { frontId }),
+      ...(playDirections[0] && { playDirection: playDirections[0] }),
+    });
+  });
+}
+
+function listFrontPresets(front: PresetFront): PresetCard[] {
+  const formationIds = FORMATIONS_BY_DEFENSIVE_PERSONNEL[front.personnelId];
+  const base = { side: "defense", frontId: front.id } as const;
+  const coverages = (front.isGoalLine ? GOAL_LINE_COVERAGE_IDS : PRESET_COVERAGE_IDS).map(
+    (coverageId, index) =>
+      createPreset({ ...base, formationId: getInTurn(formationIds, index), coverageId }),
+  );
+  const request = { ...base, formationId: getInTurn(formationIds, 0) };
+  const pressures = listConcepts(request, PRESET_CATALOG).map(({ id }) =>
+    createPreset({ ...request, conceptId: id }),
+  );
+  return [...coverages, ...pressures];
+}
+
+/** Takes one card from each group in turn, each group from a different start, so that neighbors differ. */
+function interleaveGroups(groups: PresetCard[][]): PresetCard[] {
+  const rowCount = Math.max(...groups.map((group) => group.length));
+  const presets: PresetCard[] = [];
+  for (let row = 0; row < rowCount; row += 1) {
+    groups.forEach((group, groupIndex) => {
+      if (row < group.length) presets.push(group[(row + groupIndex * 7) % group.length]!);
+    });
+  }
+  return presets;
+}
+
+function createPresetCards(): PresetCard[] {
+  const specialTeams = listConcepts({ side: "special" }, PRESET_CATALOG).map(({ id }) =>
+    createPreset({ side: "special", conceptId: id }),
+  );
+  const presets = [
+    ...interleaveGroups(PRESET_CATALOG.formations.map(listFormationPresets)),
+    ...interleaveGroups(PRESET_FRONTS.map(listFrontPresets)),
+    ...specialTeams,
+  ];
+  const featuredIds = FEATURED_CALLS.map(getPresetId);
+  const featured = featuredIds.flatMap((id) => presets.find((preset) => preset.id === id) ?? []);
+  return [...featured, ...presets.filter((preset) => !featured.includes(preset))];
+}
+
+/** Every preset card in browsing order. The list is made at the first call. */
+export function listPresetCards(): PresetCard[] {
+  presetCards ??= createPresetCards();
+  return presetCards;
+}
+
+export function getPresetCard(id: string): PresetCard | undefined {
+  return listPresetCards().find((preset) => preset.id === id);
+}
+
+/** The play type, and the personnel or special-teams unit in the team's terminology. */
+export function getPresetTags({ request, playType }: PresetCard, catalog: Catalog): string[] {
+  const item =
+    request.side === "defense"
+      ? catalog.getFront(request.frontId)
+      : catalog.getFormation(request.formationId);
+  const groupName =
+    getConcept(request.conceptId)?.unitName ??
+    catalog.getDisplayName("personnel", item?.personnelId);
+  return [PLAY_TYPE_NAMES[playType], groupName];
+}
+
+export function buildPresetCard(preset: PresetCard, catalog: Catalog): CardContent {
+  return { ...createCard(preset.request, catalog), tags: getPresetTags(preset, catalog) };
+}

@@ -1,0 +1,233 @@
+import {
+  createPath,
+  curveAt,
+  getSide,
+  getWidth,
+  pointAt,
+} from "@/src/domain/presets/special-teams/path-builders";
+import type {
+  SpecialTeamsPath,
+  SpecialTeamsPlay,
+} from "@/src/domain/presets/special-teams/special-teams.types";
+import {
+  HANDS,
+  KICK_RETURN,
+  KICKOFF,
+  ONSIDE,
+  PRO_KICKOFF,
+  PRO_RETURN,
+} from "@/src/domain/presets/special-teams/units";
+import type { Point } from "@/src/types/card.types";
+import type { PlayerSlot } from "@/src/types/document.types";
+
+type PathLister = SpecialTeamsPlay["listPaths"];
+
+const CONTAIN_WIDTH = 23;
+
+/** The lanes close halfway on the ball, inside the outermost pair, who keep contain. */
+function coverKick(target: Point, laneEndY: number, teeY = 0): PathLister {
+  return (player) => {
+    if (player.role === "kicker") return [createPath("ballFlight", pointAt(0, teeY), target)];
+    const convergence = getWidth(player) >= CONTAIN_WIDTH ? 0.3 : 0.42;
+    const endX = player.x + (target.x - player.x) * convergence;
+    return [createPath("route", curveAt(player.x, laneEndY * 0.4), pointAt(endX, laneEndY))];
+  };
+}
+
+/** The players within `reach` of the ball attack it, and the rest close behind them as safeties. */
+function recoverKick(target: Point, reach: number): PathLister {
+  return (player) => {
+    if (player.role === "kicker") return [createPath("ballFlight", pointAt(0, 0), target)];
+    const offset = player.x - target.x;
+    if (Math.abs(offset) > reach) {
+      const endX = player.x - Math.sign(offset) * 4;
+      return [createPath("route", curveAt(player.x, 2), pointAt(endX, 7.5))];
+    }
+    const isNearestBall = Math.abs(offset) <= 3;
+    return isNearestBall
+      ? [createPath("route", pointAt(target.x + offset * 0.8, target.y - 1.5))]
+      : [
+          createPath(
+            "block",
+            curveAt(player.x, 4),
+            pointAt(target.x + offset * 0.8, target.y + 1.5),
+          ),
+        ];
+  };
+}
+
+/** The front line drops by `dropDepth`, then turns back to block; the backs lead the returner. */
+function blockForReturn(player: PlayerSlot, laneX: number, dropDepth: number): SpecialTeamsPath {
+  const away = Math.sign(player.x - laneX) || -1;
+  const setX = player.x + (laneX - player.x) * 0.3 + (player.x === laneX ? -2.5 : 0);
+  if (player.y > 12) return createPath("block", pointAt(setX + away, player.y - 3));
+  const setY = player.y + dropDepth;
+  return createPath("block", pointAt(setX, setY), pointAt(setX + away * 2.2, setY - dropDepth / 2));
+}
+
+function returnMiddle(dropDepth: number, endY: number): PathLister {
+  return (player) => {
+    if (player.role !== "returner") return [blockForReturn(player, 0, dropDepth)];
+    return player.x > 0
+      ? [
+          createPath(
+            "carry",
+            curveAt(2.8, player.y - 5),
+            curveAt(1.8, player.y - 12),
+            pointAt(2.2, endY),
+          ),
+        ]
+      : [createPath("block", curveAt(-3, player.y - 5), pointAt(-1.5, player.y - 12))];
+  };
+}
+
+/** Everyone walls the coverage off to the inside, and the widest player kicks out the contain. */
+function blockForSideline(player: PlayerSlot, dropDepth: number): SpecialTeamsPath {
+  if (player.x >= 20) {
+    return createPath(
+      "block",
+      pointAt(player.x + 1.5, player.y + dropDepth * 0.6),
+      pointAt(25, player.y + 1),
+    );
+  }
+  if (player.y > 12)
+    return createPath(
+      "block",
+      curveAt(player.x + 2.5, player.y - 1.5),
+      pointAt(player.x + 1.5, player.y - 4),
+    );
+  const setX = Math.min(player.x + 5, 16);
+  const setY = player.y + dropDepth;
+  return createPath("block", pointAt(setX, setY), pointAt(setX - 0.5, setY - dropDepth * 0.7));
+}
+
+function returnSideline(dropDepth: number, endY: number): PathLister {
+  return (player) => {
+    if (player.role !== "returner") return [blockForSideline(player, dropDepth)];
+    return player.x > 0
+      ? [
+          createPath(
+            "carry",
+            curveAt(17, player.y - 6),
+            curveAt(20, player.y - 14),
+            pointAt(18, endY),
+          ),
+        ]
+      : [createPath("block", curveAt(4, player.y - 4), pointAt(13, player.y - 10))];
+  };
+}
+
+function returnReverse(player: PlayerSlot): SpecialTeamsPath[] {
+  if (player.role !== "returner") return [blockForSideline(player, 6)];
+  return player.x < 0
+    ? [createPath("carry", curveAt(0, 32.5), curveAt(15, 28), curveAt(20, 20), pointAt(18, 7))]
+    : [createPath("fake", curveAt(0, 30.5), curveAt(-14, 27.5), pointAt(-20, 22))];
+}
+
+function fieldOnsideKick(player: PlayerSlot): SpecialTeamsPath[] {
+  if (player.role === "returner") return [createPath("drop", pointAt(5, player.y - 6))];
+  return player.y <= 11
+    ? [createPath("block", pointAt(player.x, 5))]
+    : [
+        createPath(
+          "drop",
+          pointAt(player.x - getSide(player) * (getWidth(player) > 10 ? 2 : 0), 10.5),
+        ),
+      ];
+}
+
+export const KICKOFF_PLAYS: SpecialTeamsPlay[] = [
+  {
+    id: "kickoff-deep",
+    name: "Kickoff Deep",
+    unit: KICKOFF,
+    listPaths: coverKick(pointAt(0, 35), 28),
+  },
+  {
+    id: "kickoff-corner",
+    name: "Kickoff Corner",
+    unit: KICKOFF,
+    isOneSided: true,
+    listPaths: coverKick(pointAt(20, 35), 27),
+  },
+  {
+    id: "kickoff-sky",
+    name: "Kickoff Sky",
+    unit: KICKOFF,
+    isOneSided: true,
+    listPaths: coverKick(pointAt(18, 24), 18),
+  },
+  {
+    id: "kickoff-squib",
+    name: "Kickoff Squib",
+    unit: KICKOFF,
+    isOneSided: true,
+    listPaths: coverKick(pointAt(6, 26), 21),
+  },
+  {
+    id: "kickoff-surprise-onside",
+    name: "Kickoff Surprise Onside",
+    unit: KICKOFF,
+    listPaths: recoverKick(pointAt(0, 11), 13),
+  },
+  {
+    id: "onside-high-hop",
+    name: "Onside High Hop",
+    unit: ONSIDE,
+    isOneSided: true,
+    listPaths: recoverKick(pointAt(17, 11), 11),
+  },
+  {
+    id: "onside-drag",
+    name: "Onside Drag",
+    unit: ONSIDE,
+    listPaths: recoverKick(pointAt(-12, 11), 11),
+  },
+  {
+    id: "pro-kickoff-middle",
+    name: "Pro Kickoff Middle",
+    unit: PRO_KICKOFF,
+    listPaths: coverKick(pointAt(0, 28), 21, -10),
+  },
+  {
+    id: "pro-kickoff-corner",
+    name: "Pro Kickoff Corner",
+    unit: PRO_KICKOFF,
+    isOneSided: true,
+    listPaths: coverKick(pointAt(18, 28), 21, -10),
+  },
+  {
+    id: "kick-return-middle",
+    name: "Kick Return Middle",
+    unit: KICK_RETURN,
+    listPaths: returnMiddle(5.5, 7),
+  },
+  {
+    id: "kick-return-sideline",
+    name: "Kick Return Sideline",
+    unit: KICK_RETURN,
+    isOneSided: true,
+    listPaths: returnSideline(6, 7),
+  },
+  {
+    id: "kick-return-reverse",
+    name: "Kick Return Reverse",
+    unit: KICK_RETURN,
+    isOneSided: true,
+    listPaths: returnReverse,
+  },
+  {
+    id: "pro-return-middle",
+    name: "Pro Return Middle",
+    unit: PRO_RETURN,
+    listPaths: returnMiddle(4.5, 2),
+  },
+  {
+    id: "pro-return-sideline",
+    name: "Pro Return Sideline",
+    unit: PRO_RETURN,
+    isOneSided: true,
+    listPaths: returnSideline(4.5, 2),
+  },
+  { id: "hands-team", name: "Hands Team", unit: HANDS, listPaths: fieldOnsideKick },
+];
