@@ -59,17 +59,17 @@ function applyZoneCoverage(
   formation: FormationAnalysis,
   defenders: Defender[],
   coverage: CoverageDefinition,
-  keepsEndsOnLine: boolean,
+  isPressure: boolean,
 ): void {
   const isBuzz = coverage.safeties.shell === "buzz";
   const buzzSafety = isBuzz ? findUnit(defenders, "strongSafety") : undefined;
   const candidates = defenders.filter(
-    (defender) => isUnassigned(defender) && defender.unit !== "rusher" && defender !== buzzSafety,
+    (defender) => isUnassigned(defender) && (isPressure || defender.unit !== "rusher") && defender !== buzzSafety,
   );
   const boxPlayers = walkOutToSlots(formation, candidates, isTwoHigh(coverage.safeties));
   centerLoneLinebacker(formation, defenders, boxPlayers);
   clearDownSafety(formation, defenders);
-  if (keepsEndsOnLine) {
+  if (!isPressure && !coverage.isThreeManRush) {
     for (const end of boxPlayers.filter(isDefensiveLineman)) end.isRushing = true;
   }
   const droppers = defenders.filter(isUnassigned);
@@ -120,7 +120,7 @@ export function applyCoverage(
   alignSecondary(formation, rotatedFront, coverage);
   if (pressure) alignSecondaryBlitz(formation, rotatedFront, pressure);
   if (coverage.underZones) {
-    applyZoneCoverage(formation, defenders, coverage, !pressure && !coverage.isThreeManRush);
+    applyZoneCoverage(formation, defenders, coverage, pressure !== undefined);
   } else {
     applyManCoverage(formation, defenders, coverage);
   }

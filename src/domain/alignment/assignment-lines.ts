@@ -1,5 +1,7 @@
+import { MAX_PLAYER_X } from "@/src/constants/field.constants";
 import type { FormationAnalysis } from "@/src/domain/alignment/analyze-formation";
 import {
+  DEFENSIVE_LINE_DEPTH,
   toCardDefender,
   type Assignment,
   type Defender,
@@ -7,13 +9,13 @@ import {
   type ZoneAssignment,
 } from "@/src/domain/alignment/defender";
 import { getSideAt } from "@/src/domain/alignment/landmarks";
-import { getRushPath } from "@/src/domain/alignment/rush-path";
+import { findClearestPath, getRushPath } from "@/src/domain/alignment/rush-path";
 import { getDistance } from "@/src/domain/geometry/geometry.util";
 import { CONTACT_DISTANCE } from "@/src/domain/plays/block-path";
 import { createLine } from "@/src/domain/plays/create-line";
 import { ZONES } from "@/src/domain/presets/zones";
 import type { CardDrawing, Point } from "@/src/types/card.types";
-import type { ActionLine, CardPlayer, PlayerSlot, Zone } from "@/src/types/document.types";
+import type { ActionLine, CardPlayer, LinePoint, PlayerSlot, Zone } from "@/src/types/document.types";
 
 export type AssignmentDrawing = { lines: ActionLine[]; zones: Zone[] };
 
@@ -23,6 +25,10 @@ export type DefenseContext = { formation: FormationAnalysis; players: readonly P
 export const MATCHED_MAN_KEY = "man:match";
 /** A shorter drop has no room for an arrowhead outside the marker. */
 const MIN_ARROW_LENGTH = 2;
+const ZONE_CLEARANCE = 2;
+const ZONE_SHIFTS = [0, 1, -1, 2, -2, 3, -3, 4, -4];
+/** Where a man line may bend, to either side, to pass a defender on the line. */
+const MAN_BEND_OFFSETS = [1.2, -1.2, 1.8, -1.8];
 
 /** The id of the line that a coverage or a pressure gives to `slotId`. */
 export function getCalledLineId(slotId: string): string {
@@ -35,18 +41,42 @@ export function getZoneId(slotId: string): string {
 
 /** The point `distance` yards from `to`, toward `from`. */
 function getPointBefore(from: Point, to: Point, distance: number): Point {
-  const ratio = Math.min(0.5, distance / (getDistance(from, to) || 1));
+  const ratio = Math.min(0.6, distance / (getDistance(from, to) || 1));
   return { x: to.x + (from.x - to.x) * ratio, y: to.y + (from.y - to.y) * ratio };
 }
 
-export function createZone(defender: CardPlayer, { side, zoneId }: ZoneAssignment): Zone {
-  const { label, offset, depth, width, height } = ZONES[zoneId];
+/** Shifts a zone a little if a marker would hide its label or the end of the drop. */
+function findZoneCenter(
+  players: readonly PlayerSlot[],
+  { side, zoneId }: ZoneAssignment,
+): Point {
+  const { offset, depth, width, height } = ZONES[zoneId];
+  const isClear = ({ x, y }: Point): boolean =>
+    Math.abs(x) + width / 2 <= MAX_PLAYER_X &&
+    players.every(
+      (player) =>
+        Math.abs(player.x - x) >= ZONE_CLEARANCE ||
+        player.y <= y - ZONE_CLEARANCE ||
+        player.y >= y + height / 4 + ZONE_CLEARANCE,
+    );
+  const getCenter = (shift: number): Point =>
+    offset === 0 ? { x: 0, y: depth + shift / 2 } : { x: side.sign * (offset + shift), y: depth };
+  return getCenter(ZONE_SHIFTS.find((shift) => isClear(getCenter(shift))) ?? 0);
+}
+
+export function createZone(
+  { players }: DefenseContext,
+  defender: CardPlayer,
+  assignment: ZoneAssignment,
+): Zone {
+  const { label, width, height } = ZONES[assignment.zoneId];
+  const center = findZoneCenter(players, assignment);
   return {
     id: getZoneId(defender.slotId),
     playerSlotId: defender.slotId,
     shape: "ellipse",
-    cx: offset === 0 ? 0 : side.sign * offset,
-    cy: depth,
+    cx: center.x,
+    cy: center.y,
     w: width,
     h: height,
     label,
@@ -65,14 +95,31 @@ export function createDropLine(
   return getDistance(defender, center) < MIN_ARROW_LENGTH ? { ...line, end: "none" } : line;
 }
 
+/** Bends around a teammate, who would otherwise seem to be the one who covers `target`. */
+function getManPath(context: DefenseContext, defender: CardPlayer, target: PlayerSlot): LinePoint[] {
+  const start = { x: defender.x, y: defender.y };
+  const directPath = [start, getPointBefore(start, target, CONTACT_DISTANCE)];
+  const teammates = context.players.filter((player) => player.y > 0 && player.slotId !== defender.slotId);
+  if (defender.y <= DEFENSIVE_LINE_DEPTH + 1) {
+    return directPath;
+  }
+  const ratio = (defender.y - DEFENSIVE_LINE_DEPTH) / (defender.y - target.y);
+  const crossingX = defender.x + (target.x - defender.x) * ratio;
+  const { sign } = getSideAt(context.formation, crossingX);
+  const bentPaths = MAN_BEND_OFFSETS.map((offset) => {
+    const bend = { x: crossingX + sign * offset, y: DEFENSIVE_LINE_DEPTH, isCorner: false };
+    return [start, bend, getPointBefore(bend, target, CONTACT_DISTANCE)];
+  });
+  return findClearestPath([directPath, ...bentPaths], teammates);
+}
+
 /** A `target` who is not among the context's players gets a line but is not named by it. */
 export function createManLine(
   context: DefenseContext,
   request: { id: string; defender: CardPlayer; target: PlayerSlot; presetKey: string },
 ): ActionLine {
   const { id, defender, target, presetKey } = request;
-  const start = { x: defender.x, y: defender.y };
-  const points = [start, getPointBefore(start, target, CONTACT_DISTANCE)];
+  const points = getManPath(context, defender, target);
   const line = createLine({ id, player: defender, role: "man", points, presetKey });
   return context.players.includes(target) ? { ...line, targetSlotId: target.slotId } : line;
 }
@@ -106,7 +153,7 @@ function drawAssignment(
 ): AssignmentDrawing {
   const id = getCalledLineId(defender.slotId);
   if (assignment.type === "zone") {
-    const zone = createZone(defender, assignment);
+    const zone = createZone(context, defender, assignment);
     const line = createDropLine(id, defender, zone, `zone:${assignment.zoneId}`);
     return { lines: [line], zones: [zone] };
   }

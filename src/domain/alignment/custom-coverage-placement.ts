@@ -1,6 +1,6 @@
 import { drawDefenders } from "@/src/domain/alignment/assignment-lines";
-import { isDefensiveLineman, toCardDefender, type Defender } from "@/src/domain/alignment/defender";
-import { redrawDefensiveLine } from "@/src/domain/alignment/defensive-assignments";
+import { isDefensiveLineman, toCardDefender, toCardOffensivePlayer, type Defender } from "@/src/domain/alignment/defender";
+import { isManLine, redrawDefensiveLine } from "@/src/domain/alignment/defensive-assignments";
 import { analyzeOpponent } from "@/src/domain/alignment/reference-formation";
 import { assignRushGaps } from "@/src/domain/alignment/rush-gaps";
 import { separateDefenders } from "@/src/domain/alignment/separate-defenders";
@@ -64,8 +64,7 @@ function reassign<Item extends { playerSlotId?: string }>(
 /** Follows the receivers of this card; a line never names a player who is not on it. */
 function followTarget(line: ActionLine, players: CardPlayer[]): ActionLine {
   const { targetSlotId, ...untargetedLine } = line;
-  if (line.kind !== "coverage" || !(targetSlotId || line.presetKey?.startsWith("man:")))
-    return line;
+  if (!isManLine(line)) return line;
   const hasTarget = players.some((player) => player.slotId === targetSlotId);
   return redrawDefensiveLine(line, players) ?? (hasTarget ? line : untargetedLine);
 }
@@ -97,9 +96,6 @@ export function placeCustomCoverage(request: CustomCoverageRequest): CardDrawing
   const drawing = storedPlayers
     ? { players: storedPlayers, lines: [], zones: [], ...coverage.assignments[key] }
     : placeDefaultAlignment(request);
-  const players = [
-    ...offense.map((player): CardPlayer => ({ ...player, shaded: "none", team: "offense" })),
-    ...drawing.players,
-  ];
+  const players = [...offense.map(toCardOffensivePlayer), ...drawing.players];
   return { ...drawing, lines: drawing.lines.map((line) => followTarget(line, players)) };
 }

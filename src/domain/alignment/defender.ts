@@ -75,3 +75,7 @@ export function toPlayerSlot(player: PlayerSlot): PlayerSlot {
 export function toCardDefender(player: PlayerSlot): CardPlayer {
   return { ...toPlayerSlot(player), shaded: "none", team: "defense" };
 }
+
+export function toCardOffensivePlayer(player: PlayerSlot): CardPlayer {
+  return { ...toPlayerSlot(player), shaded: "none", team: "offense" };
+}

@@ -18,6 +18,15 @@ import type { ActionLine, CardPlayer, PlayerSlot, Zone } from "@/src/types/docum
 const RUSH_KEY_PATTERN = /^(?:rush|stunt):(loop-)?(far-)?(\w+)$/;
 const RECEIVER_KEY_PATTERN = /^man:(\d)$/;
 
+/** Also true for a man line that was drawn without an offense, which names no receiver. */
+export function isManLine({ kind, targetSlotId, presetKey = "" }: ActionLine): boolean {
+  return kind === "coverage" && (targetSlotId !== undefined || presetKey.startsWith("man:"));
+}
+
+export function isAssignmentLine({ kind }: ActionLine): boolean {
+  return kind === "coverage" || kind === "blitz" || kind === "stunt";
+}
+
 export function parseZoneKey(presetKey: string): ZoneId | undefined {
   return (Object.keys(ZONES) as ZoneId[]).find((zoneId) => presetKey === `zone:${zoneId}`);
 }
@@ -64,7 +73,7 @@ function drawLineAgain(
   if (zoneId) {
     const zone =
       zones.find((candidate) => candidate.playerSlotId === defender.slotId) ??
-      createZone(defender, { type: "zone", side: lineSide, zoneId });
+      createZone(context, defender, { type: "zone", side: lineSide, zoneId });
     return createDropLine(id, defender, zone, presetKey);
   }
   const rush = parseRushKey(formation, side, presetKey);

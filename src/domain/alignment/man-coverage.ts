@@ -18,18 +18,21 @@ type Matching = { cost: number; defenderIndexes: number[] };
 /** Costs are in square yards of lateral distance. */
 const MISMATCH_COST = 100;
 const LINEMAN_COST = 60;
+const SAFETY_ON_BACK_COST = 80;
 /** Added for everyone but a safety, so that no safety is left over while a linebacker covers. */
 const NON_SAFETY_COST = 3000;
 /** A defender who is farther than this from an attached receiver moves over him. */
 const MAX_ATTACHED_OFFSET = 4;
 
 function getMatchCost(defender: Defender, { player, receiver }: Target): number {
+  const isSafety = defender.role === "safety";
   const isMismatch = receiver?.alignment === "detached" && !isDefensiveBack(defender);
   return (
     (defender.x - player.x) ** 2 +
     (isMismatch ? MISMATCH_COST : 0) +
     (isDefensiveLineman(defender) ? LINEMAN_COST : 0) +
-    (defender.role === "safety" ? 0 : NON_SAFETY_COST)
+    (isSafety && !receiver ? SAFETY_ON_BACK_COST : 0) +
+    (isSafety ? 0 : NON_SAFETY_COST)
   );
 }
 

@@ -19,7 +19,7 @@ function isCallPlayable(formation: FormationAnalysis, { defender, path }: Pressu
   if (isBlitzer && defender.unit !== "under") return true;
   if (isBlitzer && isAtLineDepth(defender) && path.gap !== "edge") return false;
   const travel = Math.abs(defender.x - getGapX(formation, formation[path.side], path.gap));
-  return travel <= (isBlitzer ? MAX_BLITZER_TRAVEL : MAX_LINEMAN_TRAVEL);
+  return travel <= (isBlitzer || path.isLoop ? MAX_BLITZER_TRAVEL : MAX_LINEMAN_TRAVEL);
 }
 
 /**

@@ -6,7 +6,6 @@ import {
 } from "@/src/domain/alignment/defender";
 import { getGapX, getOutsideDistance } from "@/src/domain/alignment/landmarks";
 import { getObstacleCost, listSegments } from "@/src/domain/plays/path-obstacles";
-import { findLowestCost } from "@/src/domain/plays/player-positions";
 import type { Point } from "@/src/types/card.types";
 import type { LinePoint, PlayerSlot } from "@/src/types/document.types";
 
@@ -16,6 +15,8 @@ const GAP_EXIT_Y = -3.2;
 const LOOP_Y = 3.7;
 /** Lateral offsets from the gap at which a blitzer may pass through his own line. */
 const LANE_OFFSETS = [0, 0.7, -0.7, 1.2, -1.2, 1.7, -1.7];
+/** A detour that clears the markers by no more than this is not worth its bend. */
+const MIN_COST_SAVING = 3;
 const EDGE_BEND = { inward: 1.2, depth: 3 };
 
 function listGapPoints(formation: FormationAnalysis, { side, gap }: RushAssignment): LinePoint[] {
@@ -41,7 +42,9 @@ function listApproaches(start: PlayerSlot, gapX: number, rush: RushAssignment): 
       { ...lane, isCorner: false },
     ]);
   }
-  if (!isAtLineDepth(start)) return [[], ...lanes.map((lane) => [lane])];
+  if (!isAtLineDepth(start)) {
+ return [[], ...lanes.map((lane) => [{ ...lane, isCorner: gap !== "edge" }])];
+}
   // From inside, a rusher must clear the last blocker before he turns the corner.
   const isInsideEdge = gap === "edge" && getOutsideDistance(side, start.x, side.edgeX) < 0;
   const flatStep = { x: start.x + Math.sign(gapX - start.x), y: GAP_ENTRY_Y + 0.4 };
@@ -50,6 +53,21 @@ function listApproaches(start: PlayerSlot, gapX: number, rush: RushAssignment): 
     return [[corner], [flatStep, corner]];
   }
   return [[], [flatStep]];
+}
+
+/** The first of `paths` that misses all `markers`, or else the one that cuts through them least. */
+export function findClearestPath(paths: LinePoint[][], markers: Point[]): LinePoint[] {
+  const obstacles = { markers, segments: [] };
+  let clearest = { path: paths[0] ?? [], cost: Infinity };
+  for (const path of paths) {
+    const cost = listSegments(path).reduce(
+      (sum, segment) => sum + getObstacleCost(segment, obstacles),
+      0,
+    );
+    if (cost === 0) return path;
+    if (cost < clearest.cost - MIN_COST_SAVING) clearest = { path, cost };
+  }
+  return clearest.path;
 }
 
 /** The path from `rusher` through his gap that stays clearest of the other `players`. */
@@ -61,10 +79,7 @@ export function getRushPath(
 ): LinePoint[] {
   const start: Point = { x: rusher.x, y: rusher.y };
   const [entry, ...exit] = listGapPoints(formation, rush) as [LinePoint, ...LinePoint[]];
-  const obstacles = { markers: players.filter((player) => player !== rusher), segments: [] };
-  const getCost = (points: LinePoint[]): number =>
-    listSegments(points).reduce((sum, segment) => sum + getObstacleCost(segment, obstacles), 0);
   const paths = listApproaches(rusher, entry.x, rush).map((points) => [start, ...points, entry]);
-  const path = paths.find((points) => getCost(points) === 0) ?? findLowestCost(paths, getCost);
-  return [...(path ?? [start, entry]), ...exit];
+  const markers = players.filter((player) => player !== rusher);
+  return [...findClearestPath(paths, markers), ...exit];
 }

@@ -20,7 +20,7 @@ const HIGH_SAFETY_WIDTH = 7;
 const MAX_HIGH_SAFETY_WIDTH = 13;
 const MIDDLE_SAFETY_DEPTH = 13;
 const MIDDLE_SAFETY_SHIFT = 3;
-const BUZZ_DEPTH = 8;
+const BUZZ_DEPTH = 12;
 export const MAN_SAFETY_DEPTH = 7;
 
 /** Three or more receivers including a slot: the strong safety goes to their side. */
@@ -114,7 +114,7 @@ function alignSafeties(
     assignZone(freeSafety, otherSide, "middle-third");
   }
   if (rule.shell === "buzz") {
-    moveDefender(strongSafety, { x: getTechniqueX(formation, side, "5"), y: BUZZ_DEPTH });
+    moveDefender(strongSafety, { x: getTechniqueX(formation, side, "8"), y: BUZZ_DEPTH });
   } else if (!front.isSafetyDown) {
     moveDefender(strongSafety, getDownSafetyPosition(formation, side));
   }

@@ -11,6 +11,7 @@ import { getOutsideDistance, getSplitX } from "@/src/domain/alignment/landmarks"
 import { moveDefender } from "@/src/domain/alignment/secondary";
 import { getDistance } from "@/src/domain/geometry/geometry.util";
 import { findLowestCost } from "@/src/domain/plays/player-positions";
+import { DEFENSIVE_POSITIONS } from "@/src/domain/presets/defensive-positions";
 import type { PlayerSlot } from "@/src/types/document.types";
 
 /** A linebacker this far outside the tackle still counts as inside. */
@@ -31,7 +32,8 @@ function getApexX(side: FormationSide, slot: PlayerSlot): number {
 }
 
 function getWalkOutX(side: FormationSide, slot: PlayerSlot, defender: Defender): number {
-  return getSplitX(side) ?? (isDefensiveBack(defender) ? slot.x - side.sign : getApexX(side, slot));
+  const alignsOverSlot = isDefensiveBack(defender) || defender.slotId === DEFENSIVE_POSITIONS.rover.slotId;
+  return getSplitX(side) ?? (alignsOverSlot ? slot.x - side.sign : getApexX(side, slot));
 }
 
 /** The player of `available` who is farthest toward `side` and may leave the box. */
@@ -43,9 +45,11 @@ function chooseWalker(
   const getWidth = (player: Defender): number =>
     getOutsideDistance(side, player.x, formation.centerX);
   const insideCount = available.filter((player) => isInsideLinebacker(formation, player)).length;
-  const candidates = available.filter(
-    (player) => !player.isFixed && (insideCount > 1 || !isInsideLinebacker(formation, player)),
-  );
+  const candidates = available.filter((player) => {
+    // A rusher who drops stays on the line, from where he reaches only a lone slot on his side.
+    if (player.unit === "rusher") return side.slots.length === 1 && getWidth(player) > 0;
+    return !player.isFixed && (insideCount > 1 || !isInsideLinebacker(formation, player));
+  });
   const walker = findLowestCost(
     candidates.filter((player) => !isDefensiveLineman(player)),
     (player) => -getWidth(player),
@@ -87,6 +91,7 @@ export function walkOutToSlots(
   const keepsInsideLinebackers = isTwoHigh && formation.backs.length >= 2;
   let available = candidates;
   const walkOut = (walker: Defender, x: number): void => {
+    if (walker.unit === "rusher") return;
     if (keepsInsideLinebackers && isInsideLinebacker(formation, walker)) return;
     moveDefender(walker, { x, y: LINEBACKER_DEPTH });
     available = available.filter((candidate) => candidate !== walker);

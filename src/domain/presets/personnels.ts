@@ -18,6 +18,8 @@ export type OffensivePersonnel = Personnel & {
   wideReceivers: SkillLetter[];
 };
 
+export type DefensivePersonnel = Personnel & { linemanCount: number; linebackerCount: number };
+
 function defineOffense(
   runningBacks: SkillLetter[],
   tightEnds: SkillLetter[],
@@ -41,13 +43,15 @@ function defineDefense(
   linemen: string[],
   linebackers: string[],
   defensiveBacks: string[],
-): Personnel {
+): DefensivePersonnel {
   return {
     id: `personnel-${name.toLowerCase()}`,
     side: "defense",
     name,
     description: `${linemen.length} DL, ${linebackers.length} LB, ${defensiveBacks.length} DB`,
     positions: [...linemen, ...linebackers, ...defensiveBacks],
+linemanCount: linemen.length,
+linebackerCount: linebackers.length,
   };
 }
 
@@ -64,7 +68,7 @@ export const OFFENSIVE_PERSONNELS: OffensivePersonnel[] = [
   defineOffense(["R", "F", "H"], ["Y", "U"], []),
 ];
 
-export const DEFENSIVE_PERSONNELS: Personnel[] = [
+export const DEFENSIVE_PERSONNELS: DefensivePersonnel[] = [
   defineDefense("4-3", ["E", "T", "N", "E"], ["S", "M", "W"], ["C", "C", "SS", "FS"]),
   defineDefense("3-4", ["E", "N", "E"], ["S", "M", "W", "J"], ["C", "C", "SS", "FS"]),
   defineDefense("Nickel", ["E", "T", "N", "E"], ["M", "W"], ["C", "C", "NB", "SS", "FS"]),

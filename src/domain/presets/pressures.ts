@@ -151,7 +151,7 @@ const PRESSURE_DEFINITIONS: PressureDefinition[] = [
   {
     id: "double-tex",
     name: "Double TEX",
-    rushers: [{ ...STRONG_B, isLoop: true }, STRONG_EDGE, WEAK_EDGE, { ...WEAK_B, isLoop: true }],
+    rushers: [{ ...STRONG_A, isLoop: true }, STRONG_EDGE, WEAK_EDGE, { ...WEAK_A, isLoop: true }],
     blitzers: {},
     coverage: COVER_2_MAN,
   },

@@ -27,8 +27,8 @@ export const DEEP_ZONES = {
 };
 
 export const UNDER_ZONES = {
-  flat: defineZone("Flat", "FL", [20, 4], [12, 6]),
-  "curl-flat": defineZone("Curl-Flat", "CF", [16, 7], [14, 7]),
+  flat: defineZone("Flat", "FL", [21, 3], [10, 6]),
+  "curl-flat": defineZone("Curl-Flat", "CF", [15, 5], [13, 6]),
   "seam-flat": defineZone("Seam-Flat", "SF", [13, 8], [12, 7]),
   curl: defineZone("Curl", "CU", [10, 9], [9, 6]),
   hook: defineZone("Hook", "HK", [5, 9], [8, 6]),
