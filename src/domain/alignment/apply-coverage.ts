@@ -64,7 +64,10 @@ function applyZoneCoverage(
   const isBuzz = coverage.safeties.shell === "buzz";
   const buzzSafety = isBuzz ? findUnit(defenders, "strongSafety") : undefined;
   const candidates = defenders.filter(
-    (defender) => isUnassigned(defender) && (isPressure || defender.unit !== "rusher") && defender !== buzzSafety,
+    (defender) =>
+      isUnassigned(defender) &&
+      (isPressure || defender.unit !== "rusher") &&
+      defender !== buzzSafety,
   );
   const boxPlayers = walkOutToSlots(formation, candidates, isTwoHigh(coverage.safeties));
   centerLoneLinebacker(formation, defenders, boxPlayers);

@@ -15,7 +15,13 @@ import { CONTACT_DISTANCE } from "@/src/domain/plays/block-path";
 import { createLine } from "@/src/domain/plays/create-line";
 import { ZONES } from "@/src/domain/presets/zones";
 import type { CardDrawing, Point } from "@/src/types/card.types";
-import type { ActionLine, CardPlayer, LinePoint, PlayerSlot, Zone } from "@/src/types/document.types";
+import type {
+  ActionLine,
+  CardPlayer,
+  LinePoint,
+  PlayerSlot,
+  Zone,
+} from "@/src/types/document.types";
 
 export type AssignmentDrawing = { lines: ActionLine[]; zones: Zone[] };
 
@@ -46,10 +52,7 @@ function getPointBefore(from: Point, to: Point, distance: number): Point {
 }
 
 /** Shifts a zone a little if a marker would hide its label or the end of the drop. */
-function findZoneCenter(
-  players: readonly PlayerSlot[],
-  { side, zoneId }: ZoneAssignment,
-): Point {
+function findZoneCenter(players: readonly PlayerSlot[], { side, zoneId }: ZoneAssignment): Point {
   const { offset, depth, width, height } = ZONES[zoneId];
   const isClear = ({ x, y }: Point): boolean =>
     Math.abs(x) + width / 2 <= MAX_PLAYER_X &&
@@ -96,10 +99,16 @@ export function createDropLine(
 }
 
 /** Bends around a teammate, who would otherwise seem to be the one who covers `target`. */
-function getManPath(context: DefenseContext, defender: CardPlayer, target: PlayerSlot): LinePoint[] {
+function getManPath(
+  context: DefenseContext,
+  defender: CardPlayer,
+  target: PlayerSlot,
+): LinePoint[] {
   const start = { x: defender.x, y: defender.y };
   const directPath = [start, getPointBefore(start, target, CONTACT_DISTANCE)];
-  const teammates = context.players.filter((player) => player.y > 0 && player.slotId !== defender.slotId);
+  const teammates = context.players.filter(
+    (player) => player.y > 0 && player.slotId !== defender.slotId,
+  );
   if (defender.y <= DEFENSIVE_LINE_DEPTH + 1) {
     return directPath;
   }

@@ -1,5 +1,10 @@
 import { drawDefenders } from "@/src/domain/alignment/assignment-lines";
-import { isDefensiveLineman, toCardDefender, toCardOffensivePlayer, type Defender } from "@/src/domain/alignment/defender";
+import {
+  isDefensiveLineman,
+  toCardDefender,
+  toCardOffensivePlayer,
+  type Defender,
+} from "@/src/domain/alignment/defender";
 import { isManLine, redrawDefensiveLine } from "@/src/domain/alignment/defensive-assignments";
 import { analyzeOpponent } from "@/src/domain/alignment/reference-formation";
 import { assignRushGaps } from "@/src/domain/alignment/rush-gaps";

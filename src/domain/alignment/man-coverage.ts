@@ -9,11 +9,10 @@ import {
 import { MAN_LEVERAGE, MAN_SAFETY_DEPTH, moveDefender } from "@/src/domain/alignment/secondary";
 import { clampValue } from "@/src/domain/geometry/geometry.util";
 import type { PlayerSlot } from "@/src/types/document.types";
+import { solveAssignment } from "@/src/utils/assignment.util";
 
 /** A back has no `receiver`. */
 type Target = { player: PlayerSlot; receiver?: Receiver };
-
-type Matching = { cost: number; defenderIndexes: number[] };
 
 /** Costs are in square yards of lateral distance. */
 const MISMATCH_COST = 100;
@@ -34,21 +33,6 @@ function getMatchCost(defender: Defender, { player, receiver }: Target): number 
     (isSafety && !receiver ? SAFETY_ON_BACK_COST : 0) +
     (isSafety ? 0 : NON_SAFETY_COST)
   );
-}
-
-/** Exhaustive search; `costs[targetIndex][defenderIndex]` is at most 5 by 7 in practice. */
-function findCheapestMatching(costs: number[][], defenderIndexes: number[] = []): Matching {
-  const row = costs[defenderIndexes.length];
-  if (!row) return { cost: 0, defenderIndexes };
-  let cheapest: Matching = { cost: Infinity, defenderIndexes };
-  row.forEach((cost, defenderIndex) => {
-    if (defenderIndexes.includes(defenderIndex)) return;
-    const rest = findCheapestMatching(costs, [...defenderIndexes, defenderIndex]);
-    if (cost + rest.cost < cheapest.cost) {
-      cheapest = { cost: cost + rest.cost, defenderIndexes: rest.defenderIndexes };
-    }
-  });
-  return cheapest;
 }
 
 function alignOnTarget(formation: FormationAnalysis, defender: Defender, target: Target): void {
@@ -88,7 +72,7 @@ export function matchManCoverage(formation: FormationAnalysis, pool: Defender[])
   const openTargets = matchCorners(formation, pool);
   const defenders = pool.filter((defender) => !defender.assignment);
   const targets = openTargets.slice(0, defenders.length);
-  const { defenderIndexes } = findCheapestMatching(
+  const defenderIndexes = solveAssignment(
     targets.map((target) => defenders.map((defender) => getMatchCost(defender, target))),
   );
   targets.forEach((target, targetIndex) => {

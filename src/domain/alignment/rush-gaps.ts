@@ -1,6 +1,11 @@
 import type { FormationAnalysis, FormationSide } from "@/src/domain/alignment/analyze-formation";
 import { sortFromSide, type Defender, type RushAssignment } from "@/src/domain/alignment/defender";
-import { getGapX, getOtherSide, getOutsideDistance, getSideAt } from "@/src/domain/alignment/landmarks";
+import {
+  getGapX,
+  getOtherSide,
+  getOutsideDistance,
+  getSideAt,
+} from "@/src/domain/alignment/landmarks";
 import { GAPS } from "@/src/domain/presets/techniques";
 
 export type Lane = { assignment: RushAssignment; x: number };

@@ -43,8 +43,8 @@ function listApproaches(start: PlayerSlot, gapX: number, rush: RushAssignment): 
     ]);
   }
   if (!isAtLineDepth(start)) {
- return [[], ...lanes.map((lane) => [{ ...lane, isCorner: gap !== "edge" }])];
-}
+    return [[], ...lanes.map((lane) => [{ ...lane, isCorner: gap !== "edge" }])];
+  }
   // From inside, a rusher must clear the last blocker before he turns the corner.
   const isInsideEdge = gap === "edge" && getOutsideDistance(side, start.x, side.edgeX) < 0;
   const flatStep = { x: start.x + Math.sign(gapX - start.x), y: GAP_ENTRY_Y + 0.4 };

@@ -32,7 +32,8 @@ function getApexX(side: FormationSide, slot: PlayerSlot): number {
 }
 
 function getWalkOutX(side: FormationSide, slot: PlayerSlot, defender: Defender): number {
-  const alignsOverSlot = isDefensiveBack(defender) || defender.slotId === DEFENSIVE_POSITIONS.rover.slotId;
+  const alignsOverSlot =
+    isDefensiveBack(defender) || defender.slotId === DEFENSIVE_POSITIONS.rover.slotId;
   return getSplitX(side) ?? (alignsOverSlot ? slot.x - side.sign : getApexX(side, slot));
 }
 

@@ -1,3 +1,4 @@
+import { analyzeFormation } from "@/src/domain/alignment/analyze-formation";
 import { PRESET_COVERAGES } from "@/src/domain/presets/coverages";
 import type { PresetCoverage } from "@/src/domain/presets/coverages";
 import { PRESET_FORMATIONS } from "@/src/domain/presets/formations";
@@ -10,6 +11,8 @@ import type {
   CustomCoverage,
   CustomFormation,
   CustomFront,
+  Direction,
+  PlayerSlot,
   TermKind,
   TermOverride,
 } from "@/src/types/document.types";
@@ -62,6 +65,14 @@ export function isPresetCoverage(coverage: Coverage): coverage is PresetCoverage
   return !("kind" in coverage);
 }
 
+/** As in I Twins, the call of a formation with a lone tight end side names the receivers' side. */
+function getListedDirection(players: PlayerSlot[]): Direction {
+  const { left, right } = analyzeFormation(players);
+  const isRightClosed = right.tightEnd !== undefined && right.detached.length === 0;
+  const isLeftStronger = left.slots.length > 0 && left.receivers.length > right.receivers.length;
+  return isRightClosed && isLeftStronger ? "left" : "right";
+}
+
 function indexItems<Item extends NamedItem>(
   presets: readonly Item[],
   customs: readonly (Item & { deleted: boolean })[] = [],
@@ -81,7 +92,10 @@ export function createCatalog(documents: CatalogDocuments): Catalog {
     personnel: indexItems<Personnel>([...OFFENSIVE_PERSONNELS, ...DEFENSIVE_PERSONNELS]),
     formation: indexItems<Formation>(
       PRESET_FORMATIONS,
-      documents.formations.map((formation) => ({ ...formation, listedDirection: "right" })),
+      documents.formations.map((formation) => ({
+        ...formation,
+        listedDirection: getListedDirection(formation.players),
+      })),
     ),
     front: indexItems<Front>(PRESET_FRONTS, documents.fronts),
     coverage: indexItems<Coverage>(PRESET_COVERAGES, documents.coverages),

@@ -10,6 +10,7 @@ import type {
 import { transferCoverage } from "@/src/domain/customs/transfer-coverage";
 import { transferFront } from "@/src/domain/customs/transfer-front";
 import { MAX_ALIGNMENTS, MAX_DOCUMENT_BYTES } from "@/src/generated/limits.gen";
+import { countUtf8Bytes } from "@/src/utils/json.util";
 
 export type OwnAlignment = { key: string; formationId: string; frontId?: string };
 
@@ -21,13 +22,14 @@ function listAlignmentKeys(custom: CustomContent): string[] {
   return Object.keys(custom.kind === "front" ? custom.alignmentsByFormation : custom.alignments);
 }
 
-function getByteCount(value: unknown): number {
-  return new TextEncoder().encode(JSON.stringify(value)).length;
+function getJsonByteCount(value: unknown): number {
+  return countUtf8Bytes(JSON.stringify(value));
 }
 
 export function hasAlignmentRoom(custom: CustomContent): boolean {
   return (
-    listAlignmentKeys(custom).length <= MAX_ALIGNMENTS && getByteCount(custom) <= MAX_CONTENT_BYTES
+    listAlignmentKeys(custom).length <= MAX_ALIGNMENTS &&
+    getJsonByteCount(custom) <= MAX_CONTENT_BYTES
   );
 }
 
@@ -70,11 +72,11 @@ function deriveEntries<Value>(
   const storedKeys = new Set(listAlignmentKeys(custom));
   const missing = derivations.filter(({ key }) => !storedKeys.has(key));
   const entries: [string, Value][] = [];
-  let byteCount = getByteCount(custom);
+  let byteCount = getJsonByteCount(custom);
   for (const { key, derive } of missing.slice(0, MAX_ALIGNMENTS - storedKeys.size)) {
     const value = derive();
     // A coverage stores each key twice.
-    byteCount += getByteCount([key, key, value]);
+    byteCount += getJsonByteCount([key, key, value]);
     if (byteCount > MAX_CONTENT_BYTES) break;
     entries.push([key, value]);
   }

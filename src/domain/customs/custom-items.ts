@@ -31,7 +31,9 @@ export function findSaveProblem(kind: CustomKind, card: SourceCard): string | un
   if (card.side === "special") return `A special-teams card can't be saved as a ${kind}.`;
   const team = kind === "formation" ? "offense" : "defense";
   if (card.players.some((player) => player.team === team)) return undefined;
-  return kind === "formation" ? "Add a formation to this card first." : "Add a front to this card first.";
+  return kind === "formation"
+    ? "Add a formation to this card first."
+    : "Add a front to this card first.";
 }
 
 function countRole(players: PlayerSlot[], role: PlayerRole): number {
@@ -108,7 +110,10 @@ function getCoverageUpdate(coverage: CoverageContent, card: SourceCard): Partial
  * its alignment for the card's formation, or its default alignment if the card has no formation.
  * Throws a RangeError if the result would be too large to sync.
  */
-export function updateCustom<Custom extends CustomContent>(custom: Custom, card: SourceCard): Custom {
+export function updateCustom<Custom extends CustomContent>(
+  custom: Custom,
+  card: SourceCard,
+): Custom {
   if (custom.kind === "formation") return { ...custom, ...getFormationFields(card) };
   const update =
     custom.kind === "front" ? getFrontUpdate(custom, card) : getCoverageUpdate(custom, card);

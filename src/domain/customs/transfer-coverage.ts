@@ -1,5 +1,9 @@
 import { analyzeFormation } from "@/src/domain/alignment/analyze-formation";
-import { createManLine, MATCHED_MAN_KEY, type DefenseContext } from "@/src/domain/alignment/assignment-lines";
+import {
+  createManLine,
+  MATCHED_MAN_KEY,
+  type DefenseContext,
+} from "@/src/domain/alignment/assignment-lines";
 import {
   isCorner,
   sortFromSide,
@@ -9,10 +13,7 @@ import {
   type Defender,
 } from "@/src/domain/alignment/defender";
 import { MAX_DOWN_SAFETY_DEPTH } from "@/src/domain/alignment/drawn-front";
-import {
-  isManLine,
-  redrawDefensiveLine,
-} from "@/src/domain/alignment/defensive-assignments";
+import { isManLine, redrawDefensiveLine } from "@/src/domain/alignment/defensive-assignments";
 import { matchManCoverage } from "@/src/domain/alignment/man-coverage";
 import { analyzeOpponent } from "@/src/domain/alignment/reference-formation";
 import type { CardSides, DefenseDrawing } from "@/src/domain/customs/card-sides";
@@ -32,12 +33,18 @@ function isPassMirrored({ source, target }: Transfer): boolean {
 }
 
 /** Maps each under zone's former owner to its new one, so that no two drops cross. */
-function reorderUnderZones(transfer: Transfer, zones: Zone[], defenders: Defender[]): Map<string, string> {
+function reorderUnderZones(
+  transfer: Transfer,
+  zones: Zone[],
+  defenders: Defender[],
+): Map<string, string> {
   const { passStrong } = transfer.target;
   const underZones = zones
     .filter((zone) => zone.cy < MIN_DEEP_ZONE_DEPTH)
     .sort((first, second) => (second.cx - first.cx) * passStrong.sign);
-  const droppers = defenders.filter((player) => !isCorner(player) && player.y <= MAX_DOWN_SAFETY_DEPTH);
+  const droppers = defenders.filter(
+    (player) => !isCorner(player) && player.y <= MAX_DOWN_SAFETY_DEPTH,
+  );
   const formerOwners = [...new Set(underZones.map((zone) => zone.playerSlotId))].flatMap((slotId) =>
     droppers.filter((player) => player.slotId === slotId),
   );
@@ -62,7 +69,11 @@ function moveFreehandLine(line: ActionLine, owner: PlayerSlot): ActionLine {
   return { ...line, points: fitPointsToField(points) };
 }
 
-function redrawManLine(context: DefenseContext, line: ActionLine, defender: Defender): ActionLine[] {
+function redrawManLine(
+  context: DefenseContext,
+  line: ActionLine,
+  defender: Defender,
+): ActionLine[] {
   if (defender.assignment?.type !== "man") return [];
   const { points, targetSlotId } = createManLine(context, {
     id: line.id,
@@ -120,7 +131,11 @@ export function transferCoverage(card: CardSides, offense: PlayerSlot[]): Defens
     const { targetSlotId: _formerTarget, ...untargetedLine } = line;
     if (!owner) return [untargetedLine];
     if (isManLine(line)) {
-      return redrawManLine({ formation: transfer.target, players: [...offense, ...defenders] }, line, owner);
+      return redrawManLine(
+        { formation: transfer.target, players: [...offense, ...defenders] },
+        line,
+        owner,
+      );
     }
     return [redrawDefensiveLine(line, players, zones) ?? moveFreehandLine(untargetedLine, owner)];
   });

@@ -15,11 +15,7 @@ import {
   type Defender,
 } from "@/src/domain/alignment/defender";
 import { MAX_DOWN_SAFETY_DEPTH, readDrawnFront } from "@/src/domain/alignment/drawn-front";
-import {
-  getOutsideDistance,
-  getSideAt,
-  getTechniqueX,
-} from "@/src/domain/alignment/landmarks";
+import { getOutsideDistance, getSideAt, getTechniqueX } from "@/src/domain/alignment/landmarks";
 import { analyzeOpponent } from "@/src/domain/alignment/reference-formation";
 import {
   getCornerPosition,
@@ -104,7 +100,8 @@ export function mapDefenders(transfer: Transfer, players: PlayerSlot[]): Defende
   const isTwoHigh = hasTwoHigh(defenders);
   for (const defender of defenders) {
     if (defender.unit === "rusher") moveDefender(defender, mapBoxPosition(transfer, defender));
-    else if (defender.unit === "under") moveDefender(defender, mapUnderPosition(transfer, defender));
+    else if (defender.unit === "under")
+      moveDefender(defender, mapUnderPosition(transfer, defender));
     else if (isCorner(defender)) moveDefender(defender, mapCornerPosition(transfer, defender));
     else moveDefender(defender, mapSafetyPosition(transfer, defender, isTwoHigh));
   }

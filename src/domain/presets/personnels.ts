@@ -50,8 +50,8 @@ function defineDefense(
     name,
     description: `${linemen.length} DL, ${linebackers.length} LB, ${defensiveBacks.length} DB`,
     positions: [...linemen, ...linebackers, ...defensiveBacks],
-linemanCount: linemen.length,
-linebackerCount: linebackers.length,
+    linemanCount: linemen.length,
+    linebackerCount: linebackers.length,
   };
 }
 
