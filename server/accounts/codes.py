@@ -3,6 +3,7 @@
 import logging
 import secrets
 from datetime import timedelta
+from typing import Any
 
 from django.conf import settings
 from django.db import transaction
@@ -47,9 +48,10 @@ def send_code(email: str) -> None:
             "expires_at": expires_at,
         },
     )
+    # argsrepr keeps the address and the code out of the worker's log.
+    task_options: dict[str, Any] = {"expires": expires_at, "argsrepr": "(redacted)"}
     try:
-        # argsrepr keeps the address and the code out of the worker's log.
-        send_code_email.apply_async((email, code), expires=expires_at, argsrepr="(redacted)")
+        send_code_email.apply_async((email, code), **task_options)
     except (OperationalError, RedisError) as error:
         logger.error("Could not enqueue the sign-in email: %s", error)
         raise ServiceUnavailableError from error

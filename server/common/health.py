@@ -22,8 +22,10 @@ class HealthResponse(Schema):
 
 def get_database_status() -> DependencyStatus:
     # Django's own checkout would wait for the pool's full timeout. The pool pings on checkout.
+    pool = connection.pool  # type: ignore[attr-defined]
+    pool.open()
     try:
-        with connection.pool.connection(timeout=TIMEOUT_SECONDS):  # type: ignore[attr-defined]
+        with pool.connection(timeout=TIMEOUT_SECONDS):
             return "ok"
     except psycopg.Error:
         return "unavailable"
