@@ -1,4 +1,5 @@
 import { getOppositeDirection } from "@/src/domain/card/flip-card";
+import type { Point } from "@/src/types/card.types";
 import type { Direction, PlayerSlot } from "@/src/types/document.types";
 
 export type ReceiverAlignment = "tightEnd" | "wing" | "detached";
@@ -71,8 +72,8 @@ const MIN_ON_LINE_Y = -1.5;
 const DEEP_BACKFIELD_Y = -4.5;
 const SHOTGUN_Y = -4;
 
-export function isOnLine(player: PlayerSlot): boolean {
-  return player.y >= MIN_ON_LINE_Y;
+export function isOnLine(point: Point): boolean {
+  return point.y >= MIN_ON_LINE_Y;
 }
 
 export function isOffensiveLineman(player: PlayerSlot): boolean {
