@@ -1,0 +1,21 @@
+import type { ReactElement } from "react";
+
+import { SegmentedControl } from "@/component/SegmentedControl";
+import type { Direction } from "@/src/types/document.types";
+
+const DIRECTIONS = [
+  { value: "left", label: "Left" },
+  { value: "right", label: "Right" },
+] as const;
+
+type DirectionControlProps = { value?: Direction; onChange: (direction: Direction) => void };
+
+/** The strength call of a formation. */
+export function DirectionControl({
+  value = "right",
+  onChange,
+}: DirectionControlProps): ReactElement {
+  return (
+    <SegmentedControl label="Strength" options={DIRECTIONS} value={value} onChange={onChange} />
+  );
+}

@@ -1,0 +1,70 @@
+import { memo, useMemo, useState } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/component/AppText";
+import { EmptyState } from "@/component/EmptyState";
+import { PresetFilterBar } from "@/component/presets/PresetFilterBar";
+import { PresetTile } from "@/component/presets/PresetTile";
+import { TileGrid } from "@/component/TileGrid";
+import type { PresetFilters } from "@/src/domain/preset-filters/preset-facets";
+import type { PresetCard } from "@/src/domain/presets/preset-cards";
+import { searchPresetCards } from "@/src/domain/presets/preset-search";
+import { useCatalog } from "@/src/hooks/use-catalog";
+import { formatCount } from "@/src/utils/format.util";
+
+export type PresetCardGridProps = {
+  /** Pass a deferred value, so that drawing the results never delays a keystroke. */
+  query: string;
+  onChangeQuery: (query: string) => void;
+  /** Makes the tiles checkboxes. */
+  selectedIds?: ReadonlySet<string>;
+  onPressPreset: (preset: PresetCard) => void;
+};
+
+/** The filters and the thumbnails of the preset cards that match `query`. */
+export const PresetCardGrid = memo(function PresetCardGrid(props: PresetCardGridProps) {
+  const { query, onChangeQuery, selectedIds, onPressPreset } = props;
+  const catalog = useCatalog();
+  const [filters, setFilters] = useState<PresetFilters>({});
+  const presets = useMemo(
+    () => searchPresetCards({ ...filters, query }, catalog),
+    [filters, query, catalog],
+  );
+
+  function handleClear(): void {
+    setFilters({});
+    onChangeQuery("");
+  }
+
+  return (
+    <View className="flex-1">
+      <PresetFilterBar query={query} filters={filters} onChange={setFilters} />
+      {presets.length === 0 ? (
+        <EmptyState
+          icon="search"
+          title="No preset cards match"
+          message="Try fewer words or filters. You can search by formation, play, front or coverage."
+          action={{ label: "Show all presets", variant: "secondary", onPress: handleClear }}
+        />
+      ) : (
+        <TileGrid
+          items={presets}
+          resetKey={JSON.stringify([query, filters])}
+          getKey={(preset) => preset.id}
+          header={
+            <AppText aria-live="polite" variant="caption" tone="secondary" className="px-1 pb-1">
+              {formatCount(presets.length, "card")}
+            </AppText>
+          }
+          renderTile={(preset) => (
+            <PresetTile
+              preset={preset}
+              isSelected={selectedIds?.has(preset.id)}
+              onPress={onPressPreset}
+            />
+          )}
+        />
+      )}
+    </View>
+  );
+});
