@@ -1,5 +1,5 @@
 import { alignDefense } from "@/src/domain/alignment/align-defense";
-import { toCardOffensivePlayer } from "@/src/domain/alignment/defender";
+import { toCardPlayer } from "@/src/domain/card/card-player";
 import { PRESET_CATALOG } from "@/src/domain/catalog/catalog";
 import { getPressure } from "@/src/domain/presets/pressures";
 import type { CardDrawing } from "@/src/types/card.types";
@@ -8,7 +8,7 @@ import type { CardDrawing } from "@/src/types/card.types";
 export function getOffense(formationId: string, positions: Record<string, [number, number]> = {}) {
   return PRESET_CATALOG.getFormation(formationId)!.players.map((player) => {
     const [x, y] = positions[player.slotId] ?? [player.x, player.y];
-    return toCardOffensivePlayer({ ...player, x, y });
+    return toCardPlayer({ ...player, x, y }, "offense");
   });
 }
 
@@ -19,7 +19,9 @@ export function drawDefenseCard(
   callId?: string,
   catalog = PRESET_CATALOG,
 ) {
-  const offense = catalog.getFormation(formationId)!.players.map(toCardOffensivePlayer);
+  const offense = catalog
+    .getFormation(formationId)!
+    .players.map((player) => toCardPlayer(player, "offense"));
   const defense = alignDefense({
     offense,
     formationId,

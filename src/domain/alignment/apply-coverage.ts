@@ -1,7 +1,9 @@
 import type { FormationAnalysis, FormationSide } from "@/src/domain/alignment/analyze-formation";
 import {
   findUnit,
+  isAtLineDepth,
   isCorner,
+  isDefensiveBack,
   isDefensiveLineman,
   isUnassigned,
   type Defender,
@@ -21,25 +23,39 @@ import {
 } from "@/src/domain/alignment/secondary";
 import { separateDefenders } from "@/src/domain/alignment/separate-defenders";
 import { assignUnderZones } from "@/src/domain/alignment/under-zones";
-import { centerLoneLinebacker, walkOutToSlots } from "@/src/domain/alignment/walk-out";
+import {
+  centerLoneLinebacker,
+  MIN_OVERHANG_SPACING,
+  walkOutToSlots,
+} from "@/src/domain/alignment/walk-out";
 import { getDistance } from "@/src/domain/geometry/geometry.util";
 import type { CoverageDefinition } from "@/src/domain/presets/coverages";
+import { DEFENSIVE_POSITIONS } from "@/src/domain/presets/defensive-positions";
 import type { Pressure } from "@/src/domain/presets/pressures";
 
 const ALL_OUT_RUSHER_COUNT = 6;
 const MAX_GOAL_LINE_DEPTH = 5;
-const MIN_OVERHANG_SPACING = 2.5;
+const TIGHTENED_DEPTH = 4;
+
+function canRotate(safety: Defender): boolean {
+  return isDefensiveBack(safety) || safety.slotId === DEFENSIVE_POSITIONS.rover.slotId;
+}
 
 function chooseSafetySide(
   formation: FormationAnalysis,
   front: FrontAlignment,
+  { safeties }: CoverageDefinition,
   pressure: Pressure | undefined,
 ): FormationSide {
   // A safety who is part of the front leaves it only to blitz or to replace a corner.
   const isCalled =
     !front.isSafetyDown || pressure?.blitzers.safety || pressure?.blitzers.weakCorner;
   if (pressure?.safetySide && isCalled) return formation[pressure.safetySide];
-  return hasTrips(formation) ? formation.passStrong : front.safetySide;
+  // An inside linebacker who stays down keeps his side, and the linebackers slide instead.
+  const staysDown = safeties.shell === "oneHigh" || safeties.shell === "noDeep";
+  const safety = findUnit(front.defenders, "strongSafety");
+  const keepsSide = staysDown && safety !== undefined && !canRotate(safety);
+  return hasTrips(formation) && !keepsSide ? formation.passStrong : front.safetySide;
 }
 
 /** A down safety who would stand behind a teammate on the edge aligns inside him instead. */
@@ -52,6 +68,19 @@ export function clearDownSafety(formation: FormationAnalysis, defenders: Defende
   );
   if (isStacked && safety.x === getTechniqueX(formation, side, "8")) {
     moveDefender(safety, { x: getTechniqueX(formation, side, "5"), y: MAN_SAFETY_DEPTH });
+  }
+}
+
+/** An edge player without a man tightens to the box if a teammate now covers from his position. */
+function tightenSpareOverhangs(formation: FormationAnalysis, defenders: Defender[]): void {
+  const manDefenders = defenders.filter((defender) => defender.assignment?.type === "man");
+  for (const spare of defenders) {
+    const side = getSideAt(formation, spare.x);
+    const isOverhang = spare.x === getTechniqueX(formation, side, "8") && !isAtLineDepth(spare);
+    if (!isOverhang || manDefenders.includes(spare)) continue;
+    if (manDefenders.some((other) => getDistance(other, spare) < MIN_OVERHANG_SPACING)) {
+      moveDefender(spare, { x: getTechniqueX(formation, side, "6"), y: TIGHTENED_DEPTH });
+    }
   }
 }
 
@@ -69,7 +98,7 @@ function applyZoneCoverage(
       (isPressure || defender.unit !== "rusher") &&
       defender !== buzzSafety,
   );
-  const boxPlayers = walkOutToSlots(formation, candidates, isTwoHigh(coverage.safeties));
+  const boxPlayers = walkOutToSlots(formation, defenders, candidates, isTwoHigh(coverage.safeties));
   centerLoneLinebacker(formation, defenders, boxPlayers);
   clearDownSafety(formation, defenders);
   if (!isPressure && !coverage.isThreeManRush) {
@@ -102,6 +131,7 @@ function applyManCoverage(
     defenders,
     underPlayers.filter(({ unit }) => unit === "under" || unit === "strongSafety"),
   );
+  tightenSpareOverhangs(formation, defenders);
   clearDownSafety(formation, defenders);
   assignUnderZones(formation, defenders.filter(isUnassigned), ["hole"]);
 }
@@ -114,7 +144,7 @@ export function applyCoverage(
   pressure?: Pressure,
 ): void {
   const { defenders } = front;
-  const safetySide = chooseSafetySide(formation, front, pressure);
+  const safetySide = chooseSafetySide(formation, front, coverage, pressure);
   const isSafetyDown = front.isSafetyDown && safetySide === front.safetySide;
   const rotatedFront = { ...front, safetySide, isSafetyDown };
   const lastRusher = defenders.filter((defender) => defender.isRushing).pop();

@@ -1,4 +1,3 @@
-import { MAX_PLAYER_X } from "@/src/constants/field.constants";
 import type { FormationAnalysis } from "@/src/domain/alignment/analyze-formation";
 import {
   DEFENSIVE_LINE_DEPTH,
@@ -10,6 +9,7 @@ import {
 } from "@/src/domain/alignment/defender";
 import { getSideAt } from "@/src/domain/alignment/landmarks";
 import { findClearestPath, getRushPath } from "@/src/domain/alignment/rush-path";
+import { getZoneCenter } from "@/src/domain/alignment/zone-center";
 import { getDistance } from "@/src/domain/geometry/geometry.util";
 import { CONTACT_DISTANCE } from "@/src/domain/plays/block-path";
 import { createLine } from "@/src/domain/plays/create-line";
@@ -31,8 +31,6 @@ export type DefenseContext = { formation: FormationAnalysis; players: readonly P
 export const MATCHED_MAN_KEY = "man:match";
 /** A shorter drop has no room for an arrowhead outside the marker. */
 const MIN_ARROW_LENGTH = 2;
-const ZONE_CLEARANCE = 2;
-const ZONE_SHIFTS = [0, 1, -1, 2, -2, 3, -3, 4, -4];
 /** Where a man line may bend, to either side, to pass a defender on the line. */
 const MAN_BEND_OFFSETS = [1.2, -1.2, 1.8, -1.8];
 
@@ -51,29 +49,13 @@ function getPointBefore(from: Point, to: Point, distance: number): Point {
   return { x: to.x + (from.x - to.x) * ratio, y: to.y + (from.y - to.y) * ratio };
 }
 
-/** Shifts a zone a little if a marker would hide its label or the end of the drop. */
-function findZoneCenter(players: readonly PlayerSlot[], { side, zoneId }: ZoneAssignment): Point {
-  const { offset, depth, width, height } = ZONES[zoneId];
-  const isClear = ({ x, y }: Point): boolean =>
-    Math.abs(x) + width / 2 <= MAX_PLAYER_X &&
-    players.every(
-      (player) =>
-        Math.abs(player.x - x) >= ZONE_CLEARANCE ||
-        player.y <= y - ZONE_CLEARANCE ||
-        player.y >= y + height / 4 + ZONE_CLEARANCE,
-    );
-  const getCenter = (shift: number): Point =>
-    offset === 0 ? { x: 0, y: depth + shift / 2 } : { x: side.sign * (offset + shift), y: depth };
-  return getCenter(ZONE_SHIFTS.find((shift) => isClear(getCenter(shift))) ?? 0);
-}
-
 export function createZone(
-  { players }: DefenseContext,
+  { formation, players }: DefenseContext,
   defender: CardPlayer,
   assignment: ZoneAssignment,
 ): Zone {
   const { label, width, height } = ZONES[assignment.zoneId];
-  const center = findZoneCenter(players, assignment);
+  const center = getZoneCenter(formation, players, assignment);
   return {
     id: getZoneId(defender.slotId),
     playerSlotId: defender.slotId,

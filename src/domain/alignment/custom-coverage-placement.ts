@@ -1,14 +1,10 @@
 import { drawDefenders } from "@/src/domain/alignment/assignment-lines";
-import {
-  isDefensiveLineman,
-  toCardDefender,
-  toCardOffensivePlayer,
-  type Defender,
-} from "@/src/domain/alignment/defender";
+import { isDefensiveLineman, toCardDefender, type Defender } from "@/src/domain/alignment/defender";
 import { isManLine, redrawDefensiveLine } from "@/src/domain/alignment/defensive-assignments";
 import { analyzeOpponent } from "@/src/domain/alignment/reference-formation";
 import { assignRushGaps } from "@/src/domain/alignment/rush-gaps";
 import { separateDefenders } from "@/src/domain/alignment/separate-defenders";
+import { toCardPlayer } from "@/src/domain/card/card-player";
 import { getDistance } from "@/src/domain/geometry/geometry.util";
 import { findLowestCost } from "@/src/domain/plays/player-positions";
 import type { CardDrawing } from "@/src/types/card.types";
@@ -101,6 +97,6 @@ export function placeCustomCoverage(request: CustomCoverageRequest): CardDrawing
   const drawing = storedPlayers
     ? { players: storedPlayers, lines: [], zones: [], ...coverage.assignments[key] }
     : placeDefaultAlignment(request);
-  const players = [...offense.map(toCardOffensivePlayer), ...drawing.players];
+  const players = [...offense.map((player) => toCardPlayer(player, "offense")), ...drawing.players];
   return { ...drawing, lines: drawing.lines.map((line) => followTarget(line, players)) };
 }

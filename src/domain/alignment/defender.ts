@@ -1,4 +1,5 @@
 import type { FormationSide } from "@/src/domain/alignment/analyze-formation";
+import { toCardPlayer } from "@/src/domain/card/card-player";
 import type { Gap } from "@/src/domain/presets/techniques";
 import type { ZoneId } from "@/src/domain/presets/zones";
 import type { CardPlayer, PlayerSlot } from "@/src/types/document.types";
@@ -73,9 +74,5 @@ export function toPlayerSlot(player: PlayerSlot): PlayerSlot {
 }
 
 export function toCardDefender(player: PlayerSlot): CardPlayer {
-  return { ...toPlayerSlot(player), shaded: "none", team: "defense" };
-}
-
-export function toCardOffensivePlayer(player: PlayerSlot): CardPlayer {
-  return { ...toPlayerSlot(player), shaded: "none", team: "offense" };
+  return toCardPlayer(toPlayerSlot(player), "defense");
 }

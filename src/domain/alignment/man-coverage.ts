@@ -16,7 +16,7 @@ type Target = { player: PlayerSlot; receiver?: Receiver };
 
 /** Costs are in square yards of lateral distance. */
 const MISMATCH_COST = 100;
-const LINEMAN_COST = 60;
+const LINEMAN_COST = 150;
 const SAFETY_ON_BACK_COST = 80;
 /** Added for everyone but a safety, so that no safety is left over while a linebacker covers. */
 const NON_SAFETY_COST = 3000;

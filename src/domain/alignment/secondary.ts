@@ -20,7 +20,7 @@ const HIGH_SAFETY_WIDTH = 7;
 const MAX_HIGH_SAFETY_WIDTH = 13;
 const MIDDLE_SAFETY_DEPTH = 13;
 const MIDDLE_SAFETY_SHIFT = 3;
-const BUZZ_DEPTH = 12;
+const BUZZ_DEPTH = 10.5;
 export const MAN_SAFETY_DEPTH = 7;
 
 /** Three or more receivers including a slot: the strong safety goes to their side. */

@@ -11,13 +11,14 @@ import { getOutsideDistance, getSplitX } from "@/src/domain/alignment/landmarks"
 import { moveDefender } from "@/src/domain/alignment/secondary";
 import { getDistance } from "@/src/domain/geometry/geometry.util";
 import { findLowestCost } from "@/src/domain/plays/player-positions";
-import { DEFENSIVE_POSITIONS } from "@/src/domain/presets/defensive-positions";
 import type { PlayerSlot } from "@/src/types/document.types";
 
 /** A linebacker this far outside the tackle still counts as inside. */
 const INSIDE_MARGIN = 1;
 /** With this many inside linebackers, one walks out before an end leaves the line. */
 const SPARE_LINEBACKER_COUNT = 3;
+/** Two defenders on the edge who are closer than this cover the same ground. */
+export const MIN_OVERHANG_SPACING = 2.5;
 
 export function isInsideLinebacker(formation: FormationAnalysis, player: PlayerSlot): boolean {
   return (
@@ -31,10 +32,20 @@ function getApexX(side: FormationSide, slot: PlayerSlot): number {
   return (slot.x + side.edgeX) / 2;
 }
 
-function getWalkOutX(side: FormationSide, slot: PlayerSlot, defender: Defender): number {
-  const alignsOverSlot =
-    isDefensiveBack(defender) || defender.slotId === DEFENSIVE_POSITIONS.rover.slotId;
-  return getSplitX(side) ?? (alignsOverSlot ? slot.x - side.sign : getApexX(side, slot));
+/** A linebacker takes the apex, unless a rusher already stands there. */
+function getWalkOutX(
+  side: FormationSide,
+  slot: PlayerSlot,
+  walker: Defender,
+  rushers: Defender[],
+): number {
+  const apex = { x: getApexX(side, slot), y: LINEBACKER_DEPTH };
+  const isApexTaken = rushers.some((rusher) => getDistance(rusher, apex) < MIN_OVERHANG_SPACING);
+  return getSplitX(side) ?? (isDefensiveBack(walker) || isApexTaken ? slot.x - side.sign : apex.x);
+}
+
+function countInsideLinebackers(formation: FormationAnalysis, players: Defender[]): number {
+  return players.filter((player) => isInsideLinebacker(formation, player)).length;
 }
 
 /** The player of `available` who is farthest toward `side` and may leave the box. */
@@ -42,10 +53,11 @@ function chooseWalker(
   formation: FormationAnalysis,
   side: FormationSide,
   available: Defender[],
+  hasSpareLinebacker: boolean,
 ): Defender | undefined {
   const getWidth = (player: Defender): number =>
     getOutsideDistance(side, player.x, formation.centerX);
-  const insideCount = available.filter((player) => isInsideLinebacker(formation, player)).length;
+  const insideCount = countInsideLinebackers(formation, available);
   const candidates = available.filter((player) => {
     // A rusher who drops stays on the line, from where he reaches only a lone slot on his side.
     if (player.unit === "rusher") return side.slots.length === 1 && getWidth(player) > 0;
@@ -58,7 +70,7 @@ function chooseWalker(
   const isWalkerSpare =
     walker !== undefined &&
     getWidth(walker) >= 0 &&
-    (insideCount >= SPARE_LINEBACKER_COUNT || !isInsideLinebacker(formation, walker));
+    (hasSpareLinebacker || !isInsideLinebacker(formation, walker));
   if (isWalkerSpare) return walker;
   return candidates.find((player) => isDefensiveLineman(player) && getWidth(player) > 0) ?? walker;
 }
@@ -74,7 +86,9 @@ export function centerLoneLinebacker(
   if (!linebacker || others.length > 0 || linebacker.isFixed) return;
   const center = { x: formation.centerX, y: linebacker.y };
   const isOccupied = defenders.some(
-    (defender) => defender.isRushing && getDistance(defender, center) < MIN_PLAYER_DISTANCE,
+    (defender) =>
+      (defender.isRushing || defender.unit === "rusher") &&
+      getDistance(defender, center) < MIN_PLAYER_DISTANCE,
   );
   if (!isOccupied) moveDefender(linebacker, center);
 }
@@ -85,11 +99,15 @@ export function centerLoneLinebacker(
  */
 export function walkOutToSlots(
   formation: FormationAnalysis,
+  defenders: Defender[],
   candidates: Defender[],
   isTwoHigh: boolean,
 ): Defender[] {
   const { passStrong, passWeak } = formation;
   const keepsInsideLinebackers = isTwoHigh && formation.backs.length >= 2;
+  const hasSpareLinebacker =
+    countInsideLinebackers(formation, candidates) >= SPARE_LINEBACKER_COUNT;
+  const rushers = defenders.filter((defender) => defender.isRushing);
   let available = candidates;
   const walkOut = (walker: Defender, x: number): void => {
     if (walker.unit === "rusher") return;
@@ -99,11 +117,12 @@ export function walkOutToSlots(
   };
   for (const side of [passStrong, passWeak]) {
     const [slot] = side.slots;
-    const walker = slot && chooseWalker(formation, side, available);
-    if (slot && walker) walkOut(walker, getWalkOutX(side, slot.player, walker));
+    const walker = slot && chooseWalker(formation, side, available, hasSpareLinebacker);
+    if (slot && walker) walkOut(walker, getWalkOutX(side, slot.player, walker, rushers));
   }
   const innermostSlot = passStrong.slots.slice(1).pop();
-  const walker = innermostSlot && chooseWalker(formation, passStrong, available);
+  const walker =
+    innermostSlot && chooseWalker(formation, passStrong, available, hasSpareLinebacker);
   if (innermostSlot && walker) {
     const isOnWeakSide = getOutsideDistance(passWeak, walker.x, formation.centerX) > 0;
     if (isDefensiveBack(walker) || !isOnWeakSide) {

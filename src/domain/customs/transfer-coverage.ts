@@ -8,7 +8,6 @@ import {
   isCorner,
   sortFromSide,
   toCardDefender,
-  toCardOffensivePlayer,
   toPlayerSlot,
   type Defender,
 } from "@/src/domain/alignment/defender";
@@ -16,6 +15,7 @@ import { MAX_DOWN_SAFETY_DEPTH } from "@/src/domain/alignment/drawn-front";
 import { isManLine, redrawDefensiveLine } from "@/src/domain/alignment/defensive-assignments";
 import { matchManCoverage } from "@/src/domain/alignment/man-coverage";
 import { analyzeOpponent } from "@/src/domain/alignment/reference-formation";
+import { toCardPlayer } from "@/src/domain/card/card-player";
 import type { CardSides, DefenseDrawing } from "@/src/domain/customs/card-sides";
 import {
   adjustToReceivers,
@@ -124,7 +124,10 @@ export function transferCoverage(card: CardSides, offense: PlayerSlot[]): Defens
     return playerSlotId ? { ...item, playerSlotId } : item;
   };
   const zones = mappedZones.map(reassign);
-  const players = [...offense.map(toCardOffensivePlayer), ...defenders.map(toCardDefender)];
+  const players = [
+    ...offense.map((player) => toCardPlayer(player, "offense")),
+    ...defenders.map(toCardDefender),
+  ];
   const lines = card.defense.lines.flatMap((sourceLine) => {
     const line = mapLineSide(transfer, reassign(sourceLine));
     const owner = defenders.find((defender) => defender.slotId === line.playerSlotId);
