@@ -1,0 +1,34 @@
+import { z } from "zod";
+
+import {
+  MAX_OWN_CALL_LENGTH,
+  MAX_ROW_NOTES_LENGTH,
+  MAX_SITUATION_LENGTH,
+} from "@/src/generated/limits.gen";
+import type { ScriptRow } from "@/src/types/document.types";
+
+function createTextSchema(maxLength: number): z.ZodString {
+  return z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
+}
+
+/** What the coach enters for a row. An empty `ownCall` means none. */
+export const rowDetailsSchema = z.object({
+  hash: z.enum(["L", "M", "R"]),
+  situation: createTextSchema(MAX_SITUATION_LENGTH),
+  ownCall: createTextSchema(MAX_OWN_CALL_LENGTH),
+  notes: createTextSchema(MAX_ROW_NOTES_LENGTH),
+});
+
+export type RowDetails = z.infer<typeof rowDetailsSchema>;
+
+export function getRowDetails(row: ScriptRow): RowDetails {
+  const { hash, situation, ownCall = "", notes } = row;
+  return { hash, situation, ownCall, notes };
+}
+
+/** Keeps only the fields that differ, so that a save never overwrites a field changed elsewhere. */
+export function getChangedDetails(initial: RowDetails, current: RowDetails): Partial<RowDetails> {
+  const fields = rowDetailsSchema.keyof().options;
+  const changedFields = fields.filter((field) => current[field] !== initial[field]);
+  return Object.fromEntries(changedFields.map((field) => [field, current[field]]));
+}
