@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+
+import { AppText } from "@/component/AppText";
+import { Icon } from "@/component/Icon";
+import { CardThumbnail } from "@/component/library/CardThumbnail";
+import { NeedsDrawingPill } from "@/component/library/NeedsDrawingPill";
+import { SidePill } from "@/component/SidePill";
+import { ThumbnailTile } from "@/component/ThumbnailTile";
+import type { CardSummary } from "@/src/types/storage.types";
+import { capitalizeText, formatRelativeTime } from "@/src/utils/format.util";
+
+type CardTileProps = {
+  card: CardSummary;
+  /** Epoch milliseconds, for the time since the last change. */
+  now: number;
+  onPress: () => void;
+  onLongPress?: () => void;
+  /** Adds a menu button. */
+  onOpenMenu?: () => void;
+  /** Makes the tile a checkbox. */
+  isSelected?: boolean;
+};
+
+export function CardTile(props: CardTileProps): ReactElement {
+  const { card, now, onPress, onLongPress, onOpenMenu, isSelected } = props;
+  return (
+    <View className="grow">
+      <ThumbnailTile
+        title={card.name}
+        role={isSelected === undefined ? "button" : "checkbox"}
+        isSelected={isSelected}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        detail={
+          <View className="flex-row flex-wrap items-center justify-between gap-1">
+            <SidePill side={card.side} />
+            <AppText variant="caption" tone={isSelected ? "secondary" : "muted"}>
+              {capitalizeText(formatRelativeTime(card.updatedAt, now))}
+            </AppText>
+          </View>
+        }
+      >
+        <CardThumbnail cardId={card.id} />
+        {card.needsDrawing && (
+          <View className="absolute left-1.5 right-9 top-2 flex-row">
+            <NeedsDrawingPill />
+          </View>
+        )}
+      </ThumbnailTile>
+      {onOpenMenu && (
+        <Pressable
+          role="button"
+          aria-label={`Actions for ${card.name}`}
+          onPress={() => onOpenMenu()}
+          className="absolute right-0 top-0 h-11 w-11 items-end p-1.5 hover:opacity-80 active:opacity-50"
+        >
+          <View className="h-6 w-6 items-center justify-center rounded-full bg-control/90">
+            <Icon name="ellipsis-horizontal" size={15} color="secondary" />
+          </View>
+        </Pressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Icon, type IconName } from "@/component/Icon";
+import { CardThumbnail, THUMBNAIL_ASPECT_RATIO } from "@/component/library/CardThumbnail";
+import type { Hash } from "@/src/types/document.types";
+
+const DEFAULT_WIDTH = 84;
+
+type RowThumbnailProps = {
+  cardId: string | undefined;
+  hash?: Hash;
+  width?: number;
+  /** Shown when there is no card. */
+  icon?: IconName;
+};
+
+/** A framed thumbnail at the start of a list row. */
+export function RowThumbnail(props: RowThumbnailProps): ReactElement {
+  const { cardId, hash, width = DEFAULT_WIDTH, icon = "albums-outline" } = props;
+  return (
+    <View className="overflow-hidden rounded-lg border border-border" style={{ width }}>
+      {cardId === undefined ? (
+        <View
+          className="items-center justify-center bg-primaryTint"
+          style={{ aspectRatio: THUMBNAIL_ASPECT_RATIO }}
+        >
+          <Icon name={icon} color="primary" />
+        </View>
+      ) : (
+        <CardThumbnail cardId={cardId} hash={hash} />
+      )}
+    </View>
+  );
+}
