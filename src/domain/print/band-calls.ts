@@ -20,11 +20,10 @@ export function listCallKeys(source: PrintSource): string[] {
 
 /**
  * Numbers the keys that have no number yet, after the highest in use. A removed call keeps its
- * number, so that an old band never shows it for another call. Returns `callNumbers` if complete.
+ * number, so that an old band never shows it for another call.
  */
 export function assignCallNumbers(callKeys: string[], callNumbers: CallNumbers): CallNumbers {
   const newKeys = callKeys.filter((key) => callNumbers[key] === undefined);
-  if (newKeys.length === 0) return callNumbers;
   const highestNumber = Math.max(0, ...Object.values(callNumbers));
   const newEntries = newKeys.map((key, index) => [key, highestNumber + index + 1]);
   return { ...callNumbers, ...Object.fromEntries(newEntries) };

@@ -24,6 +24,8 @@ import type {
 } from "@/src/domain/print/print.types";
 import { wrapText, wrapTextWithin } from "@/src/domain/print/text-fitting";
 import type { SceneVariant } from "@/src/domain/scene/scene.types";
+import { HASH_LABELS } from "@/src/domain/scripts/hash-labels";
+import type { Hash } from "@/src/types/document.types";
 
 // These sizes are those of a card at four a page. `scale` enlarges them for the other layouts.
 const HEADER_HEIGHT = 25;
@@ -70,6 +72,12 @@ function layoutSequenceNumber(text: string, box: Box, scale: number): PageElemen
   ];
 }
 
+/** The letter is enough after a down and distance, but would be cryptic on its own. */
+function formatHash(hash: Hash | undefined, situation: string): string {
+  if (!hash) return "";
+  return situation ? `· ${hash}` : HASH_LABELS[hash];
+}
+
 function layoutHeader(entry: PrintEntry, box: Box, scale: number): PageElement[] {
   const padding = PADDING * scale;
   const sequenceNumber = String(entry.sequenceNumber ?? "");
@@ -78,7 +86,7 @@ function layoutHeader(entry: PrintEntry, box: Box, scale: number): PageElement[]
 
   const situationStyle: TextStyle = { font: "display", fontSize: 12 * scale, anchor: "end" };
   const situation = entry.situation?.trim() ?? "";
-  const hash = situation && entry.hash ? `· ${entry.hash}` : (entry.hash ?? "");
+  const hash = formatHash(entry.hash, situation);
   const hashWidth = measureText(` ${hash}`, "display", situationStyle.fontSize);
   const situationWidth = Math.min(
     textBox.width * 0.34,

@@ -10,6 +10,7 @@ import {
   insetBox,
   PALE_STROKE,
   splitTop,
+  type TextStyle,
 } from "@/src/domain/print/page-elements";
 import {
   addFooters,
@@ -34,7 +35,6 @@ import {
   NOTE_STYLE,
   placeColumns,
   type Column,
-  type Paragraph,
 } from "@/src/domain/print/sheet-columns";
 import { wrapTextWithin } from "@/src/domain/print/text-fitting";
 import { formatCount } from "@/src/utils/format.util";
@@ -45,7 +45,7 @@ const TEXT_ROW_HEIGHT = 23;
 const DIAGRAM_ROW_HEIGHT = 56;
 const CELL_PADDING = 4;
 /** Keeps the tallest possible row within one page. */
-const MAX_PARAGRAPH_LINE_COUNT = 32;
+const MAX_CELL_LINE_COUNT = 32;
 
 type SheetRow = { height: number; layout: (box: Box) => PageElement[] };
 
@@ -53,20 +53,12 @@ function getCellBox({ x, width }: Column, rowBox: Box): Box {
   return insetBox({ ...rowBox, x, width }, CELL_PADDING);
 }
 
-function createTextCell(paragraphs: Paragraph[], width: number): SheetRow {
-  const blocks = paragraphs.map(([text, style]) => {
-    const lines = wrapTextWithin(text, style, width, MAX_PARAGRAPH_LINE_COUNT);
-    return { lines, style, height: getTextBlockHeight(lines, style.fontSize) };
-  });
-  const textHeight = blocks.reduce((total, block) => total + block.height, 0);
-  function layout(box: Box): PageElement[] {
-    let bottom = box.y + (box.height - textHeight) / 2;
-    return blocks.flatMap(({ lines, style, height }) => {
-      bottom += height;
-      return createTextBlock(lines, { ...box, y: bottom - height, height }, style);
-    });
-  }
-  return { height: textHeight + 2 * CELL_PADDING, layout };
+function createTextCell(text: string, style: TextStyle, width: number): SheetRow {
+  const lines = wrapTextWithin(text, style, width - 2 * CELL_PADDING, MAX_CELL_LINE_COUNT);
+  return {
+    height: getTextBlockHeight(lines, style.fontSize) + 2 * CELL_PADDING,
+    layout: (box) => createTextBlock(lines, box, style),
+  };
 }
 
 function createEntryRow(entry: PrintEntry, columns: Column[], options: PrintOptions): SheetRow {
@@ -76,14 +68,14 @@ function createEntryRow(entry: PrintEntry, columns: Column[], options: PrintOpti
   };
   const cells = columns.map((column) => ({
     column,
-    ...(column.getParagraphs
-      ? createTextCell(column.getParagraphs(entry), column.width - 2 * CELL_PADDING)
+    ...(column.text
+      ? createTextCell(String(column.text.getValue(entry) ?? ""), column.text.style, column.width)
       : diagramCell),
   }));
   const cellsHeight = Math.max(TEXT_ROW_HEIGHT, ...cells.map((cell) => cell.height));
   const rowWidth = columns.reduce((total, column) => total + column.width, 0);
   const longNotes = hasLongNotes(entry)
-    ? createTextCell([[getNotes(entry), NOTE_STYLE]], rowWidth - 2 * CELL_PADDING)
+    ? createTextCell(getNotes(entry), NOTE_STYLE, rowWidth)
     : undefined;
   function layout(box: Box): PageElement[] {
     const [cellsBox, notesBox] = splitTop(box, cellsHeight);
@@ -117,7 +109,7 @@ function layoutColumnTitles(columns: Column[], box: Box): PageElement[] {
         font: "display",
         fontSize: 10,
         fill: COLORS.paper,
-        anchor: column.isCentered ? "middle" : "start",
+        anchor: column.text?.style.anchor,
       }),
     ),
   ];

@@ -1,25 +1,22 @@
-import { COLORS } from "@/src/constants/theme.constants";
 import { getCallKey, type CallNumbers } from "@/src/domain/print/band-calls";
 import type { TextStyle } from "@/src/domain/print/page-elements";
 import { listEntries } from "@/src/domain/print/print-source";
 import type { Box, PrintEntry, PrintSource } from "@/src/domain/print/print.types";
 
 const MAX_COLUMN_NOTES_LENGTH = 140;
+const NUMBER_COLUMN_WIDTH = 31;
 
 const NUMBER_STYLE: TextStyle = { font: "display", fontSize: 12, anchor: "middle" };
 const CALL_STYLE: TextStyle = { font: "display", fontSize: 11.5 };
 export const NOTE_STYLE: TextStyle = { font: "body", fontSize: 8 };
-const DETAIL_STYLE: TextStyle = { font: "body", fontSize: 6.8, fill: COLORS.secondary };
 
-export type Paragraph = [text: string, style: TextStyle];
-
-/** Columns without a `width` share the rest. The one without `getParagraphs` holds the diagram. */
+/** Columns without a `width` share the rest. The one without `text` holds the diagram. */
 type ColumnDefinition = {
   title: string;
   width?: number;
-  isCentered?: boolean;
-  getParagraphs?: (entry: PrintEntry) => Paragraph[];
+  text?: { style: TextStyle; getValue: (entry: PrintEntry) => string | number | undefined };
 };
+
 export type Column = ColumnDefinition & { x: number; width: number };
 
 export function getNotes(entry: PrintEntry): string {
@@ -31,55 +28,51 @@ export function hasLongNotes(entry: PrintEntry): boolean {
   return getNotes(entry).length > MAX_COLUMN_NOTES_LENGTH;
 }
 
-const NOTES_COLUMN: ColumnDefinition = {
-  title: "Notes",
-  getParagraphs: (entry) => [[hasLongNotes(entry) ? "" : getNotes(entry), NOTE_STYLE]],
-};
+const SCRIPT_COLUMNS: ColumnDefinition[] = [
+  {
+    title: "#",
+    width: NUMBER_COLUMN_WIDTH,
+    text: { style: NUMBER_STYLE, getValue: (entry) => entry.sequenceNumber },
+  },
+  {
+    title: "Hash",
+    width: NUMBER_COLUMN_WIDTH,
+    text: { style: NUMBER_STYLE, getValue: (entry) => entry.hash },
+  },
+  {
+    title: "Down, dist.",
+    width: 56,
+    text: { style: CALL_STYLE, getValue: (entry) => entry.situation },
+  },
+];
 
-function defineNumberColumn(
-  title: string,
-  getValue: (entry: PrintEntry) => string | number | undefined,
-): ColumnDefinition {
-  return {
-    title,
-    width: 31,
-    isCentered: true,
-    getParagraphs: (entry) => [[String(getValue(entry) ?? ""), NUMBER_STYLE]],
-  };
-}
+const OWN_CALL_COLUMN: ColumnDefinition = {
+  title: "Our call",
+  text: { style: CALL_STYLE, getValue: (entry) => entry.ownCall },
+};
 
 export function defineColumns(
   source: PrintSource,
   callNumbers: CallNumbers,
   hasDiagrams: boolean,
 ): ColumnDefinition[] {
-  const hasOwnCalls = listEntries(source).some((entry) => entry.ownCall);
-  const scriptColumns: ColumnDefinition[] = [
-    defineNumberColumn("#", (entry) => entry.sequenceNumber),
-    defineNumberColumn("Hash", (entry) => entry.hash),
-    {
-      title: "Down, dist.",
-      width: 56,
-      getParagraphs: (entry) => [[entry.situation ?? "", CALL_STYLE]],
-    },
-  ];
-  const ownCallColumn: ColumnDefinition = {
-    title: "Our call",
-    getParagraphs: (entry) => [[entry.ownCall ?? "", CALL_STYLE]],
-  };
   return [
-    ...(source.kind === "script" ? scriptColumns : []),
+    ...(source.kind === "script" ? SCRIPT_COLUMNS : []),
     ...(hasDiagrams ? [{ title: "Diagram", width: 92 }] : []),
+    { title: "Card", text: { style: CALL_STYLE, getValue: (entry) => entry.card.name } },
+    ...(listEntries(source).some((entry) => entry.ownCall) ? [OWN_CALL_COLUMN] : []),
     {
-      title: "Card",
-      getParagraphs: ({ card, cardInfo }) => [
-        [card.name, CALL_STYLE],
-        [cardInfo, DETAIL_STYLE],
-      ],
+      title: "Band",
+      width: NUMBER_COLUMN_WIDTH,
+      text: { style: NUMBER_STYLE, getValue: (entry) => callNumbers[getCallKey(entry)] },
     },
-    ...(hasOwnCalls ? [ownCallColumn] : []),
-    defineNumberColumn("Band", (entry) => callNumbers[getCallKey(entry)]),
-    NOTES_COLUMN,
+    {
+      title: "Notes",
+      text: {
+        style: NOTE_STYLE,
+        getValue: (entry) => (hasLongNotes(entry) ? "" : getNotes(entry)),
+      },
+    },
   ];
 }
 

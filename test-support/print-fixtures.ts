@@ -1,0 +1,43 @@
+import { PRESET_CATALOG } from "@/src/domain/catalog/catalog";
+import { buildPresetCard, listPresetCards } from "@/src/domain/presets/preset-cards";
+import type { Playbook, PlayCard } from "@/src/types/document.types";
+import { buildCard, buildScript, completeDocument } from "@/test-support/fakes/sample-documents";
+
+const SITUATIONS = ["1st & 10", "2nd & 7", "3rd & 4"];
+
+/** The script "script-1", with a row for each of `cards`. */
+export function buildScriptOfCards(cards: PlayCard[]) {
+  const rows = cards.map((card, index) => ({
+    id: `row-${index + 1}`,
+    seq: index + 1,
+    cardId: card.id,
+    hash: (["M", "L", "R"] as const)[index % 3],
+    situation: SITUATIONS[index % 3],
+    notes: "",
+  }));
+  return buildScript({ rows });
+}
+
+/** The playbook "playbook-1", with a section for each title. */
+export function buildPlaybookOfCards(cardsByTitle: Record<string, PlayCard[]>) {
+  const sections = Object.entries(cardsByTitle).map(([title, cards], index) => ({
+    id: `section-${index + 1}`,
+    title,
+    cardIds: cards.map((card) => card.id),
+  }));
+  return completeDocument({
+    id: "playbook-1",
+    kind: "playbook",
+    name: "Varsity Offense",
+    sections,
+  }) as Playbook;
+}
+
+/** Fully drawn cards, taken at even intervals from the presets. */
+export function buildDrawnCards(count: number) {
+  const presets = listPresetCards();
+  return Array.from({ length: count }, (_, index) => {
+    const preset = presets[Math.floor((index * presets.length) / count)]!;
+    return buildCard({ ...buildPresetCard(preset, PRESET_CATALOG), id: `card-${index + 1}` });
+  });
+}
