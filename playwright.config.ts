@@ -24,7 +24,6 @@ export default defineConfig({
     url: `${TEST_SERVER.origin}/health`,
     env: TEST_SERVER.environment,
     timeout: 180_000,
-    stderr: "ignore",
     gracefulShutdown: { signal: "SIGINT", timeout: 10_000 },
   },
 });

@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import { useState, type ReactElement } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -15,6 +15,8 @@ type TileGridProps<Item> = {
   header?: ReactElement | null;
   /** Room under the last row, for a floating button. */
   bottomPadding?: number;
+  /** A change scrolls to the top, as after a new search. */
+  resetKey?: string;
 };
 
 /** A virtualized grid whose column count follows its width. */
@@ -24,14 +26,22 @@ export function TileGrid<Item>({
   renderTile,
   header,
   bottomPadding = GRID_PADDING,
+  resetKey,
 }: TileGridProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
   const windowWidth = useWindowDimensions().width;
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const gridWidth = measuredWidth || windowWidth;
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
+
   return (
     <View className="flex-1" onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}>
       <FlashList
+        ref={listRef}
         data={items}
         numColumns={Math.max(MIN_COLUMN_COUNT, Math.round(gridWidth / TILE_WIDTH))}
         keyExtractor={getKey}

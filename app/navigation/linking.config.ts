@@ -5,7 +5,7 @@ import type { RootStackParamList } from "@/src/types/navigation.types";
 
 const ID_LIST_SEPARATOR = ",";
 
-export const LINKING_PATHS: NonNullable<LinkingOptions<RootStackParamList>["config"]> = {
+const LINKING_PATHS: NonNullable<LinkingOptions<RootStackParamList>["config"]> = {
   // A linked screen opens on top of the tabs, so Back always has a destination.
   initialRouteName: "Tabs",
   screens: {
@@ -36,6 +36,13 @@ export const LINKING_PATHS: NonNullable<LinkingOptions<RootStackParamList>["conf
   },
 };
 
-export function createLinkingOptions(): LinkingOptions<RootStackParamList> {
-  return { prefixes: [createURL("/")], config: LINKING_PATHS };
+export function createLinkingOptions(
+  initialUrl: string | null,
+): LinkingOptions<RootStackParamList> {
+  return {
+    // The system hands the app only those web links whose host is associated with it.
+    prefixes: [createURL("/"), "chalkdeck://", "https://*"],
+    config: LINKING_PATHS,
+    getInitialURL: () => initialUrl,
+  };
 }

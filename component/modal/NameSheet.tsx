@@ -6,6 +6,7 @@ import { z } from "zod";
 import { Button } from "@/component/Button";
 import { FormTextField } from "@/component/FormTextField";
 import { Sheet } from "@/component/modal/Sheet";
+import { getErrorMessage } from "@/src/services/error-messages";
 
 const nameFormSchema = z.object({ name: z.string().trim().min(1, "Enter a name.") });
 
@@ -18,6 +19,7 @@ type NameSheetProps = {
   placeholder?: string;
   /** The sheet closes when this resolves, and shows an error when it rejects. */
   onSubmit: (name: string) => Promise<unknown> | void;
+  describeError?: (error: unknown) => string;
   onClose: () => void;
   children?: ReactNode;
 };
@@ -31,6 +33,7 @@ export function NameSheet({
   submitLabel = "Save",
   placeholder,
   onSubmit,
+  describeError = getErrorMessage,
   onClose,
   children,
 }: NameSheetProps): ReactElement {
@@ -47,8 +50,8 @@ export function NameSheet({
     try {
       await onSubmit(name);
       onClose();
-    } catch {
-      setError("name", { message: "Could not save this on the device. Try again." });
+    } catch (error) {
+      setError("name", { message: describeError(error) });
     }
   });
 

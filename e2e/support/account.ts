@@ -2,10 +2,10 @@ import { randomUUID } from "node:crypto";
 
 import { expect, type Page } from "@playwright/test";
 
+import { TEST_CODE } from "@/scripts/server/development-environment";
 import { TEST_SERVER } from "@/scripts/test-server.config";
 import type { StoredDocument } from "@/src/types/document.types";
 
-export const TEST_CODE = "246810";
 const PUSH_BATCH_SIZE = 200;
 
 export type Account = { email: string; token: string };

@@ -53,3 +53,11 @@ export const FONTS = {
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
 
 export const RAISED_SHADOW = { boxShadow: "0 6px 20px rgba(6, 11, 40, 0.22)" } as const;
+
+/** Brighter twins of player colors, for the play drawn on the dark sign-in screen. */
+export const NIGHT_PLAYER_COLORS = {
+  [PLAYER_COLORS.red]: "#F05252",
+  [PLAYER_COLORS.orange]: COLORS.accent,
+  [PLAYER_COLORS.green]: "#22C55E",
+  [PLAYER_COLORS.teal]: "#22A8C9",
+} as const;

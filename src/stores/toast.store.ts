@@ -1,5 +1,7 @@
 import { create } from "zustand";
 
+import { getErrorMessage } from "@/src/services/error-messages";
+
 export type Toast = {
   message: string;
   tone?: "info" | "danger";
@@ -14,4 +16,9 @@ export function showToast(toast: Toast): void {
 
 export function hideToast(): void {
   useToastStore.setState({ toast: null });
+}
+
+/** Tells the coach why a save or a request failed. */
+export function showErrorToast(error: unknown): void {
+  showToast({ tone: "danger", message: getErrorMessage(error) });
 }

@@ -17,7 +17,7 @@ export type RootStackParamList = {
   Presets: undefined;
   /** A saved card, or a new one that exists only as a draft. */
   Editor: { cardId: string };
-  RecentlyDeleted: undefined;
+  RecentlyDeleted: { kind?: "card" | "script" | "playbook" } | undefined;
   Script: { scriptId: string };
   Playbook: { playbookId: string };
   Import: undefined;

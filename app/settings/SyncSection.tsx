@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Button } from "@/component/Button";
+import { ListRow } from "@/component/ListRow";
+import { ListSection } from "@/component/ListSection";
+import { useServices } from "@/src/context/ServicesContext";
+import { useSyncActions, useSyncStatus } from "@/src/hooks/use-sync-status";
+import { getRejectionMessage } from "@/src/services/error-messages";
+import type { SyncStatus } from "@/src/services/sync/sync-engine";
+import { formatCount, formatRelativeTime } from "@/src/utils/format.util";
+
+const MAX_LISTED_REJECTIONS = 20;
+
+function describeSyncState({
+  pendingCount,
+  isOffline,
+  failureCount,
+  lastSyncedAt,
+}: SyncStatus): string {
+  if (pendingCount > 0) return formatCount(pendingCount, "pending change");
+  if (isOffline) return "Offline";
+  if (failureCount > 0) return "Could not sync";
+  return lastSyncedAt ? "Everything is synced" : "Syncing";
+}
+
+export function SyncSection(): ReactElement {
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const { syncNow } = useSyncActions();
+  const status = useSyncStatus();
+  const { lastSyncedAt, rejectedDocuments, pendingCount, failureCount, isOffline } = status;
+  const isUpToDate = pendingCount === 0 && failureCount === 0 && !isOffline;
+  return (
+    <ListSection
+      title="Sync"
+      footnote={
+        isUpToDate ? undefined : "Your changes are safe on this device. Chalkdeck keeps trying."
+      }
+    >
+      <ListRow
+        icon={isUpToDate ? "cloud-done-outline" : "cloud-upload-outline"}
+        title={describeSyncState(status)}
+        subtitle={
+          lastSyncedAt
+            ? `Last synced ${formatRelativeTime(lastSyncedAt, clock.now())}`
+            : "Not synced yet"
+        }
+        trailing={
+          <Button
+            variant="text"
+            label="Sync now"
+            isBusy={status.isSyncing}
+            onPress={syncNow}
+            className="-mr-3"
+          />
+        }
+      />
+      {rejectedDocuments.slice(0, MAX_LISTED_REJECTIONS).map(({ id, name, rejectionCode }) => (
+        <ListRow
+          key={id}
+          icon="warning-outline"
+          isDestructive
+          title={name === null ? "A setting did not sync" : `“${name}” did not sync`}
+          subtitle={getRejectionMessage(rejectionCode)}
+          onPress={
+            rejectionCode === "limit_reached" ? () => navigation.navigate("CustomItems") : undefined
+          }
+        />
+      ))}
+    </ListSection>
+  );
+}
