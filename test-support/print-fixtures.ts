@@ -11,8 +11,8 @@ export function buildScriptOfCards(cards: PlayCard[]) {
     id: `row-${index + 1}`,
     seq: index + 1,
     cardId: card.id,
-    hash: (["M", "L", "R"] as const)[index % 3],
-    situation: SITUATIONS[index % 3],
+    hash: (["M", "L", "R"] as const)[index % 3]!,
+    situation: SITUATIONS[index % 3]!,
     notes: "",
   }));
   return buildScript({ rows });

@@ -1,9 +1,6 @@
 import { z } from "zod";
 
-import {
-  MAX_WRISTBAND_COPY_COUNT,
-  wristbandSizeSchema,
-} from "@/src/domain/print/print-options";
+import { MAX_WRISTBAND_COPY_COUNT, wristbandSizeSchema } from "@/src/domain/print/print-options";
 import type { PrintOptions } from "@/src/domain/print/print.types";
 import type { KeyValueStorage } from "@/src/types/services.types";
 import { parseJson } from "@/src/utils/json.util";
@@ -22,10 +19,15 @@ const preferencesSchema = z.object({
   }),
 });
 
-export async function loadPrintPreferences(storage: KeyValueStorage): Promise<Partial<PrintOptions>> {
+export async function loadPrintPreferences(
+  storage: KeyValueStorage,
+): Promise<Partial<PrintOptions>> {
   return parseJson(preferencesSchema, await storage.getItem(STORAGE_KEY)) ?? {};
 }
 
-export function savePrintPreferences(storage: KeyValueStorage, options: PrintOptions): Promise<void> {
+export function savePrintPreferences(
+  storage: KeyValueStorage,
+  options: PrintOptions,
+): Promise<void> {
   return storage.setItem(STORAGE_KEY, JSON.stringify(preferencesSchema.parse(options)));
 }

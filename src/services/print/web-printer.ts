@@ -39,7 +39,9 @@ async function printJob(job: PrintJob): Promise<void> {
   const frame = await loadFrame(embedFonts(job.html, await loadPrintFonts(readDataUrl)));
   const frameWindow = frame.contentWindow;
   if (!frameWindow) throw new Error("The print frame was removed before it loaded.");
-  await Promise.all(Array.from(frameWindow.document.fonts, (font) => font.load()));
+  const fontLoads: Promise<FontFace>[] = [];
+  frameWindow.document.fonts.forEach((font) => fontLoads.push(font.load()));
+  await Promise.all(fontLoads);
   frameWindow.print();
 }
 

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { DEFAULT_FIELD_OPTIONS } from "@/src/constants/field.constants";
 import { buildCardScene } from "@/src/domain/scene/build-card-scene";
