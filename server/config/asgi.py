@@ -1,3 +1,4 @@
+import gc
 import os
 import warnings
 
@@ -17,3 +18,6 @@ from events.routing import websocket_urlpatterns  # noqa: E402
 application = ProtocolTypeRouter(
     {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
 )
+
+# A sync batch allocates enough objects to trigger full collections. Exempt the loaded modules.
+gc.freeze()

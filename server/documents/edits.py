@@ -22,7 +22,7 @@ class Edit:
     document_id: str
     kind: str
     deleted: bool
-    content: str
+    content: bytes
     updated_at: datetime
     base_updated_at: datetime | None
     # "" and 0 unless the push has both deviceId and editNumber.
@@ -79,7 +79,7 @@ def parse_edit(raw_document: object, device_id: str | None, now: datetime) -> Ed
         document_id=document.id,
         kind=document.kind,
         deleted=document.deleted,
-        content=document.model_dump_json(exclude_none=True, exclude={"updated_at"}),
+        content=to_json(document, exclude_none=True, exclude={"updated_at"}),
         updated_at=truncate_to_milliseconds(now) if is_clock_ahead else document.updated_at,
         base_updated_at=envelope.base_updated_at,
         device_id=device_id if device_id and envelope.edit_number is not None else "",

@@ -102,7 +102,7 @@ class BatchMerger:
 
     def store_edit(self, edit: Edit, document: Document, updated_at: datetime) -> PushResult:
         document.content = edit.content
-        document.byte_count = len(edit.content.encode())
+        document.byte_count = len(edit.content)
         document.deleted = edit.deleted
         document.device_id = edit.device_id
         document.updated_at = updated_at
@@ -121,7 +121,7 @@ class BatchMerger:
             owner=self.owner,
             document_id=version.document_id,
             content=version.content,
-            byte_count=len(version.content.encode()),
+            byte_count=len(version.content),
             updated_at=version.updated_at,
             lost_conflict=lost_conflict,
         )

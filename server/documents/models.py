@@ -9,8 +9,9 @@ from common.limits import MAX_ID_LENGTH
 class DocumentVersion(models.Model):
     owner = models.ForeignKey(User, on_delete=models.CASCADE, db_index=False)
     document_id = models.CharField(max_length=MAX_ID_LENGTH)
-    # The validated JSON without `updatedAt`. No query reads into it, so it is not jsonb.
-    content = models.TextField()
+    # The validated JSON without `updatedAt`, in UTF-8. No query reads into it. As text or jsonb,
+    # a bulk insert would send an array literal, and escaping its quotes doubles a push's time.
+    content = models.BinaryField()
     byte_count = models.PositiveIntegerField()
     updated_at = models.DateTimeField()
 

@@ -23,7 +23,7 @@ VersionT = TypeVar("VersionT", bound=DocumentVersion)
 
 
 def read_fields(version: DocumentVersion) -> dict[str, Any]:
-    return {**from_json(version.content), "updatedAt": version.updated_at}
+    return {**from_json(bytes(version.content)), "updatedAt": version.updated_at}
 
 
 def build_synced_document(document: Document) -> sync.SyncedDocument:

@@ -1,6 +1,8 @@
 import asyncio
+from contextlib import suppress
 from typing import Any
 
+from autobahn.exception import Disconnected
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 from pydantic import Field, ValidationError
@@ -52,10 +54,16 @@ class SyncEventsConsumer(AsyncWebsocketConsumer):  # type: ignore[misc]
         self.groups = [group_name]
         await self.channel_layer.group_add(group_name, self.channel_name)
         # Covers the changes made before the subscription started.
-        await self.send(CHANGED_MESSAGE)
+        await self.send_changed_message()
 
-    async def send_change(self, event: dict[str, Any]) -> None:
+    async def account_changed(self, event: dict[str, Any]) -> None:
+        """Handle the channel layer's `account.changed` event."""
         if await database_sync_to_async(find_session)(self.token) is None:
             await self.close(UNAUTHENTICATED_CLOSE_CODE)
         else:
+            await self.send_changed_message()
+
+    async def send_changed_message(self) -> None:
+        # Daphne raises if the client started to close the socket during the session lookup.
+        with suppress(Disconnected):
             await self.send(CHANGED_MESSAGE)

@@ -21,7 +21,8 @@ async def broadcast_change(user_id: UUID) -> None:
     """Tell the user's devices to pull. A failure is only logged, because they also poll."""
     try:
         async with asyncio.timeout(REDIS_TIMEOUT_SECONDS):
-            await get_channel_layer().group_send(get_group_name(user_id), {"type": "send.change"})
+            event = {"type": "account.changed"}
+            await get_channel_layer().group_send(get_group_name(user_id), event)
     except (RedisError, OSError) as error:
         logger.warning("Could not broadcast a change: %r", error)
 

@@ -31,7 +31,7 @@ class Migration(migrations.Migration):
             name="Document",
             fields=[
                 ("document_id", models.CharField(max_length=200)),
-                ("content", models.TextField()),
+                ("content", models.BinaryField()),
                 ("byte_count", models.PositiveIntegerField()),
                 ("updated_at", models.DateTimeField()),
                 (
@@ -79,7 +79,7 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("document_id", models.CharField(max_length=200)),
-                ("content", models.TextField()),
+                ("content", models.BinaryField()),
                 ("byte_count", models.PositiveIntegerField()),
                 ("updated_at", models.DateTimeField()),
                 ("lost_conflict", models.BooleanField()),
