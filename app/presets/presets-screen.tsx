@@ -1,1 +1,43 @@
-export { NotFoundScreen as PresetsScreen } from "@/app/navigation/not-found-screen";
+import { useCallback, useDeferredValue, useState, type ReactElement } from "react";
+import { Keyboard } from "react-native";
+
+import { PresetPreviewSheet } from "@/app/presets/PresetPreviewSheet";
+import { Header } from "@/component/Header";
+import { PresetCardGrid } from "@/component/presets/PresetCardGrid";
+import { Screen } from "@/component/Screen";
+import { SearchField } from "@/component/SearchField";
+import type { PresetCard } from "@/src/domain/presets/preset-cards";
+import type { RootScreenProps } from "@/src/types/navigation.types";
+
+export function PresetsScreen({ navigation }: RootScreenProps<"Presets">): ReactElement {
+  const [query, setQuery] = useState("");
+  const deferredQuery = useDeferredValue(query);
+  const [previewedPreset, setPreviewedPreset] = useState<PresetCard>();
+
+  const handlePressPreset = useCallback((preset: PresetCard) => {
+    Keyboard.dismiss();
+    setPreviewedPreset(preset);
+  }, []);
+
+  return (
+    <Screen
+      header={
+        <Header title="Preset Cards" onBack={navigation.goBack}>
+          <SearchField label="Search presets" value={query} onChangeText={setQuery} />
+        </Header>
+      }
+    >
+      <PresetCardGrid
+        query={deferredQuery}
+        onChangeQuery={setQuery}
+        onPressPreset={handlePressPreset}
+      />
+      {previewedPreset && (
+        <PresetPreviewSheet
+          preset={previewedPreset}
+          onHidden={() => setPreviewedPreset(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

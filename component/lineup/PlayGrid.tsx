@@ -1,11 +1,10 @@
 import { useMemo, type ReactElement } from "react";
 
 import { LineupGrid, type LineupPickerProps } from "@/component/lineup/LineupGrid";
+import { DIRECTION_WORDS } from "@/src/domain/card/card-name";
 import { listConcepts, PLAY_TYPE_NAMES } from "@/src/domain/card/concepts";
 import { useCatalog } from "@/src/hooks/use-catalog";
 import type { Direction } from "@/src/types/document.types";
-
-const DIRECTION_CALLS: Record<Direction, string> = { left: "Lt", right: "Rt" };
 
 export type PlaySelection = { conceptId: string; playDirection?: Direction };
 
@@ -40,7 +39,7 @@ export function PlayGrid({
       }}
       options={plays.map(({ id, name, playType, unitName, playDirection, playDirections }) => ({
         key: `${id}|${playDirection}`,
-        title: playDirection ? `${name} ${DIRECTION_CALLS[playDirection]}` : name,
+        title: playDirection ? `${name} ${DIRECTION_WORDS[playDirection]}` : name,
         detail: unitName ?? PLAY_TYPE_NAMES[playType],
         group: unitName ?? PLAY_TYPE_NAMES[playType],
         preview: { ...request, conceptId: id, playDirection },

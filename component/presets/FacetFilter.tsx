@@ -7,8 +7,8 @@ import {
   listAvailableOptions,
   listFacetOptions,
   type Facet,
-  type PresetFilters,
 } from "@/src/domain/preset-filters/preset-facets";
+import type { PresetFilters } from "@/src/domain/presets/preset-search";
 import { useCatalog } from "@/src/hooks/use-catalog";
 
 const FACET_TITLES: Record<Facet, string> = {

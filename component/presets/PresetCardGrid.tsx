@@ -6,9 +6,8 @@ import { EmptyState } from "@/component/EmptyState";
 import { PresetFilterBar } from "@/component/presets/PresetFilterBar";
 import { PresetTile } from "@/component/presets/PresetTile";
 import { TileGrid } from "@/component/TileGrid";
-import type { PresetFilters } from "@/src/domain/preset-filters/preset-facets";
 import type { PresetCard } from "@/src/domain/presets/preset-cards";
-import { searchPresetCards } from "@/src/domain/presets/preset-search";
+import { searchPresetCards, type PresetFilters } from "@/src/domain/presets/preset-search";
 import { useCatalog } from "@/src/hooks/use-catalog";
 import { formatCount } from "@/src/utils/format.util";
 

@@ -7,8 +7,8 @@ import { SIDE_LABELS } from "@/component/SidePill";
 import {
   setSideFilter,
   type Facet,
-  type PresetFilters,
 } from "@/src/domain/preset-filters/preset-facets";
+import type { PresetFilters } from "@/src/domain/presets/preset-search";
 import { useCatalog } from "@/src/hooks/use-catalog";
 
 const SIDE_OPTIONS = [

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { WizardDraft } from "@/src/types/new-card.types";
+
 export type CustomItemKind = "formation" | "front" | "coverage";
 
 export type TabParamList = {
@@ -13,7 +15,8 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Paywall: undefined;
-  NewCard: undefined;
+  /** Each wizard step is a route of its own. The first step has no parameters. */
+  NewCard: Partial<WizardDraft> | undefined;
   Presets: undefined;
   /** A saved card, or a new one that exists only as a draft. */
   Editor: { cardId: string };

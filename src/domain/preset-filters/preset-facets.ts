@@ -1,9 +1,8 @@
 import { PLAY_TYPE_NAMES } from "@/src/domain/card/concepts";
 import type { Catalog } from "@/src/domain/catalog/catalog";
 import type { PresetCard } from "@/src/domain/presets/preset-cards";
-import { searchPresetCards } from "@/src/domain/presets/preset-search";
+import { searchPresetCards, type PresetFilters } from "@/src/domain/presets/preset-search";
 
-export type PresetFilters = Parameters<typeof searchPresetCards>[0];
 export type Facet = "playType" | "formationId" | "frontId";
 export type FacetOption = { value: string; name: string };
 
