@@ -37,9 +37,9 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
 
   return (
     <Sheet layout="menu" onHidden={handleHidden} {...sheetProps}>
-      {actions.map((action) => (
+      {actions.map((action, index) => (
         <ListRow
-          key={action.title}
+          key={index}
           {...action}
           trailing={null}
           onPress={() => handleChoose(action)}
