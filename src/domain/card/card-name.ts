@@ -2,10 +2,10 @@ import { getConcept } from "@/src/domain/card/concepts";
 import { getOppositeDirection } from "@/src/domain/card/flip-card";
 import type { Catalog } from "@/src/domain/catalog/catalog";
 import { getSpecialTeamsPlay } from "@/src/domain/presets/special-teams/special-teams-plays";
+import { MAX_NAME_LENGTH } from "@/src/generated/limits.gen";
 import type { CardContent, CardRequest } from "@/src/types/card.types";
 import type { Direction } from "@/src/types/document.types";
 
-export const MAX_CARD_NAME_LENGTH = 60;
 export const DIRECTION_WORDS: Record<Direction, string> = { left: "Lt", right: "Rt" };
 const UNTITLED_NAME = "New Card";
 
@@ -51,10 +51,9 @@ function listNames(request: CardRequest, catalog: Catalog): string[] {
  */
 export function getCardName(request: CardRequest, catalog: Catalog): string {
   const names = listNames(request, catalog);
-  const name =
-    names.find(({ length }) => length <= MAX_CARD_NAME_LENGTH) ?? names[names.length - 1]!;
+  const name = names.find(({ length }) => length <= MAX_NAME_LENGTH) ?? names[names.length - 1]!;
   // Cutting between the halves of a surrogate pair would leave invalid text.
-  const limitedName = name.slice(0, MAX_CARD_NAME_LENGTH).replace(/[\ud800-\udbff]$/, "");
+  const limitedName = name.slice(0, MAX_NAME_LENGTH).replace(/[\ud800-\udbff]$/, "");
   return limitedName.trim() || UNTITLED_NAME;
 }
 

@@ -1,5 +1,6 @@
 /** The paths of ball carriers, fakes and quarterbacks, with the play side at +x. */
 import { LINE_OF_SCRIMMAGE_PLAYER_Y } from "@/src/constants/field.constants";
+import { getDistance } from "@/src/domain/geometry/geometry.util";
 import { DEFENSIVE_LINE_Y } from "@/src/domain/plays/block-path";
 import type { LineRole } from "@/src/domain/plays/create-line";
 import {
@@ -15,12 +16,14 @@ import type { Point } from "@/src/types/card.types";
 import type { ActionLine, CardPlayer, LinePoint } from "@/src/types/document.types";
 
 const LINEBACKER_Y = 5;
-const CARRY_END_Y = 8.5;
+const CARRY_END_Y = 8;
+/** The distance that a carrier keeps from a defender's center when he can. */
+const RUNNING_ROOM = 1.8;
 /** A hole this wide is outside the tight end, so the carrier bends toward it in the backfield. */
 export const OUTSIDE_HOLE_X = 7;
 
 function curveThrough(points: LinePoint[]): LinePoint[] {
-  return points.map((point) => ({ ...point, isCorner: false }));
+  return points.map((point) => ({ isCorner: false, ...point }));
 }
 
 /** Draws a smooth line from `start` through `stages`, away from markers and earlier lines. */
@@ -41,41 +44,69 @@ export function listFirstSteps(start: Point, targetX: number): PathStage {
   const steps = [
     { x: start.x + direction * 1.6, y: start.y + 1.4 },
     { x: start.x + direction * 1.5, y: start.y + 2.4 },
-    { x: start.x + direction * 2, y: start.y - 1.3 },
+    { x: start.x + direction * 3, y: start.y - 1.4 },
     { x: start.x + direction * 2.5, y: start.y + 0.2 },
   ];
   return allowPoints(...steps);
 }
 
-/** From the backfield through the hole to past the linebackers. */
-export function listCarryStages(sketch: PlaySketch, start: Point, holeX: number): PathStage[] {
-  const markers = [...sketch.offense, ...sketch.defenders];
-  const listRow = (y: number, count: number, weight: number): PathStage =>
-    preferX(requirePoints(...listOpenings({ x: holeX, y }, markers, count)), holeX, weight);
-  const isOutside = holeX >= OUTSIDE_HOLE_X;
+/** The openings at depth `y`, preferring those near `holeX` and those that graze no defender. */
+function getOpeningStage(
+  sketch: PlaySketch,
+  preferred: Point,
+  count: number,
+  weight: number,
+): PathStage {
+  const openings = listOpenings(preferred, [...sketch.offense, ...sketch.defenders], count);
+  const rowDefenders = sketch.defenders.filter(({ y }) => Math.abs(y - preferred.y) < RUNNING_ROOM);
+  const options = openings.map((point) => {
+    const room = Math.min(RUNNING_ROOM, ...rowDefenders.map((other) => getDistance(other, point)));
+    return { point, cost: Math.abs(point.x - preferred.x) * weight + (RUNNING_ROOM - room) * 1.5 };
+  });
+  return { options, isOptional: false };
+}
+
+/** From the backfield through the hole to the depth `endY`. */
+export function listCarryStages(
+  sketch: PlaySketch,
+  start: Point,
+  holeX: number,
+  endY = CARRY_END_Y,
+): PathStage[] {
   const bendY = Math.min(-3.8, Math.max(start.y + 1.5, -5));
-  const approach = isOutside
-    ? requirePoints({ x: holeX - 3, y: bendY }, { x: holeX - 2.5, y: bendY - 1 })
-    : allowPoints(...listOpenings({ x: holeX, y: -3 }, markers, 4).filter(({ y }) => y > start.y));
+  const insideApproaches = [0.2, 0.8, 2].map((offset) => ({ x: holeX - offset, y: -3.2 }));
+  const approach =
+    holeX >= OUTSIDE_HOLE_X
+      ? requirePoints(
+          { x: holeX - 3, y: bendY },
+          { x: holeX - 2, y: bendY - 1 },
+          { x: holeX - 0.5, y: bendY },
+        )
+      : allowPoints(...insideApproaches, { x: holeX, y: -2.4 });
   return [
     listFirstSteps(start, holeX),
     approach,
-    listRow(LINE_OF_SCRIMMAGE_PLAYER_Y, 3, 1.5),
-    listRow(DEFENSIVE_LINE_Y, 4, 0.6),
-    { ...listRow(LINEBACKER_Y, 4, 0), isOptional: true },
-    listRow(CARRY_END_Y, 5, 0.2),
+    getOpeningStage(sketch, { x: holeX, y: LINE_OF_SCRIMMAGE_PLAYER_Y }, 3, 3),
+    getOpeningStage(sketch, { x: holeX, y: DEFENSIVE_LINE_Y }, 4, 0.6),
+    ...(endY > LINEBACKER_Y ? [getOpeningStage(sketch, { x: holeX, y: LINEBACKER_Y }, 6, 0)] : []),
+    getOpeningStage(sketch, { x: holeX, y: endY }, 7, 0.1),
   ];
 }
 
-/** A fake that ends behind the line at `holeX`, or just outside the line for a wide one. */
+/** A fake through the line at `holeX`, or toward the corner for a wide one. */
 export function addRunFake(sketch: PlaySketch, back: CardPlayer, holeX: number): void {
-  const y = Math.abs(holeX) >= OUTSIDE_HOLE_X ? -3.8 : -2.6;
-  const ends = [0, 1, -1].map((offset) => ({ x: holeX + offset, y }));
-  const stages = [
+  if (Math.abs(holeX) >= OUTSIDE_HOLE_X) {
+    const ends = [-3.6, -4.6].map((y) => ({ x: holeX * 1.2, y }));
+    addCurve(sketch, back, "fake", [listFirstSteps(back, holeX), requirePoints(...ends)]);
+    return;
+  }
+  const gaps = listOpenings({ x: holeX, y: LINE_OF_SCRIMMAGE_PLAYER_Y }, sketch.offense, 2);
+  addCurve(sketch, back, "fake", [
     listFirstSteps(back, holeX),
-    preferX(requirePoints(...ends, { x: holeX, y: y - 1.2 }), holeX, 1),
-  ];
-  addCurve(sketch, back, "fake", stages);
+    allowPoints({ x: holeX * 0.9, y: -3.4 }),
+    preferX(requirePoints(...gaps), holeX, 2),
+    requirePoints(...gaps.map(({ x }) => ({ x, y: 1.3 }))),
+  ]);
 }
 
 /** A fake around the end on `side`, behind the backs who are in the way. */
@@ -109,6 +140,12 @@ export function addBootleg(sketch: PlaySketch, quarterback: CardPlayer): void {
     requirePoints({ x: x + 4, y: deepestY }),
     requirePoints({ x: x + 10, y: -6 }),
   ]);
+}
+
+/** The middle of the last leg of `route`. */
+export function getCatchPoint({ points }: ActionLine): Point {
+  const [from, to] = points.slice(-2) as [Point, Point];
+  return { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
 }
 
 /** The flight of the ball from the quarterback to `catchPoint`. */

@@ -6,10 +6,16 @@ import {
   allowPoints,
   findPath,
   listOpenings,
+  preferX,
   requirePoints,
   type PathStage,
 } from "@/src/domain/plays/find-path";
-import { getObstacleCost, type PathObstacles } from "@/src/domain/plays/path-obstacles";
+import {
+  getObstacleCost,
+  isClearOfMarkers,
+  type PathObstacles,
+} from "@/src/domain/plays/path-obstacles";
+import { findLowestCost, isInBackfield } from "@/src/domain/plays/player-positions";
 import { BLOCKS, type BlockId } from "@/src/domain/presets/blocks";
 import type { Point } from "@/src/types/card.types";
 import type { LinePoint } from "@/src/types/document.types";
@@ -26,7 +32,8 @@ export type BlockRequest = {
 /** From a defender's center to the bar of the block that takes him. */
 export const CONTACT_DISTANCE = MARKER_RADIUS + 0.3;
 export const DEFENSIVE_LINE_Y = 2;
-const PULL_LANE_DEPTHS = [-2.3, -3, -3.5, -4.1];
+/** The middle two fit between a quarterback under center and a fullback. */
+const PULL_LANE_DEPTHS = [-2.25, -2.85, -3.33, -3.7, -4.3];
 const SHOULDER_WIDTH = 1.2;
 
 /** The path of a block without a front. Its last point is where the block expects a defender. */
@@ -51,64 +58,114 @@ function getContactPoint(target: Point, from: Point, shoulder: number): Point {
   return { x: target.x + dx * scale, y: target.y + dy * scale };
 }
 
-function listPullStages(start: Point, turnX: number): PathStage[] {
+/** A puller runs flat along the shallowest free lane behind the line, and turns up at `turnX`. */
+function listPullStages(start: Point, turnX: number, obstacles: PathObstacles): PathStage[] {
   const direction = turnX >= start.x ? 1 : -1;
-  const entries = PULL_LANE_DEPTHS.map((y) => ({ x: start.x + direction * 0.5, y }));
-  const exits = PULL_LANE_DEPTHS.flatMap((y) => [
-    { x: turnX - direction * 1.2, y },
-    { x: turnX - direction * 2.6, y },
-  ]);
-  return [requirePoints(...entries), allowPoints(...exits)];
+  const entryX = start.x + direction * 0.6;
+  const y = findLowestCost(
+    PULL_LANE_DEPTHS,
+    (laneY) =>
+      getObstacleCost({ from: { x: entryX, y: laneY }, to: { x: turnX, y: laneY } }, obstacles) -
+      laneY / 10,
+  )!;
+  const exitXs = [0.6, 0, 1.3, 2.6].map((offset) => turnX - direction * offset);
+  const exits = exitXs.filter((x) => (x - entryX) * direction > 0.5).map((x) => ({ x, y }));
+  return [requirePoints({ x: entryX, y }), ...(exits.length > 0 ? [requirePoints(...exits)] : [])];
 }
 
 /** A back's ways around the quarterback and the other backs. */
 function listBackfieldStages(start: Point, turnX: number): PathStage[] {
   const direction = turnX >= start.x ? 1 : -1;
-  const sidesteps = [1, 1.4, 0].map((step) => ({
+  const sidesteps = [1, 1.4, 0, -1.3].map((step) => ({
     x: start.x + direction * 1.5,
     y: start.y + step,
   }));
-  const turns = [-2.4, -3.5].map((y) => ({ x: turnX - direction * 0.7, y }));
-  return [allowPoints(...sidesteps), allowPoints(...turns)];
+  const turns = [
+    { x: turnX - direction * 0.7, y: -2.4 },
+    { x: turnX - direction * 0.9, y: -3.6 },
+    { x: turnX + direction * 0.2, y: -3.6 },
+  ];
+  return [
+    allowPoints(...sidesteps),
+    allowPoints(...turns.filter(({ y }) => y > start.y || start.y > -3)),
+  ];
 }
 
-function listApproachStages(request: BlockRequest, end: Point, markers: Point[]): PathStage[] {
+/** A kick-out comes from the inside, so it never crosses the line outside its defender. */
+function getHoleStage(request: BlockRequest, end: Point, markers: Point[]): PathStage {
+  const { blockId, holeX } = request;
+  const gaps = listOpenings({ x: holeX, y: LINE_OF_SCRIMMAGE_PLAYER_Y }, markers, 3);
+  const insideGaps = gaps.filter(({ x }) => blockId !== "kick" || x < end.x);
+  return preferX(requirePoints(...(insideGaps.length > 0 ? insideGaps : gaps)), holeX, 1);
+}
+
+/** The ways between the defensive linemen near `x`. */
+function listLaneStages(x: number, markers: Point[]): PathStage[] {
+  const lanes = listOpenings({ x, y: DEFENSIVE_LINE_Y }, markers, 5);
+  return [-1, 0.6].map((depth) =>
+    allowPoints(...lanes.map((lane) => ({ x: lane.x, y: lane.y + depth }))),
+  );
+}
+
+/** The ways past the linebackers who stand in front of a deeper defender at `end`. */
+function getLinebackerDetourStage(end: Point, markers: Point[]): PathStage {
+  const linebackers = markers.filter(
+    ({ x, y }) => y > DEFENSIVE_LINE_Y + 1 && y < end.y - 1 && Math.abs(x - end.x) < 5,
+  );
+  return allowPoints(
+    ...linebackers.flatMap(({ x, y }) => [
+      { x: x - 1.4, y },
+      { x: x + 1.4, y },
+    ]),
+  );
+}
+
+function listApproachStages(
+  request: BlockRequest,
+  end: Point,
+  obstacles: PathObstacles,
+): PathStage[] {
   const { blockId, start, holeX, comboTarget } = request;
+  const { markers } = obstacles;
   const { approach, waypoints } = BLOCKS[blockId];
   if (comboTarget) {
     const hipX = comboTarget.x + (start.x >= comboTarget.x ? 1 : -1) * CONTACT_DISTANCE;
-    const hip = { x: hipX, y: comboTarget.y - 0.2 };
-    return [requirePoints(hip), allowPoints({ x: hipX, y: comboTarget.y + 1.1 })];
-  }
-  const isThroughHole = waypoints[0]?.origin === "hole";
-  const crossingX = isThroughHole ? Math.min(holeX, end.x + 2) : (start.x + end.x) / 2;
-  const stages: PathStage[] = [];
-  if (isOnLine(start) && approach === "pull") stages.push(...listPullStages(start, crossingX));
-  if (!isOnLine(start)) stages.push(...listBackfieldStages(start, crossingX));
-  if (stages.length > 0) {
-    const gap = { x: isThroughHole ? crossingX : end.x, y: LINE_OF_SCRIMMAGE_PLAYER_Y };
-    stages.push(allowPoints(...listOpenings(gap, markers, 4)));
+    const hip = { x: hipX, y: comboTarget.y - 0.5 };
+    return [requirePoints(hip), allowPoints({ x: hipX, y: comboTarget.y + 1 })];
   }
   if (approach === "arc" && isOnLine(start)) {
     const arcX = Math.max(start.x + 1.5, (start.x + end.x * 2) / 3);
     return [requirePoints({ x: arcX, y: 0.6, isCorner: false })];
   }
-  if (end.y > DEFENSIVE_LINE_Y + 1) {
-    const lanes = listOpenings({ x: crossingX, y: DEFENSIVE_LINE_Y }, markers, 4);
-    stages.push(allowPoints(...lanes.map((lane) => ({ ...lane, y: DEFENSIVE_LINE_Y - 1 }))));
-    stages.push(allowPoints(...lanes.map((lane) => ({ ...lane, y: DEFENSIVE_LINE_Y + 0.6 }))));
+  const isThroughHole = waypoints[0]?.origin === "hole" || approach === "arc";
+  const crossingX = isThroughHole ? holeX : (start.x + end.x) / 2;
+  const stages: PathStage[] = [];
+  if (!isOnLine(start)) stages.push(...listBackfieldStages(start, isThroughHole ? holeX : end.x));
+  else if (approach === "pull") stages.push(...listPullStages(start, holeX, obstacles));
+  const isOutsideHole = !isOnLine(start) && !isInBackfield(start) && start.x >= holeX;
+  if (stages.length > 0 && isThroughHole && !isOutsideHole) {
+    stages.push(getHoleStage(request, end, markers));
+  } else if (stages.length > 0) {
+    stages.push(
+      allowPoints(...listOpenings({ x: end.x, y: LINE_OF_SCRIMMAGE_PLAYER_Y }, markers, 4)),
+    );
   }
-  return stages;
+  if (end.y <= DEFENSIVE_LINE_Y + 1) return stages;
+  return [...stages, ...listLaneStages(crossingX, markers), getLinebackerDetourStage(end, markers)];
 }
 
 function getUntargetedPath(request: BlockRequest, obstacles: PathObstacles): LinePoint[] {
   const waypoints = listNominalWaypoints(request);
   const end = waypoints[waypoints.length - 1]!;
+  if (request.blockId === "set" && !isClearOfMarkers(end, obstacles.markers)) {
+    // With a teammate right behind him, a protector has no room to set back.
+    return [request.start, { x: request.start.x, y: request.start.y + 1.5 }];
+  }
   const { approach, targetLevel } = BLOCKS[request.blockId];
   const isDirect = targetLevel === "none" || (isOnLine(request.start) && approach !== "pull");
   const stages = isDirect
     ? waypoints.map((waypoint) => requirePoints(waypoint))
-    : [...listApproachStages(request, end, obstacles.markers), requirePoints(end)];
+    : [...listApproachStages(request, end, obstacles), requirePoints(end)];
   return findPath(request.start, stages, obstacles);
 }
 
@@ -121,11 +178,12 @@ export function getBlockPath(request: BlockRequest, obstacles: PathObstacles): L
   const isClear =
     approach !== "pull" &&
     approach !== "arc" &&
+    blockId !== "lead" &&
     !comboTarget &&
     getObstacleCost({ from: start, to: directPath[1]! }, obstacles) === 0;
   if (isClear) return directPath;
   const markers = obstacles.markers.filter((marker) => marker !== target);
-  const stages = [...listApproachStages(request, target, obstacles.markers), requirePoints(target)];
+  const stages = [...listApproachStages(request, target, obstacles), requirePoints(target)];
   const approachPoints = findPath(start, stages, { ...obstacles, markers })
     .slice(0, -1)
     .filter((point, index) => index === 0 || getDistance(point, target) > CONTACT_DISTANCE + 0.3);

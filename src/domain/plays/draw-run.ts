@@ -3,7 +3,9 @@ import {
   addCurve,
   addDropBack,
   addFakeAway,
+  addRunFake,
   addThrow,
+  getCatchPoint,
   listCarryStages,
   listFirstSteps,
   OUTSIDE_HOLE_X,
@@ -25,6 +27,8 @@ import { getRunRoles, type RunRoles } from "@/src/domain/plays/run-roles";
 import type { RunConcept } from "@/src/domain/presets/concepts/concept.types";
 import type { Point } from "@/src/types/card.types";
 import type { ActionLine, CardPlayer } from "@/src/types/document.types";
+
+const SHORT_YARDAGE_Y = 4.5;
 
 function addJetMotion(sketch: PlaySketch, runner: CardPlayer): Point {
   const teammates = listTeammates(sketch, runner);
@@ -54,12 +58,23 @@ function addCarry(
     const { stages, end } = getWingLoop(sketch, carrier);
     return addCurve(sketch, carrier, "carry", [...stages, ...listCarryStages(sketch, end, holeX)]);
   }
+  if (concept.scheme === "wedge") {
+    return addCurve(
+      sketch,
+      carrier,
+      "carry",
+      listCarryStages(sketch, carrier, holeX, SHORT_YARDAGE_Y),
+    );
+  }
   const isQuarterbackDraw = concept.action === "draw" && carrier === sketch.formation.quarterback;
   if (concept.action === "counter" || isQuarterbackDraw) {
     const step = isQuarterbackDraw
       ? { x: carrier.x + 1.2, y: carrier.y - 2 }
-      : { x: carrier.x - 1.9, y: carrier.y + 1 };
-    const stages = [requirePoints(step), ...listCarryStages(sketch, step, holeX)];
+      : { x: carrier.x - 1.9, y: carrier.y + 1.2 };
+    const stages = [
+      requirePoints({ ...step, isCorner: true }),
+      ...listCarryStages(sketch, step, holeX),
+    ];
     return addCurve(sketch, carrier, "carry", stages);
   }
   return addCurve(sketch, carrier, "carry", listCarryStages(sketch, carrier, holeX));
@@ -69,8 +84,8 @@ function addCarry(
 function addOption(sketch: PlaySketch, plan: BlockingPlan, roles: RunRoles): void {
   const { quarterback, carrier, pitchMan } = roles;
   const keyX = plan.readDefenders[plan.readDefenders.length - 1]?.x ?? 0;
-  const keepX = Math.max(keyX, sketch.formation.right.edgeX) + 2;
-  const pitchPoint = { x: keepX - 2.5, y: -3.7 };
+  const keepX = Math.max(keyX, sketch.formation.right.edgeX) + 2.5;
+  const pitchPoint = { x: keepX - 2.5, y: quarterback.y < -3 ? -3.2 : -3.7 };
   addCurve(sketch, quarterback, quarterback === carrier ? "carry" : "fake", [
     listFirstSteps(quarterback, keepX),
     requirePoints(pitchPoint),
@@ -108,8 +123,8 @@ function addQuarterbackAction(
   carry: ActionLine,
 ): void {
   if (concept.passOption && passReceiver) {
-    const { points } = addRoute(sketch, passReceiver, concept.passOption.route, 1);
-    addThrow(sketch, quarterback, points[points.length - 2]!);
+    const route = addRoute(sketch, passReceiver, concept.passOption.route, 1);
+    addThrow(sketch, quarterback, getCatchPoint(route));
   } else if (concept.action === "toss") {
     const minimumX = plan.holeX >= OUTSIDE_HOLE_X ? 3 : -Infinity;
     const catchPoint = carry.points.slice(1).find(({ x }) => x >= minimumX) ?? carry.points[1]!;
@@ -123,20 +138,22 @@ function addQuarterbackAction(
   }
 }
 
-function isShortBlock({ blocker, blockId, target }: BlockAssignment): boolean {
-  if (blockId === "combo" || blockId === "stalk") return true;
-  return isOnLine(blocker) && blockId !== "kick" && target !== undefined && isFirstLevel(target);
+/** Lines with the fewest possible paths are drawn first, so that the others find room around them. */
+function getDrawingOrder({ blocker, blockId, target }: BlockAssignment): number {
+  if (blockId === "kick") return 2;
+  if (blockId === "wrap") return 3;
+  if (!isOnLine(blocker)) return 4;
+  return target && isFirstLevel(target) ? 0 : 1;
 }
 
 export function drawRun(sketch: PlaySketch, concept: RunConcept, quarterback: CardPlayer): void {
   const roles = getRunRoles(sketch.formation, concept, quarterback);
   const plan = planRunBlocking(sketch, concept, roles);
   const { action } = concept;
-  // Lines with one possible path come first, so that the others find room around them.
-  const shortBlocks = plan.assignments.filter(isShortBlock);
-  const longBlocks = plan.assignments.filter((assignment) => !isShortBlock(assignment));
-  for (const assignment of [...shortBlocks, ...longBlocks])
-    addBlock(sketch, assignment, plan.holeX);
+  const assignments = [...plan.assignments].sort(
+    (first, second) => getDrawingOrder(first) - getDrawingOrder(second),
+  );
+  for (const assignment of assignments) addBlock(sketch, assignment);
   if (action !== "speedOption") {
     const carry = addCarry(sketch, concept, roles.carrier, plan.holeX);
     if (action !== "tripleOption" && roles.carrier !== quarterback) {
@@ -144,6 +161,13 @@ export function drawRun(sketch: PlaySketch, concept: RunConcept, quarterback: Ca
     }
   }
   if (action === "speedOption" || action === "tripleOption") addOption(sketch, plan, roles);
-  const fakeSide = concept.carrier === "shallowestBack" ? 1 : -1;
-  for (const back of roles.fakingBacks) addFakeAway(sketch, back, fakeSide);
+  for (const back of roles.fakingBacks) {
+    // The fullback of a sweep fills for the pulling guard.
+    if (concept.carrier === "backsideBack") addRunFake(sketch, back, -1);
+    else addFakeAway(sketch, back, concept.carrier === "shallowestBack" ? 1 : -1);
+  }
+  // The heavy line of the carrier goes under the blocks that share its hole.
+  sketch.lines.sort(
+    (first, second) => Number(second.purpose === "carry") - Number(first.purpose === "carry"),
+  );
 }

@@ -1,10 +1,11 @@
-import { addThrow } from "@/src/domain/plays/backfield-paths";
+import { addDropBack, addThrow, getCatchPoint } from "@/src/domain/plays/backfield-paths";
 import { isFirstLevel } from "@/src/domain/plays/block-target";
 import { addProtection } from "@/src/domain/plays/draw-pass";
 import { findInnermostSlot, listEligibleReceivers } from "@/src/domain/plays/formation-needs";
 import {
   addAssignment,
   assignNearest,
+  assignPerimeter,
   createBlockingPlan,
   findSecondLevel,
   type BlockingPlan,
@@ -41,7 +42,12 @@ function assignReleasingLinemen(plan: BlockingPlan, linemen: CardPlayer[], laneX
     const target = findSecondLevel(plan, { x: laneX - index * 4, y: 4 });
     if (!target) return;
     const isFlatRelease = index === 0 && target.x > blocker.x + 3;
-    addAssignment(plan, { blocker, blockId: isFlatRelease ? "wrap" : "climb", target });
+    addAssignment(plan, {
+      blocker,
+      blockId: isFlatRelease ? "wrap" : "climb",
+      target,
+      holeX: plan.holeX,
+    });
   });
 }
 
@@ -53,20 +59,25 @@ export function drawScreen(
   const { left, right, linemen } = sketch.formation;
   const screenReceiver = findScreenReceiver(sketch, concept);
   if (!screenReceiver) return;
-  const { points } = addRoute(sketch, screenReceiver, concept.route, 1);
+  const route = addRoute(sketch, screenReceiver, concept.route, 1);
   const plan = createBlockingPlan(sketch, Math.max(SCREEN_LANE_X, right.edgeX + 2));
   const playsideFirst = [...linemen].reverse();
   if (concept.route === "slip") {
     assignReleasingLinemen(plan, playsideFirst.slice(1, 4), plan.holeX + 2);
   } else {
     assignReceiverBlocks(plan, screenReceiver);
+    assignPerimeter(
+      plan,
+      left.detached.map(({ player }) => player),
+    );
   }
   if (concept.route === "tunnel")
     assignReleasingLinemen(plan, playsideFirst.slice(0, 1), plan.holeX);
-  for (const assignment of plan.assignments) addBlock(sketch, assignment, plan.holeX);
-  for (const side of concept.route === "slip" ? [left, right] : [left]) {
+  for (const assignment of plan.assignments) addBlock(sketch, assignment);
+  for (const side of concept.route === "slip" ? [left, right] : []) {
     for (const player of listEligibleReceivers(side)) addRoute(sketch, player, "go", side.sign);
   }
   addProtection(sketch);
-  addThrow(sketch, quarterback, points[points.length - 2]!);
+  if (concept.route === "slip") addDropBack(sketch, quarterback);
+  else addThrow(sketch, quarterback, getCatchPoint(route));
 }

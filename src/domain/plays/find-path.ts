@@ -18,6 +18,8 @@ type PathNode = { point: LinePoint; totalCost: number; previous?: PathNode };
 
 /** Makes a straight line win over a bent one that is barely cleaner. */
 const WAYPOINT_COST = 0.35;
+/** The cost of a right-angle turn. It grows with the square of the angle, so paths stay smooth. */
+const TURN_COST = 4;
 const OPENING_SEARCH_STEPS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6, -6, 7, -7, 8, -8];
 
 export function requirePoints(...points: LinePoint[]): PathStage {
@@ -50,6 +52,16 @@ export function listOpenings(preferred: Point, markers: Point[], count: number):
   return openings.length > 0 ? openings : [preferred];
 }
 
+function getStepCost({ point, previous }: PathNode, next: Point): number {
+  const length = getDistance(point, next);
+  if (!previous) return length;
+  const dotProduct =
+    (point.x - previous.point.x) * (next.x - point.x) +
+    (point.y - previous.point.y) * (next.y - point.y);
+  const cosine = dotProduct / (length * getDistance(previous.point, point) || 1);
+  return length + TURN_COST * (1 - cosine);
+}
+
 function connectOption(
   option: PathOption,
   sources: PathNode[],
@@ -57,7 +69,7 @@ function connectOption(
 ): PathNode {
   const { point } = option;
   const candidates = sources
-    .map((source) => ({ source, cost: source.totalCost + getDistance(source.point, point) }))
+    .map((source) => ({ source, cost: source.totalCost + getStepCost(source, point) }))
     .sort((first, second) => first.cost - second.cost);
   let previous: PathNode | undefined;
   let lowestCost = Infinity;
@@ -73,7 +85,7 @@ function connectOption(
   return { point, totalCost: lowestCost + option.cost + WAYPOINT_COST, previous };
 }
 
-/** The cheapest path from `start` through `stages`, by length and obstacle cost, with `start`. */
+/** A cheap path from `start` through `stages`, by length, turns and obstacles. It includes `start`. */
 export function findPath(start: Point, stages: PathStage[], obstacles: PathObstacles): LinePoint[] {
   let sources: PathNode[] = [{ point: { x: start.x, y: start.y }, totalCost: 0 }];
   for (const stage of stages) {

@@ -2,6 +2,7 @@
 import { isOnLine } from "@/src/domain/alignment/analyze-formation";
 import { getDistance } from "@/src/domain/geometry/geometry.util";
 import { isFirstLevel } from "@/src/domain/plays/block-target";
+import { findWing } from "@/src/domain/plays/formation-needs";
 import type { BlockAssignment, PlaySketch } from "@/src/domain/plays/play-sketch";
 import { findLowestCost } from "@/src/domain/plays/player-positions";
 import type { BlockId } from "@/src/domain/presets/blocks";
@@ -21,9 +22,12 @@ export type BlockingPlan = {
 
 const BOX_MARGIN = 3;
 const BOX_DEPTH = 8;
-const MAX_FORCE_DISTANCE = 7;
+const MAX_FORCE_DISTANCE = 9;
+/** How far outside the last blocker a path around the end crosses the line. */
+export const EDGE_CLEARANCE = 1.5;
 /** A trap takes the first lineman past the center's shade. */
 const MIN_TRAP_X = 1.5;
+const OFF_TACKLE_X = 5;
 
 export function createBlockingPlan(sketch: PlaySketch, holeX: number): BlockingPlan {
   return { sketch, holeX, assignments: [], readDefenders: [], freeDefenders: sketch.defenders };
@@ -61,17 +65,17 @@ export function findSecondLevel(plan: BlockingPlan, point: Point): CardPlayer | 
   return findLowestCost(candidates, (defender) => getDistance(defender, point));
 }
 
-/** The end man on the line, or the force defender when a tight end or wing can block the end down. */
+/** The end man on the line, or the force defender when a teammate can block the end down. */
 function findKickOutTarget(plan: BlockingPlan, blocker: CardPlayer): CardPlayer | undefined {
   const { right } = plan.sketch.formation;
   const end = listDefensiveLine(plan.sketch).pop();
   const edgeX = right.attached.find(({ player }) => player !== blocker)?.player.x ?? right.tackleX;
   if (end && end.x >= edgeX) return end;
   const forcePoint = { x: edgeX + 3, y: 2 };
-  const force = findSecondLevel(plan, forcePoint);
-  const isForceNear =
-    force && force.x >= edgeX && getDistance(force, forcePoint) <= MAX_FORCE_DISTANCE;
-  return isForceNear ? force : end;
+  const candidates = plan.freeDefenders.filter(
+    (defender) => defender.x > edgeX && getDistance(defender, forcePoint) <= MAX_FORCE_DISTANCE,
+  );
+  return findLowestCost(candidates, (defender) => getDistance(defender, forcePoint));
 }
 
 function findKeyTarget(
@@ -88,9 +92,9 @@ function findKeyTarget(
     case "backsideEnd":
       return listDefensiveLine(sketch)[0];
     case "linebacker":
-      return findSecondLevel(plan, { x: holeX, y: 4 });
+      return findSecondLevel(plan, { x: Math.min(holeX, OFF_TACKLE_X), y: 4 });
     case "alley":
-      return findSecondLevel(plan, { x: sketch.formation.right.edgeX + 3, y: 5 });
+      return findSecondLevel(plan, { x: sketch.formation.right.edgeX + 5, y: 6 });
   }
 }
 
@@ -101,14 +105,24 @@ function getKeyBlockId(blocker: CardPlayer, keyBlock: KeyBlock): BlockId {
   return keyBlock === "alley" ? "arc" : "lead";
 }
 
-/** Leaves `blocker` without an assignment when his defender is absent or taken. */
+/** A puller or a back whose defender is absent or taken leads on a linebacker instead. */
 export function assignKeyBlock(plan: BlockingPlan, blocker: CardPlayer, keyBlock: KeyBlock): void {
   const target = findKeyTarget(plan, blocker, keyBlock);
-  if (!target || !plan.freeDefenders.includes(target)) return;
-  addAssignment(plan, { blocker, blockId: getKeyBlockId(blocker, keyBlock), target });
-  // The carrier runs inside a kick-out, wherever that defender aligns.
-  if (keyBlock === "trap") plan.holeX = target.x - 1.5;
-  if (keyBlock === "kickOut") plan.holeX = Math.min(plan.holeX, target.x - 1.5);
+  if (!target || !plan.freeDefenders.includes(target)) {
+    if (keyBlock !== "linebacker") assignKeyBlock(plan, blocker, "linebacker");
+    return;
+  }
+  const aroundEndX = plan.sketch.formation.right.edgeX + EDGE_CLEARANCE;
+  const blockId = getKeyBlockId(blocker, keyBlock);
+  let holeX = keyBlock === "alley" ? aroundEndX : Math.min(plan.holeX, aroundEndX);
+  if (blockId === "kick") {
+    // Inside an end who is over a wing, the only gap wide enough is the one off the tackle.
+    const isOverWing = isFirstLevel(target) && findWing(plan.sketch.formation.right) !== undefined;
+    holeX = Math.min(target.x - 1.5, isOverWing ? OFF_TACKLE_X : aroundEndX);
+    // A trap or an off-tackle run goes just inside the kick-out, wherever that defender aligns.
+    if (keyBlock === "trap" || plan.holeX >= OFF_TACKLE_X) plan.holeX = holeX;
+  }
+  addAssignment(plan, { blocker, blockId, target, holeX });
 }
 
 /** Gives each of `blockers` his own defender among `candidates`, by the lowest total distance. */

@@ -27,6 +27,7 @@ const SCHEME_RULES: Record<BlockingScheme, SchemeRules> = {
   zone: { lineLean: 0.6, climbLean: 0.5, backsideEndValue: 45 },
   reach: { lineLean: 1, climbLean: 1.5, backsideEndValue: 20 },
   gap: { lineLean: -0.9, climbLean: -2.5, backsideEndValue: 45 },
+  trap: { lineLean: -0.9, climbLean: -0.5, backsideEndValue: 30 },
   man: { lineLean: 0, climbLean: -0.3, backsideEndValue: 65 },
   wedge: { lineLean: 0, climbLean: 0, backsideEndValue: 45 },
 };
@@ -42,6 +43,10 @@ const MAX_CLIMB_PLAYSIDE = 5;
 const MAX_CLIMB_BACKSIDE = 8;
 const MAX_DOUBLE_TEAM_DISTANCE = 2.5;
 
+function isOutside(defender: CardPlayer, blocker: CardPlayer): boolean {
+  return (defender.x - blocker.x) * Math.sign(blocker.x) > 0.5;
+}
+
 /** Negative when the block is worth making: its difficulty minus the defender's threat. */
 function getBlockCost(
   plan: BlockingPlan,
@@ -54,6 +59,7 @@ function getBlockCost(
   const dx = defender.x - blocker.x;
   if (isFirstLevel(defender)) {
     if (dx > MAX_REACH || dx < -MAX_DOWN_BLOCK) return UNREACHABLE_COST;
+    if (concept.scheme === "wedge" && isOutside(defender, blocker)) return UNREACHABLE_COST;
     const wingCost = isOnLine(blocker) ? 0 : 3;
     const value = isBacksideEnd ? rules.backsideEndValue : LINEMAN_VALUE;
     return 1.5 * (dx - rules.lineLean) ** 2 + wingCost - value;
@@ -76,12 +82,12 @@ function getLineBlockId(concept: RunConcept, blocker: CardPlayer, target: CardPl
   return concept.scheme === "zone" || concept.scheme === "reach" ? concept.scheme : "base";
 }
 
-/** The lineman next to `blocker` whom exactly one neighbor on the line blocks. */
-function findDoubleTeamTarget(
+/** The linemen next to `blocker` whom exactly one neighbor on the line blocks, the best first. */
+function listDoubleTeamTargets(
   plan: BlockingPlan,
   blocker: CardPlayer,
   maxDistance: number,
-): CardPlayer | undefined {
+): CardPlayer[] {
   const candidates = plan.assignments.flatMap(({ blocker: neighbor, blockId, target }) => {
     if (!target || !isFirstLevel(target) || !isOnLine(neighbor) || blockId === "kick") return [];
     const blockCount = plan.assignments.filter(
@@ -89,10 +95,9 @@ function findDoubleTeamTarget(
     ).length;
     return blockCount === 1 && Math.abs(target.x - blocker.x) <= maxDistance ? [target] : [];
   });
-  return findLowestCost(
-    candidates,
-    (target) => Math.abs(target.x - blocker.x) + 0.1 * Math.abs(target.x - plan.holeX),
-  );
+  const getCost = ({ x }: CardPlayer): number =>
+    Math.abs(x - blocker.x) + Math.abs(x - plan.holeX) / 10;
+  return candidates.sort((first, second) => getCost(first) - getCost(second));
 }
 
 /** A lineman on his way to a linebacker first helps his neighbor on the defender between them. */
@@ -101,7 +106,7 @@ function addComboBlocks(plan: BlockingPlan, blockers: CardPlayer[]): void {
     const { blocker, blockId, target } = assignment;
     if (blockId !== "climb" || !target || !blockers.includes(blocker) || !isOnLine(blocker))
       continue;
-    const comboTarget = findDoubleTeamTarget(plan, blocker, 2);
+    const [comboTarget] = listDoubleTeamTargets(plan, blocker, 2);
     if (!comboTarget || comboTarget.x === blocker.x) continue;
     // He cannot work off the double team to a linebacker who is on his other side.
     const towardDoubleTeam = Math.sign(comboTarget.x - blocker.x);
@@ -122,16 +127,18 @@ export function assignSpareBlockers(
   blockers: CardPlayer[],
 ): void {
   for (const blocker of concept.hasDoubleTeams ? listUnassigned(plan, blockers) : []) {
-    const target =
-      isOnLine(blocker) && findDoubleTeamTarget(plan, blocker, MAX_DOUBLE_TEAM_DISTANCE);
-    if (!target) continue;
+    const target = listDoubleTeamTargets(plan, blocker, MAX_DOUBLE_TEAM_DISTANCE).find(
+      (defender) => concept.scheme !== "wedge" || !isOutside(defender, blocker),
+    );
+    if (!target || !isOnLine(blocker)) continue;
     addAssignment(plan, { blocker, blockId: getLineBlockId(concept, blocker, target), target });
   }
   const { linemen } = plan.sketch.formation;
   const downfieldBlockers = listUnassigned(plan, blockers).filter(
-    (blocker) => canClimb(concept) || !linemen.includes(blocker),
+    (blocker) => !concept.passOption || !linemen.includes(blocker),
   );
-  assignNearest(plan, downfieldBlockers, plan.freeDefenders, "climb");
+  const secondLevel = plan.freeDefenders.filter((defender) => !isFirstLevel(defender));
+  assignNearest(plan, downfieldBlockers, secondLevel, "climb");
   const blockable = plan.sketch.defenders.filter((other) => !plan.readDefenders.includes(other));
   for (const blocker of listUnassigned(plan, blockers)) {
     const target = findLowestCost(blockable, (defender) => getDistance(defender, blocker));

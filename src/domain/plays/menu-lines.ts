@@ -54,7 +54,7 @@ function getRightBlockPath(drawing: CardDrawing, slotId: string, blockId: BlockI
   );
   const otherLines = drawing.lines.filter((line) => line.playerSlotId !== slotId);
   const start = getSnapPosition(drawing.lines, blocker);
-  const holeX = getFormationEdge(linePlayers, 1) - 1;
+  const holeX = getFormationEdge(linePlayers, 1) + (blockId === "arc" ? 1.5 : -1);
   const request = { blockId, start, holeX };
   const blocks = otherLines.filter((line) => line.kind === "block");
   const target = findBlockTarget(

@@ -9,13 +9,15 @@ export type PathObstacles = { markers: Point[]; segments: Segment[] };
 
 /** Just under half of a lineman's split, so that a path fits through the middle of a gap. */
 export const MARKER_CLEARANCE = 0.97;
-const MARKER_COST_PER_YARD = 30;
+const MARKER_COST_PER_YARD = 70;
 /** Two lines closer than this read as one. */
 const LINE_CLEARANCE = 0.33;
 const OVERLAP_COST_PER_YARD = 1.6;
 const TEE_HALF_WIDTH = 0.55;
 
-export function getDistanceToSegment(point: Point, { from, to }: Segment): number {
+export function getDistanceToSegment(point: Point, segment: Segment): number {
+  "worklet";
+  const { from, to } = segment;
   const dx = to.x - from.x;
   const dy = to.y - from.y;
   const projection = ((point.x - from.x) * dx + (point.y - from.y) * dy) / (dx * dx + dy * dy || 1);

@@ -30,6 +30,8 @@ export type BlockAssignment = {
   blockId: BlockId;
   target?: CardPlayer;
   comboTarget?: CardPlayer;
+  /** Where a puller or a back crosses the line of scrimmage. */
+  holeX?: number;
 };
 
 const CONCEPT_LINE_PREFIX = "play-";
@@ -98,8 +100,8 @@ export function addRoute(
   return addLine(sketch, player, "route", points, { presetKey });
 }
 
-export function addBlock(sketch: PlaySketch, assignment: BlockAssignment, holeX = 0): void {
-  const { blocker, blockId, target, comboTarget } = assignment;
+export function addBlock(sketch: PlaySketch, assignment: BlockAssignment): void {
+  const { blocker, blockId, target, comboTarget, holeX = 0 } = assignment;
   const request: BlockRequest = { blockId, start: blocker, holeX, target, comboTarget };
   const points = getBlockPath(request, getObstacles(sketch, blocker));
   const presetKey = formatPresetKey({ menu: "block", itemId: blockId });

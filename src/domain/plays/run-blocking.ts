@@ -1,9 +1,11 @@
+import { clampValue } from "@/src/domain/geometry/geometry.util";
 import { OUTSIDE_HOLE_X } from "@/src/domain/plays/backfield-paths";
 import {
   addRead,
   assignKeyBlock,
   assignPerimeter,
   createBlockingPlan,
+  EDGE_CLEARANCE,
   listDefensiveLine,
   type BlockingPlan,
 } from "@/src/domain/plays/key-blocks";
@@ -15,6 +17,8 @@ import type { CardPlayer } from "@/src/types/document.types";
 
 /** Blocks on linemen come first, because they move the hole that the others lead through. */
 const KEY_BLOCK_ORDER: KeyBlock[] = ["kickOut", "trap", "backsideEnd", "alley", "linebacker"];
+
+const INSIDE_GAP_XS = [1, 3];
 
 function addReads(plan: BlockingPlan, { action }: RunConcept): void {
   const defensiveLine = listDefensiveLine(plan.sketch);
@@ -28,11 +32,28 @@ function addReads(plan: BlockingPlan, { action }: RunConcept): void {
   }
 }
 
-/** A run around the end stays outside the last blocker and the last lineman, unless he is kicked out. */
-function getInitialHoleX(sketch: PlaySketch, concept: RunConcept): number {
-  if (concept.holeX < OUTSIDE_HOLE_X) return concept.holeX;
-  const endX = listDefensiveLine(sketch).pop()?.x ?? 0;
-  return Math.max(concept.holeX, sketch.formation.right.edgeX + 1.5, endX + 1.5);
+/**
+ * A run around the end stays outside the last blocker and the last lineman. An inside run with
+ * man blocking takes whichever play-side gap has no lineman in it.
+ */
+function getInitialHoleX(
+  sketch: PlaySketch,
+  { holeX, scheme }: RunConcept,
+  roles: RunRoles,
+): number {
+  const defensiveLine = listDefensiveLine(sketch);
+  const endX = defensiveLine[defensiveLine.length - 1]?.x ?? 0;
+  if (holeX >= OUTSIDE_HOLE_X) {
+    return Math.max(holeX, Math.max(sketch.formation.right.edgeX, endX) + EDGE_CLEARANCE);
+  }
+  if (scheme === "gap" && roles.keyBlockers.every(({ keyBlock }) => keyBlock !== "kickOut")) {
+    // Without a kick-out the last man on the line turns the end out, and the run goes inside him.
+    return clampValue(endX - 1.5, 3, holeX);
+  }
+  if (scheme !== "man") return holeX;
+  const isOpen = (gapX: number): boolean =>
+    defensiveLine.every(({ x }) => Math.abs(x - gapX) > 0.5);
+  return [holeX, ...INSIDE_GAP_XS].find(isOpen) ?? holeX;
 }
 
 /** Chooses every blocker's defender for `concept` against the defenders of `sketch`. */
@@ -48,7 +69,7 @@ export function planRunBlocking(
   const isDetached = (player: CardPlayer): boolean =>
     [...left.detached, ...right.detached].some((receiver) => receiver.player === player);
 
-  const plan = createBlockingPlan(sketch, getInitialHoleX(sketch, concept));
+  const plan = createBlockingPlan(sketch, getInitialHoleX(sketch, concept, roles));
   addReads(plan, concept);
   assignPerimeter(plan, blockers.filter(isDetached));
   for (const keyBlock of KEY_BLOCK_ORDER) {

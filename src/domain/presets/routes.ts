@@ -44,7 +44,7 @@ export const ROUTES = {
   out: defineRoute("Out", "medium", breakAt(0, 10), breakAt(6, 10)),
   dig: defineRoute("Dig", "medium", breakAt(0, 12), breakAt(-11, 12)),
   sail: defineRoute("Sail", "medium", curveAt(0, 7), curveAt(2, 10.5), breakAt(10, 13)),
-  over: defineRoute("Over", "medium", curveAt(-1, 4), curveAt(-7, 10.5), crossTo(13, 17)),
+  over: defineRoute("Over", "medium", curveAt(-1, 4), curveAt(-7, 10.5), crossTo(11, 15.5)),
   go: defineRoute("Go", "deep", breakAt(0, 22)),
   seam: defineRoute("Seam", "deep", curveAt(0, 8), breakAt(-0.5, 20)),
   fade: defineRoute("Fade", "deep", curveAt(1.5, 3), curveAt(3.2, 10), breakAt(4, 20)),
@@ -72,7 +72,14 @@ export const ROUTES = {
   check: defineRoute("Check", "back", breakAt(1, -1), breakAt(1, 4), breakAt(-1, 3.5)),
   arrow: defineRoute("Arrow", "back", curveAt(5.5, -3), breakAt(13, 2)),
   bubble: defineRoute("Bubble", "screen", curveAt(2, -4.3), curveAt(4.5, -4.6), breakAt(7, -3.3)),
-  tunnel: defineRoute("Tunnel", "screen", breakAt(0, 1), curveAt(-2.5, -2), breakAt(-7, -1.5)),
+  tunnel: defineRoute(
+    "Tunnel",
+    "screen",
+    breakAt(0, 1.5),
+    curveAt(-2.2, -2.8),
+    curveAt(-5.5, -4.2),
+    breakAt(-8.3, -3.2),
+  ),
   slip: defineRoute("Slip", "screen", curveAt(2, -3.6), breakAt(7, -3)),
 };
 

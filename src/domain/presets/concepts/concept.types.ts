@@ -54,7 +54,7 @@ export type ScreenConcept = ConceptBase & {
 };
 
 /** The rule by which the linemen who do not pull divide the front. */
-export type BlockingScheme = "zone" | "reach" | "gap" | "man" | "wedge";
+export type BlockingScheme = "zone" | "reach" | "gap" | "trap" | "man" | "wedge";
 
 /** A block whose defender is chosen before the rest of the line divides the front. */
 export type KeyBlock = "kickOut" | "trap" | "linebacker" | "alley" | "backsideEnd";
