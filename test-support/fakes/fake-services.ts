@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { clearInterval, clearTimeout, setInterval, setTimeout } from "node:timers";
 
-import { timeoutManager } from "@tanstack/react-query";
+import { notifyManager, timeoutManager } from "@tanstack/react-query";
 
 import { createApiClient } from "@/src/services/api/api.client";
 import { writeCredentials } from "@/src/services/session/credentials";
@@ -25,6 +25,9 @@ timeoutManager.setTimeoutProvider({
   clearTimeout,
   clearInterval,
 });
+
+// Its default is a timer, which would render after `act(flushPromises)` has ended.
+notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
 
 export type FakeServicesOptions = {
   /** Defaults to true. */

@@ -74,20 +74,19 @@ export function createSessionService(services: Services): SessionService {
     return account;
   }
 
-  async function restoreSession(): Promise<void> {
-    if (state.getState().status !== "restoring")
-      await closeAccount({ status: "restoring" }, "keep");
-    try {
-      const credentials = await readCredentials(tokenStorage);
-      if (!credentials) return state.setState({ status: "signedOut", wasExpired: false }, true);
-      state.setState({ status: "signedIn", account: await startAccount(credentials) }, true);
-    } catch (error) {
-      reportError(error);
-      state.setState({ status: "failed", error }, true);
-    }
+  function failSession(error: unknown): void {
+    reportError(error);
+    state.setState({ status: "failed", error }, true);
   }
 
-  async function completeSignIn({ token, user }: SessionResponse): Promise<void> {
+  async function restoreSession(): Promise<void> {
+    await closeAccount({ status: "restoring" }, "keep");
+    const credentials = await readCredentials(tokenStorage);
+    if (!credentials) return state.setState({ status: "signedOut", wasExpired: false }, true);
+    state.setState({ status: "signedIn", account: await startAccount(credentials) }, true);
+  }
+
+  async function openSession({ token, user }: SessionResponse): Promise<void> {
     if (currentAccount) await closeAccount({ status: "restoring" }, "keep");
     const credentials = { token, user, issuedAt: clock.now() };
     await writeCredentials(tokenStorage, credentials);
@@ -98,18 +97,18 @@ export function createSessionService(services: Services): SessionService {
   }
 
   const actions: SessionActions = {
-    restoreSession: () => enqueue(restoreSession),
+    restoreSession: () => enqueue(() => restoreSession().catch(failSession)),
     requestCode: (email) => api.requestCode(email.trim()),
     async signInWithCode(email, code) {
       const response = await api.verifyCode(email.trim(), code);
-      await enqueue(() => completeSignIn(response));
+      await enqueue(() => openSession(response).catch(failSession));
     },
     async signInWithPasskey() {
       const { challengeId, options } = await api.startPasskeySignIn();
       const credential = await passkeys.getCredential(options);
       if (!credential) return "cancelled";
       const response = await api.finishPasskeySignIn({ challengeId, credential });
-      await enqueue(() => completeSignIn(response));
+      await enqueue(() => openSession(response).catch(failSession));
       return "signedIn";
     },
     signOut: () =>

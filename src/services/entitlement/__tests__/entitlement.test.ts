@@ -1,0 +1,68 @@
+import { allowsEditing, getCustomLimit } from "@/src/services/entitlement/entitlement-rules";
+import { flushPromises } from "@/test-support/fakes/fake-clock";
+import { startDevice } from "@/test-support/fakes/start-device";
+
+describe("allowsEditing", () => {
+  const entitlement = { tier: "state", status: "active", expiresAt: "2026-09-01T00:00:00.000Z" };
+
+  it.each([
+    ["2026-09-03T23:59:59.999Z", true],
+    ["2026-09-04T00:00:00.000Z", false],
+  ])("at %s, for a plan that expired on September 1, returns %s", (now, expected) => {
+    expect(allowsEditing(entitlement, Date.parse(now))).toBe(expected);
+  });
+
+  it("trusts an expired status over the device's clock", () => {
+    expect(allowsEditing({ ...entitlement, status: "expired" }, 0)).toBe(false);
+  });
+});
+
+it("limits customs to 0, 10, 20 and no limit by tier", () => {
+  const limits = ["division", "state", "national", "world"].map(getCustomLimit);
+  expect(limits).toEqual([0, 10, 20, Infinity]);
+});
+
+describe("purchasing", () => {
+  it.each([
+    ["success", "active", true],
+    ["expired", "expired", false],
+    ["cancelled", "cancelled", false],
+    ["refused", "refused", false],
+  ])("maps the store's %s to %s", async (outcome, status, canEdit) => {
+    const { account, billing } = await startDevice({ plan: null });
+    billing.outcome = outcome;
+    expect(await account.entitlements.purchase("state.monthly")).toMatchObject({ status });
+    expect(account.entitlements.canEdit()).toBe(canEdit);
+  });
+
+  it("ignores the entitlement of a pull that started before the purchase", async () => {
+    const { account, network } = await startDevice({ plan: null });
+    const tiers = [];
+    account.entitlements.state.subscribe(({ tier }) => tiers.push(tier));
+    network.interceptor = async (_request, forward) => {
+      network.interceptor = null;
+      const staleResponse = forward();
+      await account.entitlements.purchase("state.monthly");
+      return staleResponse;
+    };
+    await account.sync.syncNow();
+    await flushPromises();
+    expect(tiers).toEqual(["state"]);
+  });
+});
+
+describe("restoring purchases", () => {
+  it("verifies a purchase that never reached the server", async () => {
+    const { account, setOnline } = await startDevice({ plan: null });
+    await setOnline(false);
+    await expect(account.entitlements.purchase("state.monthly")).rejects.toThrow("unreachable");
+    await setOnline(true);
+    expect(await account.entitlements.restorePurchases()).toEqual({ status: "active" });
+  });
+
+  it("keeps the plan when the store has no purchase", async () => {
+    const { entitlements } = (await startDevice()).account;
+    expect(await entitlements.restorePurchases()).toEqual({ status: "nothingToRestore" });
+    expect(entitlements.canEdit()).toBe(true);
+  });
+});
