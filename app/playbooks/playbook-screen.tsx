@@ -1,1 +1,137 @@
-export { NotFoundScreen as PlaybookScreen } from "@/app/navigation/not-found-screen";
+import { useCallback, useMemo, useRef, useState, type ReactElement } from "react";
+
+import { PLAYBOOK_ROW_HEIGHT, PlaybookEntryContent } from "@/app/playbooks/PlaybookEntryContent";
+import { PlaybookEntryMenu } from "@/app/playbooks/PlaybookEntryMenu";
+import { usePlaybookActions } from "@/app/playbooks/use-playbook-actions";
+import { Button } from "@/component/Button";
+import { EmptyState } from "@/component/EmptyState";
+import { AddCardsSheet } from "@/component/library/AddCardsSheet";
+import { CollectionHeader } from "@/component/library/CollectionHeader";
+import { CollectionLoader } from "@/component/library/CollectionLoader";
+import { DeletedCardsNotice } from "@/component/library/DeletedCardsNotice";
+import { ReorderableList, type ReorderableListHandle } from "@/component/library/ReorderableList";
+import { NameSheet } from "@/component/modal/NameSheet";
+import { Screen } from "@/component/Screen";
+import { StickyFooter } from "@/component/StickyFooter";
+import { useServices } from "@/src/context/ServicesContext";
+import { DEFAULT_SECTION_TITLE, type SectionReference } from "@/src/domain/playbooks/edit-playbook";
+import {
+  getEntryPosition,
+  listPlaybookEntries,
+  type PlaybookEntry,
+} from "@/src/domain/playbooks/playbook-entries";
+import { getVisibleSections } from "@/src/domain/scripts/visible-rows";
+import { MAX_NAME_LENGTH } from "@/src/generated/limits.gen";
+import { useCardSummariesById } from "@/src/hooks/use-card-summaries-by-id";
+import { useEditGuard } from "@/src/hooks/use-edit-guard";
+import { getSaveErrorMessage } from "@/src/hooks/use-save-change";
+import type { Playbook } from "@/src/types/document.types";
+import type { RootScreenProps } from "@/src/types/navigation.types";
+import { formatCount } from "@/src/utils/format.util";
+
+export function PlaybookScreen({ route }: RootScreenProps<"Playbook">): ReactElement {
+  return (
+    <CollectionLoader kind="playbook" id={route.params.playbookId}>
+      {(playbook) => <PlaybookDetail key={playbook.id} playbook={playbook} />}
+    </CollectionLoader>
+  );
+}
+
+function PlaybookDetail({ playbook }: { playbook: Playbook }): ReactElement {
+  const { createId } = useServices();
+  const guardEdit = useEditGuard();
+  const actions = usePlaybookActions(playbook);
+  const cardsById = useCardSummariesById();
+  const entries = useMemo(
+    () => listPlaybookEntries(getVisibleSections(playbook, cardsById)),
+    [playbook, cardsById],
+  );
+  const listRef = useRef<ReorderableListHandle>(null);
+  const [isAddingSection, setIsAddingSection] = useState(false);
+  const [pickerSection, setPickerSection] = useState<SectionReference>();
+  const [menuEntry, setMenuEntry] = useState<PlaybookEntry>();
+  const openPicker = useCallback(
+    (section: SectionReference) => guardEdit(() => setPickerSection(section)),
+    [guardEdit],
+  );
+
+  function addSection(title: string): Promise<void> {
+    listRef.current?.revealIndex(entries.length);
+    return actions.addSection(title);
+  }
+
+  async function moveEntry(reorderedEntries: PlaybookEntry[], index: number): Promise<boolean> {
+    const entry = reorderedEntries[index];
+    const destination = getEntryPosition(reorderedEntries, index);
+    if (!entry?.card || !destination) return false;
+    return actions.moveCard(entry.section.id, entry.card.id, destination);
+  }
+
+  const sectionCount = playbook.sections.length;
+  const subtitle = `${formatCount(entries.length - sectionCount, "card")} · ${formatCount(sectionCount, "section")}`;
+  return (
+    <Screen
+      header={<CollectionHeader collection={playbook} subtitle={subtitle} />}
+      footer={
+        <StickyFooter>
+          <Button
+            variant="secondary"
+            icon="add"
+            label="Add section"
+            onPress={() => guardEdit(() => setIsAddingSection(true))}
+            className="flex-1"
+          />
+        </StickyFooter>
+      }
+    >
+      <DeletedCardsNotice collection={playbook} onRemove={actions.removeCards} />
+      {sectionCount === 0 ? (
+        <EmptyState
+          icon="book-outline"
+          title="This playbook is empty"
+          message="Add cards now, or start with sections such as Runs, Passes and Red Zone."
+          action={{
+            label: "Add cards",
+            icon: "add",
+            onPress: () => openPicker({ id: createId(), title: DEFAULT_SECTION_TITLE }),
+          }}
+        />
+      ) : (
+        <ReorderableList
+          ref={listRef}
+          items={entries}
+          baseRowHeight={PLAYBOOK_ROW_HEIGHT}
+          getKey={(entry) => entry.key}
+          getName={(entry) => entry.card?.name}
+          renderItem={(entry) => (
+            <PlaybookEntryContent entry={entry} onOpenMenu={setMenuEntry} onAddCards={openPicker} />
+          )}
+          onMove={moveEntry}
+        />
+      )}
+      <PlaybookEntryMenu
+        entry={menuEntry}
+        sections={playbook.sections}
+        actions={actions}
+        onClose={() => setMenuEntry(undefined)}
+      />
+      <AddCardsSheet
+        isVisible={pickerSection !== undefined}
+        title={`Add cards to ${pickerSection?.title}`}
+        onAdd={async (cardIds) => pickerSection && actions.addCards(pickerSection, cardIds)}
+        onClose={() => setPickerSection(undefined)}
+      />
+      <NameSheet
+        isVisible={isAddingSection}
+        title="New section"
+        initialName=""
+        placeholder="Red Zone"
+        submitLabel="Add"
+        maxLength={MAX_NAME_LENGTH}
+        onSubmit={addSection}
+        describeError={getSaveErrorMessage}
+        onClose={() => setIsAddingSection(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,1 +1,7 @@
-export { NotFoundScreen as PlaybooksScreen } from "@/app/navigation/not-found-screen";
+import type { ReactElement } from "react";
+
+import { CollectionsTab } from "@/component/library/CollectionsTab";
+
+export function PlaybooksScreen(): ReactElement {
+  return <CollectionsTab kind="playbook" />;
+}

@@ -1,1 +1,102 @@
-export { NotFoundScreen as ScriptScreen } from "@/app/navigation/not-found-screen";
+import { useCallback, useMemo, useRef, useState, type ReactElement } from "react";
+
+import {
+  SCRIPT_ROW_HEIGHT,
+  ScriptRowContent,
+  type ScriptRowSummary,
+} from "@/app/scripts/ScriptRowContent";
+import { ScriptRowSheet } from "@/app/scripts/ScriptRowSheet";
+import { useScriptActions } from "@/app/scripts/use-script-actions";
+import { Button } from "@/component/Button";
+import { EmptyState } from "@/component/EmptyState";
+import { AddCardsSheet } from "@/component/library/AddCardsSheet";
+import { CollectionHeader } from "@/component/library/CollectionHeader";
+import { CollectionLoader } from "@/component/library/CollectionLoader";
+import { DeletedCardsNotice } from "@/component/library/DeletedCardsNotice";
+import { ReorderableList, type ReorderableListHandle } from "@/component/library/ReorderableList";
+import { Screen } from "@/component/Screen";
+import { StickyFooter } from "@/component/StickyFooter";
+import { getVisibleRows } from "@/src/domain/scripts/visible-rows";
+import { useCardSummariesById } from "@/src/hooks/use-card-summaries-by-id";
+import { useEditGuard } from "@/src/hooks/use-edit-guard";
+import type { PlayScript } from "@/src/types/document.types";
+import type { RootScreenProps } from "@/src/types/navigation.types";
+import { formatCount } from "@/src/utils/format.util";
+
+export function ScriptScreen({ route }: RootScreenProps<"Script">): ReactElement {
+  return (
+    <CollectionLoader kind="script" id={route.params.scriptId}>
+      {(script) => <ScriptDetail key={script.id} script={script} />}
+    </CollectionLoader>
+  );
+}
+
+function ScriptDetail({ script }: { script: PlayScript }): ReactElement {
+  const guardEdit = useEditGuard();
+  const actions = useScriptActions(script.id);
+  const cardsById = useCardSummariesById();
+  const rows = useMemo(() => getVisibleRows(script, cardsById), [script, cardsById]);
+  const listRef = useRef<ReorderableListHandle>(null);
+  const [isAdding, setIsAdding] = useState(false);
+  const [rowSheet, setRowSheet] = useState<{ row: ScriptRowSummary; isVisible: boolean }>();
+  const openRow = useCallback(
+    (row: ScriptRowSummary) => setRowSheet((current) => current ?? { row, isVisible: true }),
+    [],
+  );
+
+  function addCards(cardIds: string[]): Promise<void> {
+    listRef.current?.revealIndex(rows.length);
+    return actions.addCards(cardIds);
+  }
+
+  return (
+    <Screen
+      header={<CollectionHeader collection={script} subtitle={formatCount(rows.length, "play")} />}
+      footer={
+        <StickyFooter>
+          <Button
+            icon="add"
+            label="Add cards"
+            onPress={() => guardEdit(() => setIsAdding(true))}
+            className="flex-1"
+          />
+        </StickyFooter>
+      }
+    >
+      <DeletedCardsNotice collection={script} onRemove={actions.removeCards} />
+      {rows.length === 0 ? (
+        <EmptyState
+          icon="list-outline"
+          title="No plays yet — tap Add cards."
+          message="Pick your own cards or presets, then drag them into practice order."
+        />
+      ) : (
+        <ReorderableList
+          ref={listRef}
+          items={rows}
+          baseRowHeight={SCRIPT_ROW_HEIGHT}
+          getKey={(row) => row.id}
+          getName={(row) => `play ${row.seq}: ${row.card.name}`}
+          renderItem={(row, index) => (
+            <ScriptRowContent row={row} sequenceNumber={index + 1} onPress={openRow} />
+          )}
+          onMove={actions.move}
+        />
+      )}
+      <AddCardsSheet
+        isVisible={isAdding}
+        title="Add cards"
+        onAdd={addCards}
+        onClose={() => setIsAdding(false)}
+      />
+      {rowSheet && (
+        <ScriptRowSheet
+          {...rowSheet}
+          actions={actions}
+          onClose={() => setRowSheet({ ...rowSheet, isVisible: false })}
+          onHidden={() => setRowSheet(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

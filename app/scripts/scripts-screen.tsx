@@ -1,1 +1,7 @@
-export { NotFoundScreen as ScriptsScreen } from "@/app/navigation/not-found-screen";
+import type { ReactElement } from "react";
+
+import { CollectionsTab } from "@/component/library/CollectionsTab";
+
+export function ScriptsScreen(): ReactElement {
+  return <CollectionsTab kind="script" />;
+}

@@ -25,41 +25,45 @@ type CardTileProps = {
 export function CardTile(props: CardTileProps): ReactElement {
   const { card, now, onPress, onLongPress, onOpenMenu, isSelected } = props;
   return (
-    <View className="grow">
-      <ThumbnailTile
-        title={card.name}
-        role={isSelected === undefined ? "button" : "checkbox"}
-        isSelected={isSelected}
-        onPress={onPress}
-        onLongPress={onLongPress}
-        detail={
-          <View className="flex-row flex-wrap items-center justify-between gap-1">
-            <SidePill side={card.side} />
-            <AppText variant="caption" tone={isSelected ? "secondary" : "muted"}>
-              {capitalizeText(formatRelativeTime(card.updatedAt, now))}
-            </AppText>
-          </View>
-        }
-      >
-        <CardThumbnail cardId={card.id} />
-        {card.needsDrawing && (
-          <View className="absolute left-1.5 right-9 top-2 flex-row">
-            <NeedsDrawingPill />
-          </View>
-        )}
-      </ThumbnailTile>
-      {onOpenMenu && (
-        <Pressable
-          role="button"
-          aria-label={`Actions for ${card.name}`}
-          onPress={() => onOpenMenu()}
-          className="absolute right-0 top-0 h-11 w-11 items-end p-1.5 hover:opacity-80 active:opacity-50"
-        >
-          <View className="h-6 w-6 items-center justify-center rounded-full bg-control/90">
-            <Icon name="ellipsis-horizontal" size={15} color="secondary" />
-          </View>
-        </Pressable>
+    <ThumbnailTile
+      title={card.name}
+      role={isSelected === undefined ? "button" : "checkbox"}
+      isSelected={isSelected}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      cornerAction={
+        onOpenMenu && <MenuButton label={`Actions for ${card.name}`} onPress={onOpenMenu} />
+      }
+      detail={
+        <View className="flex-row flex-wrap items-center justify-between gap-1">
+          <SidePill side={card.side} />
+          <AppText variant="caption" tone={isSelected ? "secondary" : "muted"}>
+            {capitalizeText(formatRelativeTime(card.updatedAt, now))}
+          </AppText>
+        </View>
+      }
+    >
+      <CardThumbnail cardId={card.id} />
+      {card.needsDrawing && (
+        <View className="absolute left-1.5 right-9 top-2 flex-row">
+          <NeedsDrawingPill />
+        </View>
       )}
-    </View>
+    </ThumbnailTile>
+  );
+}
+
+function MenuButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      className="h-11 w-11 items-end p-1.5 hover:opacity-80 active:opacity-50"
+    >
+      <View className="h-6 w-6 items-center justify-center rounded-full bg-control/90">
+        <Icon name="ellipsis-horizontal" size={15} color="secondary" />
+      </View>
+    </Pressable>
   );
 }

@@ -61,6 +61,7 @@ export function LiftedRow({ rowHeight, drag, children }: LiftedRowProps): ReactE
   return (
     <Animated.View
       aria-hidden
+      testID="lifted-row"
       pointerEvents="none"
       style={[
         { position: "absolute", top: 0, left: 0, right: 0, height: rowHeight },

@@ -1,0 +1,103 @@
+import type { ReactElement } from "react";
+import { useController, type Control } from "react-hook-form";
+import { View } from "react-native";
+
+import { AppText } from "@/component/AppText";
+import { Button } from "@/component/Button";
+import { ChipBar } from "@/component/ChipBar";
+import { FormTextField } from "@/component/FormTextField";
+import { RowThumbnail } from "@/component/library/RowThumbnail";
+import { SegmentedControl } from "@/component/SegmentedControl";
+import type { RowDetails } from "@/src/domain/scripts/row-details";
+import {
+  MAX_OWN_CALL_LENGTH,
+  MAX_ROW_NOTES_LENGTH,
+  MAX_SITUATION_LENGTH,
+} from "@/src/generated/limits.gen";
+
+const PREVIEW_WIDTH = 204;
+
+const HASH_OPTIONS = [
+  { value: "L", label: "Left" },
+  { value: "M", label: "Middle" },
+  { value: "R", label: "Right" },
+] as const;
+
+const COMMON_SITUATIONS = [
+  "1st & 10",
+  "2nd & 3",
+  "2nd & 7",
+  "3rd & 1",
+  "3rd & 4",
+  "3rd & 10",
+  "4th & 1",
+  "Red zone",
+  "Goal line",
+].map((situation) => ({ value: situation, label: situation }));
+
+type ScriptRowFieldsProps = {
+  cardId: string;
+  control: Control<RowDetails>;
+  onOpenCard: () => void;
+};
+
+export function ScriptRowFields({
+  cardId,
+  control,
+  onOpenCard,
+}: ScriptRowFieldsProps): ReactElement {
+  const hash = useController({ control, name: "hash" }).field;
+  const situation = useController({ control, name: "situation" }).field;
+  return (
+    <>
+      <View className="flex-row items-center">
+        <RowThumbnail cardId={cardId} hash={hash.value} width={PREVIEW_WIDTH} />
+        <Button variant="text" label="Open card" onPress={onOpenCard} className="flex-1" />
+      </View>
+      <View className="gap-1.5">
+        <AppText variant="labelSmall" tone="secondary">
+          Hash
+        </AppText>
+        <SegmentedControl
+          label="Hash"
+          options={HASH_OPTIONS}
+          value={hash.value}
+          onChange={hash.onChange}
+        />
+      </View>
+      <View>
+        <FormTextField
+          control={control}
+          name="situation"
+          label="Down and distance"
+          placeholder="Type it, or pick one below"
+          maxLength={MAX_SITUATION_LENGTH}
+          autoCorrect={false}
+        />
+        <View className="-mx-4 -mb-3 -mt-1">
+          <ChipBar
+            options={COMMON_SITUATIONS}
+            value={situation.value}
+            onChange={situation.onChange}
+          />
+        </View>
+      </View>
+      <FormTextField
+        control={control}
+        name="ownCall"
+        label="Our call"
+        placeholder="What your unit runs against this card"
+        maxLength={MAX_OWN_CALL_LENGTH}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label="Notes"
+        maxLength={MAX_ROW_NOTES_LENGTH}
+        multiline
+      />
+    </>
+  );
+}

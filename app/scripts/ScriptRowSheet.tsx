@@ -1,0 +1,94 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useRef, type ReactElement } from "react";
+import { useForm } from "react-hook-form";
+
+import type { ScriptRowSummary } from "@/app/scripts/ScriptRowContent";
+import { ScriptRowFields } from "@/app/scripts/ScriptRowFields";
+import type { ScriptActions } from "@/app/scripts/use-script-actions";
+import { Banner } from "@/component/Banner";
+import { Button } from "@/component/Button";
+import { IconButton } from "@/component/IconButton";
+import { Sheet } from "@/component/modal/Sheet";
+import {
+  getChangedDetails,
+  getRowDetails,
+  rowDetailsSchema,
+} from "@/src/domain/scripts/row-details";
+import { useEditGuard } from "@/src/hooks/use-edit-guard";
+import { getSaveErrorMessage } from "@/src/hooks/use-save-change";
+
+type ScriptRowSheetProps = {
+  isVisible: boolean;
+  /** The row as it was when the sheet opened. Mount the sheet anew for each opening. */
+  row: ScriptRowSummary;
+  actions: ScriptActions;
+  onClose: () => void;
+  onHidden: () => void;
+};
+
+export function ScriptRowSheet(props: ScriptRowSheetProps): ReactElement {
+  const { isVisible, row, actions, onClose, onHidden } = props;
+  const guardEdit = useEditGuard();
+  const initialDetails = getRowDetails(row);
+  const { control, formState, handleSubmit, setError } = useForm({
+    resolver: zodResolver(rowDetailsSchema),
+    defaultValues: initialDetails,
+  });
+  const nextAction = useRef<(row: ScriptRowSummary) => void>(undefined);
+
+  /** Every button saves what was typed, and `action` runs once the sheet has closed. */
+  function saveAndClose(action?: (row: ScriptRowSummary) => void): void {
+    void handleSubmit(async (details) => {
+      const changes = getChangedDetails(initialDetails, details);
+      try {
+        if (Object.keys(changes).length > 0)
+          await guardEdit(() => actions.updateDetails(row.id, changes));
+        nextAction.current = action;
+        onClose();
+      } catch (error) {
+        setError("root", { message: getSaveErrorMessage(error) });
+      }
+    })();
+  }
+
+  function handleHidden(): void {
+    onHidden();
+    nextAction.current?.(row);
+  }
+
+  const footer = (
+    <>
+      <IconButton
+        icon="trash-outline"
+        color="dangerStrong"
+        label="Remove from script"
+        onPress={() => saveAndClose(actions.remove)}
+      />
+      <Button variant="secondary" label="Repeat" onPress={() => saveAndClose(actions.repeat)} />
+      <Button
+        label="Save"
+        isBusy={formState.isSubmitting}
+        onPress={saveAndClose}
+        className="flex-1"
+      />
+    </>
+  );
+  const errorMessage = formState.errors.root?.message;
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={`${row.seq}. ${row.card.name}`}
+      footer={footer}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+      onHidden={handleHidden}
+    >
+      {errorMessage !== undefined && <Banner tone="danger" message={errorMessage} />}
+      <ScriptRowFields
+        cardId={row.cardId}
+        control={control}
+        onOpenCard={() => saveAndClose(actions.openCard)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useServices } from "@/src/context/ServicesContext";
+import {
+  appendRows,
+  insertRow,
+  moveRow,
+  removeCardRows,
+  removeRow,
+  repeatRow,
+  updateRow,
+} from "@/src/domain/scripts/edit-script";
+import type { RowDetails } from "@/src/domain/scripts/row-details";
+import { useDocumentStore } from "@/src/hooks/use-documents";
+import { useSaveChange, useUndoableChange } from "@/src/hooks/use-save-change";
+import type { PlayScript, ScriptRow } from "@/src/types/document.types";
+
+export type ScriptActions = {
+  /** These three reject on failure, and leave the plan check to the caller. */
+  addCards: (cardIds: string[]) => Promise<void>;
+  removeCards: (cardIds: string[]) => Promise<void>;
+  updateDetails: (rowId: string, details: Partial<RowDetails>) => Promise<void>;
+  move: (reorderedRows: ScriptRow[], index: number) => Promise<boolean>;
+  repeat: (row: ScriptRow) => void;
+  remove: (row: ScriptRow) => void;
+  openCard: (row: ScriptRow) => void;
+};
+
+/** Each edit applies to the stored script inside a transaction, so quick edits never lose one another. */
+export function useScriptActions(scriptId: string): ScriptActions {
+  const navigation = useNavigation();
+  const { createId } = useServices();
+  const store = useDocumentStore();
+  const saveChange = useSaveChange();
+  const saveUndoableChange = useUndoableChange();
+
+  function updateScript(update: (script: PlayScript) => PlayScript): Promise<void> {
+    return store.updateDocument("script", scriptId, update);
+  }
+
+  function move(reorderedRows: ScriptRow[], index: number): Promise<boolean> {
+    const [row, nextRow] = reorderedRows.slice(index);
+    return saveChange(() =>
+      updateScript((script) => (row ? moveRow(script, row.id, nextRow?.id) : script)),
+    );
+  }
+
+  function remove({ id, seq }: ScriptRow): void {
+    let removedRow: ScriptRow | undefined;
+    let nextRow: ScriptRow | undefined;
+    void saveUndoableChange({
+      message: `Removed play ${seq}`,
+      save: () =>
+        updateScript((script) => {
+          const index = script.rows.findIndex((row) => row.id === id);
+          if (index !== -1) [removedRow, nextRow] = script.rows.slice(index);
+          return removeRow(script, id);
+        }),
+      undo: () =>
+        updateScript((script) =>
+          removedRow ? insertRow(script, removedRow, nextRow?.id) : script,
+        ),
+    });
+  }
+
+  return {
+    addCards: (cardIds) => updateScript((script) => appendRows(script, cardIds, createId)),
+    removeCards: (cardIds) => updateScript((script) => removeCardRows(script, cardIds)),
+    updateDetails: (rowId, details) => updateScript((script) => updateRow(script, rowId, details)),
+    move,
+    repeat: ({ id }) =>
+      void saveChange(() => updateScript((script) => repeatRow(script, id, createId()))),
+    remove,
+    openCard: ({ cardId }) => navigation.navigate("Editor", { cardId }),
+  };
+}

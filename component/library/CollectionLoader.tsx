@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { ErrorState } from "@/component/ErrorState";
+import { Header } from "@/component/Header";
+import { COLLECTION_LABELS } from "@/component/library/collection-labels";
+import { NotFoundView } from "@/component/NotFoundView";
+import { Screen } from "@/component/Screen";
+import { Skeleton } from "@/component/Skeleton";
+import type { CollectionKind } from "@/src/domain/library/collections";
+import { useCardSummaries, useDocument } from "@/src/hooks/use-documents";
+import { useIsFirstSyncLoading } from "@/src/hooks/use-first-sync";
+import type { DocumentOfKind } from "@/src/types/document.types";
+
+type CollectionLoaderProps<Kind extends CollectionKind> = {
+  kind: Kind;
+  id: string;
+  children: (collection: DocumentOfKind<Kind>) => ReactElement;
+};
+
+/** Shows the loading, error or not-found screen until the document and the card summaries exist. */
+export function CollectionLoader<Kind extends CollectionKind>({
+  kind,
+  id,
+  children,
+}: CollectionLoaderProps<Kind>): ReactElement {
+  const navigation = useNavigation();
+  const collection = useDocument(kind, id);
+  const summaries = useCardSummaries();
+  const isFirstSyncLoading = useIsFirstSyncLoading();
+
+  if (collection.data && summaries.data) return children(collection.data);
+  if (collection.data === null && !isFirstSyncLoading) return <NotFoundView subject={kind} />;
+  const failedQuery = [collection, summaries].find((query) => query.isError);
+  return (
+    <Screen header={<Header title={COLLECTION_LABELS[kind].title} onBack={navigation.goBack} />}>
+      {failedQuery ? (
+        <ErrorState title={`Could not load this ${kind}`} onRetry={failedQuery.refetch} />
+      ) : (
+        <Skeleton shape="rows" />
+      )}
+    </Screen>
+  );
+}
