@@ -14,6 +14,8 @@ type ThumbnailTileProps = {
   onLongPress?: () => void;
   role?: "button" | "radio" | "checkbox";
   isSelected?: boolean;
+  /** A control at the top right. It is a sibling of the tile, since buttons cannot nest. */
+  cornerAction?: ReactNode;
 };
 
 export function ThumbnailTile({
@@ -24,35 +26,39 @@ export function ThumbnailTile({
   onLongPress,
   role = "button",
   isSelected = false,
+  cornerAction,
 }: ThumbnailTileProps): ReactElement {
   const container = isSelected
     ? "border-primary bg-primaryTint"
     : "border-border bg-paper hover:border-progress";
   return (
-    <Pressable
-      role={role}
-      aria-label={title}
-      aria-checked={role === "button" ? undefined : isSelected}
-      onPress={() => onPress()}
-      onLongPress={onLongPress}
-      className={`grow overflow-hidden rounded-xl border active:opacity-70 ${container}`}
-    >
-      <View className="border-b border-border bg-paper">{children}</View>
-      <View className="gap-1 px-2.5 py-2">
-        <AppText variant="labelSmall" numberOfLines={2}>
-          {title}
-        </AppText>
-        {typeof detail === "string" ? (
-          <AppText variant="caption" tone="secondary" numberOfLines={2}>
-            {detail}
+    <View className="grow">
+      <Pressable
+        role={role}
+        aria-label={title}
+        aria-checked={role === "button" ? undefined : isSelected}
+        onPress={() => onPress()}
+        onLongPress={onLongPress}
+        className={`grow overflow-hidden rounded-xl border active:opacity-70 ${container}`}
+      >
+        <View className="border-b border-border bg-paper">{children}</View>
+        <View className="gap-1 px-2.5 py-2">
+          <AppText variant="labelSmall" numberOfLines={2}>
+            {title}
           </AppText>
-        ) : (
-          detail
-        )}
-      </View>
-      {isSelected && <View className="absolute inset-0 rounded-[11px] border border-primary" />}
-      {(isSelected || role === "checkbox") && <SelectionMark isSelected={isSelected} />}
-    </Pressable>
+          {typeof detail === "string" ? (
+            <AppText variant="caption" tone="secondary" numberOfLines={2}>
+              {detail}
+            </AppText>
+          ) : (
+            detail
+          )}
+        </View>
+        {isSelected && <View className="absolute inset-0 rounded-[11px] border border-primary" />}
+        {(isSelected || role === "checkbox") && <SelectionMark isSelected={isSelected} />}
+      </Pressable>
+      {cornerAction ? <View className="absolute right-0 top-0">{cornerAction}</View> : null}
+    </View>
   );
 }
 
