@@ -14,7 +14,7 @@ SchemaT = TypeVar("SchemaT", bound=Schema)
 
 
 class SizeLimitedJSONParser(BaseParser):
-    """Counts the bytes that it reads, because a chunked request has no Content-Length."""
+    """Enforces MAX_REQUEST_BYTES, because REST framework ignores Django's upload limit."""
 
     media_type = "application/json"
 

@@ -1,15 +1,24 @@
-"""The files with which iOS and Android let the app use this domain's passkeys."""
+"""The files with which iOS and Android let the app use this domain's passkeys and links."""
 
 from django.conf import settings
 from django.http import Http404, HttpRequest, JsonResponse
 from django.views.decorators.http import require_safe
+
+# Android takes the same paths from the intent filters in app.config.ts.
+LINKED_PATH_PATTERNS = ["/cards/*", "/scripts/*", "/playbooks/*"]
 
 
 @require_safe
 def serve_apple_association(request: HttpRequest) -> JsonResponse:
     if not settings.IOS_APP_IDS:
         raise Http404
-    return JsonResponse({"webcredentials": {"apps": settings.IOS_APP_IDS}})
+    components = [{"/": pattern} for pattern in LINKED_PATH_PATTERNS]
+    return JsonResponse(
+        {
+            "webcredentials": {"apps": settings.IOS_APP_IDS},
+            "applinks": {"details": [{"appIDs": settings.IOS_APP_IDS, "components": components}]},
+        }
+    )
 
 
 @require_safe
