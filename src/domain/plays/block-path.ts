@@ -50,7 +50,7 @@ export function listNominalWaypoints({ blockId, start, holeX }: BlockRequest): L
   );
 }
 
-function getContactPoint(target: Point, from: Point, shoulder: number): Point {
+export function getContactPoint(target: Point, from: Point, shoulder = 0): Point {
   const distance = getDistance(from, target) || 1;
   const dx = (from.x - target.x) / distance + (shoulder * SHOULDER_WIDTH) / 3;
   const dy = (from.y - target.y) / distance;

@@ -59,11 +59,11 @@ function addReceiverRoutes(sketch: PlaySketch, concept: PassConcept): void {
 
 /** A back steps up to the edge of the pocket on `side`. */
 function addBackProtection(sketch: PlaySketch, back: CardPlayer, side: SideSign): void {
-  const x = side * Math.max(5.5, back.x * side + 2.5);
+  const x = side * Math.max(5.5, back.x * side + 3.2);
   const y = Math.min(-3.9, back.y + 3);
   const stages = [
     allowPoints({ x: back.x + side * 1.5, y: back.y + 1.4 }, { x: side * 2, y: back.y - 1.3 }),
-    requirePoints({ x, y }, { x, y: y - 1.2 }, { x: x - side * 2, y }),
+    requirePoints({ x, y }, { x, y: y - 1.2 }),
   ];
   addLine(sketch, back, "block", findPath(back, stages, getObstacles(sketch, back)));
 }

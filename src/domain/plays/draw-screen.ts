@@ -78,6 +78,6 @@ export function drawScreen(
     for (const player of listEligibleReceivers(side)) addRoute(sketch, player, "go", side.sign);
   }
   addProtection(sketch);
-  if (concept.route === "slip") addDropBack(sketch, quarterback);
-  else addThrow(sketch, quarterback, getCatchPoint(route));
+  if (concept.route === "bubble") addThrow(sketch, quarterback, getCatchPoint(route));
+  else addDropBack(sketch, quarterback);
 }

@@ -1,7 +1,7 @@
 import { isOnLine } from "@/src/domain/alignment/analyze-formation";
 import { mirrorDrawing } from "@/src/domain/card/flip-card";
 import { mirrorPoint } from "@/src/domain/geometry/geometry.util";
-import { getBlockPath } from "@/src/domain/plays/block-path";
+import { getBlockPath, getContactPoint } from "@/src/domain/plays/block-path";
 import { findBlockTarget, findComboTarget } from "@/src/domain/plays/block-target";
 import { createLine, fitPointsToField, makeLineIdsUnique } from "@/src/domain/plays/create-line";
 import { parsePresetKey, type MenuChoice } from "@/src/domain/plays/menu-items";
@@ -116,6 +116,15 @@ function moveLineToStart(line: ActionLine, start: Point): ActionLine {
   return { ...line, points: fitPointsToField(points) };
 }
 
+/** Puts the end of `line` back on its target, if it has one on `card`. */
+function moveEndToTarget(card: MenuCard, line: ActionLine): ActionLine {
+  const target = card.players.find((player) => player.slotId === line.targetSlotId);
+  if (!target) return line;
+  const leadingPoints = line.points.slice(0, -1);
+  const end = getContactPoint(target, leadingPoints[leadingPoints.length - 1]!);
+  return { ...line, points: fitPointsToField([...leadingPoints, end]) };
+}
+
 /**
  * Fits `line` to the current alignment of `card`. A menu line is drawn again, keeping its id and
  * its look; any other line moves so that it starts at its player, or at the end of his motion.
@@ -125,10 +134,8 @@ export function redrawLine(card: MenuCard, line: ActionLine): ActionLine {
   if (!player) return line;
   const menuLine = createMenuLine(card, player.slotId, line.presetKey ?? "");
   if (!menuLine) {
-    return moveLineToStart(
-      line,
-      line.kind === "motion" ? player : getSnapPosition(card.lines, player),
-    );
+    const start = line.kind === "motion" ? player : getSnapPosition(card.lines, player);
+    return moveEndToTarget(card, moveLineToStart(line, start));
   }
   const { targetSlotId: _previousTarget, ...untargetedLine } = line;
   const { points, targetSlotId } = menuLine;

@@ -94,7 +94,10 @@ export function addRoute(
   side: SideSign,
 ): ActionLine {
   const teammates = listTeammates(sketch, player);
-  const points = getRoutePath(routeId, { start: player, side, teammates }, sketch.segments);
+  const otherRoutes = sketch.lines
+    .filter(({ kind }) => kind === "route")
+    .map((line) => line.points);
+  const points = getRoutePath(routeId, { start: player, side, teammates }, otherRoutes);
   const isReversed = side !== getPointSide(player, sketch.centerSide);
   const presetKey = formatPresetKey({ menu: "route", itemId: routeId, isReversed });
   return addLine(sketch, player, "route", points, { presetKey });

@@ -1,4 +1,5 @@
 import { LINE_OF_SCRIMMAGE_PLAYER_Y } from "@/src/constants/field.constants";
+import { getDistance } from "@/src/domain/geometry/geometry.util";
 import { MAX_LINE_X } from "@/src/domain/plays/create-line";
 import { allowPoints, findPath, listOpenings, requirePoints } from "@/src/domain/plays/find-path";
 import {
@@ -7,7 +8,6 @@ import {
   isClearOfMarkers,
   listSegments,
   MARKER_CLEARANCE,
-  type Segment,
 } from "@/src/domain/plays/path-obstacles";
 import {
   findLowestCost,
@@ -40,14 +40,15 @@ const RELEASE_WIDTH = 2.3;
 /** Tried in order; +x is toward the receiver's sideline. */
 const ROUTE_SHIFTS: Point[] = [
   { x: 0, y: 0 },
-  { x: -2, y: 0 },
-  { x: 2, y: 0 },
+  { x: -3, y: 0 },
+  { x: 2.5, y: 0 },
   { x: 0, y: 1.5 },
   { x: -2, y: 1.5 },
 ];
-const ROUTE_CLEARANCE = 0.6;
+const MIN_END_DISTANCE = 2.5;
+const ROUTE_CLEARANCE = 0.8;
 /** Two routes that stay within ROUTE_CLEARANCE for longer than this are on top of each other. */
-const MAX_CROSSING_LENGTH = 2.6;
+const MAX_CROSSING_LENGTH = 3.4;
 
 function planLeg(from: Point, to: LinePoint, { side, teammates }: PathContext): LinePoint[] {
   if (from.y > 0 && to.y > 0) return [to];
@@ -111,37 +112,48 @@ function listWaypoints(routeId: RouteId, context: PathContext, shift: Point): Li
     ? listBackWaypoints(routeId, context)
     : placeWaypoints(ROUTES[routeId], shiftedStart.x, side);
   const hasStem = shift.x !== 0 && waypoints[0]?.x === shiftedStart.x;
-  const release = hasStem
-    ? [{ x: shiftedStart.x, y: Math.min(start.y + 1.5, 0.5), isCorner: false }]
-    : [];
+  const release = hasStem ? [{ x: shiftedStart.x, y: 1, isCorner: false }] : [];
   return [...release, ...waypoints.map((point) => ({ ...point, y: point.y + shift.y }))];
 }
 
-function getTotalOverlap(points: Point[], otherSegments: Segment[]): number {
-  let overlap = 0;
-  for (const segment of listSegments(points)) {
-    for (const other of otherSegments) {
-      const length = getOverlapLength(segment, other, ROUTE_CLEARANCE);
-      if (length > MAX_CROSSING_LENGTH) overlap += length;
+/** How badly `points` is confused with `otherRoutes`: by running along one, or ending at its end. */
+function getConflictLength(points: Point[], otherRoutes: Point[][]): number {
+  const segments = listSegments(points);
+  const end = points[points.length - 1]!;
+  let conflictLength = 0;
+  for (const route of otherRoutes) {
+    conflictLength += Math.max(0, MIN_END_DISTANCE - getDistance(end, route[route.length - 1]!));
+    for (const other of listSegments(route)) {
+      for (const segment of segments) {
+        const length = getOverlapLength(segment, other, ROUTE_CLEARANCE);
+        if (length > MAX_CROSSING_LENGTH) conflictLength += length;
+      }
     }
   }
-  return overlap;
+  return conflictLength;
 }
 
-/** Shifts the route sideways or deeper where it would run along `otherSegments`. */
+/** True for a receiver whose stem would start through the teammate in front of him. */
+function isStackedStem(routeId: RouteId, { start, teammates }: PathContext): boolean {
+  const hasStem = ROUTES[routeId].waypoints[0]?.outward === 0 && !isInBackfield(start);
+  return hasStem && teammates.some(({ x, y }) => y > start.y && Math.abs(x - start.x) < 1);
+}
+
+/** Shifts the route sideways or deeper where it would be confused with one of `otherRoutes`. */
 export function getRoutePath(
   routeId: RouteId,
   context: PathContext,
-  otherSegments: Segment[] = [],
+  otherRoutes: Point[][] = [],
 ): LinePoint[] {
-  const candidates: { points: LinePoint[]; overlap: number }[] = [];
-  for (const shift of ROUTE_SHIFTS) {
+  const isStacked = isStackedStem(routeId, context);
+  const candidates: { points: LinePoint[]; conflictLength: number }[] = [];
+  for (const shift of ROUTE_SHIFTS.filter(({ x }) => !isStacked || x !== 0)) {
     const points = connectWaypoints(listWaypoints(routeId, context, shift), context);
-    const overlap = getTotalOverlap(points, otherSegments);
-    if (overlap === 0) return points;
-    candidates.push({ points, overlap });
+    const conflictLength = getConflictLength(points, otherRoutes);
+    if (conflictLength === 0) return points;
+    candidates.push({ points, conflictLength });
   }
-  return findLowestCost(candidates, ({ overlap }) => overlap)!.points;
+  return findLowestCost(candidates, ({ conflictLength }) => conflictLength)!.points;
 }
 
 export function getMotionPath(motionId: MotionId, context: PathContext): LinePoint[] {

@@ -102,7 +102,7 @@ const DROP_BACK_PASSES: DropBackDefinition[] = [
     needs: ["fourReceivers"],
     strongRoutes: ["corner", "shallow"],
     weakRoutes: ["curl", "shallow"],
-    tripsRoutes: ["corner", "sit", "shallow"],
+    tripsRoutes: ["corner", "dig", "shallow"],
     loneRoute: "shallow",
     backRoute: "swing",
   },
@@ -146,7 +146,8 @@ const DROP_BACK_PASSES: DropBackDefinition[] = [
     needs: ["twoReceivers"],
     strongRoutes: ["dig", "seam", "shallow"],
     weakRoutes: ["comeback", "sit"],
-    backRoute: "check",
+    backRoute: "arrow",
+    isBackToStrength: true,
   },
   {
     id: "mills",

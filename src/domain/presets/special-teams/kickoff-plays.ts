@@ -23,6 +23,7 @@ import type { PlayerSlot } from "@/src/types/document.types";
 type PathLister = SpecialTeamsPlay["listPaths"];
 
 const CONTAIN_WIDTH = 23;
+const FRONT_LINE_MAX_Y = 12;
 
 /** The lanes close halfway on the ball, inside the outermost pair, who keep contain. */
 function coverKick(target: Point, laneEndY: number, teeY = 0): PathLister {
@@ -56,49 +57,45 @@ function recoverKick(target: Point, reach: number): PathLister {
   };
 }
 
-/** The front line drops by `dropDepth`, then turns back to block; the backs lead the returner. */
-function blockForReturn(player: PlayerSlot, laneX: number, dropDepth: number): SpecialTeamsPath {
-  const away = Math.sign(player.x - laneX) || -1;
-  const setX = player.x + (laneX - player.x) * 0.3 + (player.x === laneX ? -2.5 : 0);
-  if (player.y > 12) return createPath("block", pointAt(setX + away, player.y - 3));
+/** The front line drops by `dropDepth` and blocks out; the deep blockers step up beside the lane. */
+function blockForMiddle(player: PlayerSlot, dropDepth: number): SpecialTeamsPath {
+  const away = getSide(player) || -1;
+  if (player.y > FRONT_LINE_MAX_Y) {
+    return createPath("block", pointAt(player.x - away * 0.5, player.y - 3.2));
+  }
+  const setX = player.x - away * Math.min(1.5, getWidth(player)) - (player.x === 0 ? 1 : 0);
   const setY = player.y + dropDepth;
-  return createPath("block", pointAt(setX, setY), pointAt(setX + away * 2.2, setY - dropDepth / 2));
+  return createPath("block", pointAt(setX, setY), pointAt(setX + away * 2.6, setY));
 }
 
 function returnMiddle(dropDepth: number, endY: number): PathLister {
   return (player) => {
-    if (player.role !== "returner") return [blockForReturn(player, 0, dropDepth)];
+    if (player.role !== "returner") return [blockForMiddle(player, dropDepth)];
     return player.x > 0
       ? [
           createPath(
             "carry",
-            curveAt(2.8, player.y - 5),
-            curveAt(1.8, player.y - 12),
-            pointAt(2.2, endY),
+            curveAt(3.2, player.y - 5),
+            curveAt(2.2, player.y - 12),
+            pointAt(2.5, endY),
           ),
         ]
       : [createPath("block", curveAt(-3, player.y - 5), pointAt(-1.5, player.y - 12))];
   };
 }
 
-/** Everyone walls the coverage off to the inside, and the widest player kicks out the contain. */
+/** Everyone hooks outside his man to wall him off, and the widest player kicks out the contain. */
 function blockForSideline(player: PlayerSlot, dropDepth: number): SpecialTeamsPath {
-  if (player.x >= 20) {
-    return createPath(
-      "block",
-      pointAt(player.x + 1.5, player.y + dropDepth * 0.6),
-      pointAt(25, player.y + 1),
-    );
-  }
-  if (player.y > 12)
-    return createPath(
-      "block",
-      curveAt(player.x + 2.5, player.y - 1.5),
-      pointAt(player.x + 1.5, player.y - 4),
-    );
-  const setX = Math.min(player.x + 5, 16);
-  const setY = player.y + dropDepth;
-  return createPath("block", pointAt(setX, setY), pointAt(setX - 0.5, setY - dropDepth * 0.7));
+  const { x, y } = player;
+  if (x >= 20)
+    return createPath("block", pointAt(x + 1.5, y + dropDepth), pointAt(25, y + dropDepth));
+  const depth = y > FRONT_LINE_MAX_Y ? -3.5 : dropDepth;
+  const width = x > 12 ? 1.8 : 2.8;
+  return createPath(
+    "block",
+    curveAt(x + width, y + depth * 0.65),
+    pointAt(x + width - 2.6, y + depth),
+  );
 }
 
 function returnSideline(dropDepth: number, endY: number): PathLister {
@@ -109,8 +106,8 @@ function returnSideline(dropDepth: number, endY: number): PathLister {
           createPath(
             "carry",
             curveAt(17, player.y - 6),
-            curveAt(20, player.y - 14),
-            pointAt(18, endY),
+            curveAt(19.5, player.y - 14),
+            pointAt(17.8, endY),
           ),
         ]
       : [createPath("block", curveAt(4, player.y - 4), pointAt(13, player.y - 10))];
@@ -118,9 +115,9 @@ function returnSideline(dropDepth: number, endY: number): PathLister {
 }
 
 function returnReverse(player: PlayerSlot): SpecialTeamsPath[] {
-  if (player.role !== "returner") return [blockForSideline(player, 6)];
+  if (player.role !== "returner") return [blockForSideline(player, 5)];
   return player.x < 0
-    ? [createPath("carry", curveAt(0, 32.5), curveAt(15, 28), curveAt(20, 20), pointAt(18, 7))]
+    ? [createPath("carry", curveAt(0, 32.5), curveAt(15, 28), curveAt(20, 20), pointAt(17.5, 7))]
     : [createPath("fake", curveAt(0, 30.5), curveAt(-14, 27.5), pointAt(-20, 22))];
 }
 
@@ -200,14 +197,14 @@ export const KICKOFF_PLAYS: SpecialTeamsPlay[] = [
     id: "kick-return-middle",
     name: "Kick Return Middle",
     unit: KICK_RETURN,
-    listPaths: returnMiddle(5.5, 7),
+    listPaths: returnMiddle(4, 7),
   },
   {
     id: "kick-return-sideline",
     name: "Kick Return Sideline",
     unit: KICK_RETURN,
     isOneSided: true,
-    listPaths: returnSideline(6, 7),
+    listPaths: returnSideline(5, 7),
   },
   {
     id: "kick-return-reverse",
@@ -220,14 +217,14 @@ export const KICKOFF_PLAYS: SpecialTeamsPlay[] = [
     id: "pro-return-middle",
     name: "Pro Return Middle",
     unit: PRO_RETURN,
-    listPaths: returnMiddle(4.5, 2),
+    listPaths: returnMiddle(2.4, 2),
   },
   {
     id: "pro-return-sideline",
     name: "Pro Return Sideline",
     unit: PRO_RETURN,
     isOneSided: true,
-    listPaths: returnSideline(4.5, 2),
+    listPaths: returnSideline(2.8, 2),
   },
   { id: "hands-team", name: "Hands Team", unit: HANDS, listPaths: fieldOnsideKick },
 ];

@@ -71,30 +71,27 @@ function createPush(player: PlayerSlot): SpecialTeamsPath {
   return createPath("block", pointAt(player.x - getSide(player) * 0.2, 0.15));
 }
 
-function coverEligible(player: PlayerSlot, number: number, x: number, y: number): SpecialTeamsPath {
-  const side = getSide(player);
-  const targetSlotId = `KICK-${side < 0 ? "L" : "R"}${number}`;
-  return { ...createPath("man", pointAt(side * x, y)), targetSlotId };
+function coverWing(player: PlayerSlot): SpecialTeamsPath {
+  return createPath("man", pointAt(getSide(player) * WING_WIDTH, -1.4));
 }
 
 function playFieldGoalSafe(player: PlayerSlot): SpecialTeamsPath[] {
+  const side = getSide(player);
   if (getWidth(player) === EDGE_RUSHER_WIDTH) return [createContain(player)];
-  if (player.y > 2) {
-    return [
-      player.x < 0 ? coverEligible(player, 1, 7.6, -1.4) : createPath("drop", pointAt(12, 9)),
-    ];
-  }
-  if (player.x === 8) return [coverEligible(player, 1, 7.6, -1.4)];
-  return [getWidth(player) === 5.5 ? coverEligible(player, 2, 5.9, 0.1) : createPush(player)];
+  if (player.y > 2) return [side < 0 ? coverWing(player) : createPath("drop", pointAt(12, 9))];
+  if (player.x === 8) return [coverWing(player)];
+  const isOverEnd = getWidth(player) === 5.5;
+  return [isOverEnd ? createPath("man", pointAt(side * END_WIDTH, 0.1)) : createPush(player)];
 }
 
 function blockFieldGoalEdge(player: PlayerSlot): SpecialTeamsPath[] {
   if (player.x === EDGE_RUSHER_WIDTH) {
-    return [createPath("rush", curveAt(9.7, -3.6), pointAt(2.6, -6.3))];
+    return [createPath("rush", curveAt(9.8, -3.8), pointAt(1.5, -6.6))];
   }
-  if (player.x === 8)
-    return [createPath("rush", curveAt(8.6, -2.9), curveAt(6.5, -4), pointAt(0.5, -5))];
-  return playFieldGoalSafe(player);
+  if (player.x !== 8) return playFieldGoalSafe(player);
+  return player.y > 2
+    ? [createPath("man", pointAt(6.8, 3), pointAt(7.2, -1.4))]
+    : [createPath("rush", curveAt(8.7, -2.7), curveAt(6.8, -3.9), pointAt(0.3, -5.3))];
 }
 
 function blockFieldGoalMiddle(player: PlayerSlot): SpecialTeamsPath[] {

@@ -18,6 +18,8 @@ import {
 import type { PlayerSlot } from "@/src/types/document.types";
 
 const GUNNER_WIDTH = 22;
+/** Each wall player's depth, by letter, ordered so that their paths do not cross. */
+const WALL_DEPTHS: Record<string, number> = { L4: 25, L5: 21.5, R4: 18, R5: 13, R3: 9.5, R2: 6 };
 
 function isGunner(player: PlayerSlot): boolean {
   return getWidth(player) === GUNNER_WIDTH;
@@ -68,7 +70,7 @@ function fakePuntPass(player: PlayerSlot): SpecialTeamsPath[] {
 
 function coverShieldPunt(player: PlayerSlot): SpecialTeamsPath[] {
   if (player.role === "kicker") {
-    return [createPath("ballFlight", pointAt(-3.6, -7.5), pointAt(-1.5, -1), pointAt(-2.5, 27))];
+    return [createPath("ballFlight", pointAt(-3, 27))];
   }
   if (player.y < -2) return [createPath("block", pointAt(player.x * 1.1, -4.8))];
   return [createLane(player, player.x * 1.9, 21)];
@@ -78,7 +80,7 @@ function coverRugbyPunt(player: PlayerSlot): SpecialTeamsPath[] {
   if (player.role === "kicker") {
     return [
       createPath("carry", curveAt(4, -13.7), pointAt(8, -11.5)),
-      createPath("ballFlight", curveAt(4, -13.7), pointAt(8, -11.5), pointAt(15.5, 27)),
+      { ...createPath("ballFlight", pointAt(19, 27)), start: pointAt(8.7, -11) },
     ];
   }
   if (player.y < -2)
@@ -113,34 +115,27 @@ function returnPuntMiddle(player: PlayerSlot): SpecialTeamsPath[] {
   return [createHoldUp(player)];
 }
 
-/** The wall forms along the right numbers, with the player who has farthest to run nearest the line. */
+/** Six players peel back and form a wall along the right numbers. */
 function returnPuntWall(player: PlayerSlot): SpecialTeamsPath[] {
   if (player.role === "returner") {
     return [createPath("carry", curveAt(14, 29), curveAt(19.5, 22), pointAt(19.5, 5))];
   }
   if (isGunner(player)) return [createHoldUp(player)];
   if (player.x === -6.5) return [createContain(player)];
-  if (player.x === -4 && player.y === 2) return [createHoldUp(player)];
-  const wallY =
-    player.y > 2 ? 24 - player.x / 2 : 10 - (player.x - 6.5) * (player.x < 0 ? 1.1 : 1.3);
-  const bendX = player.x + (16 - player.x) * 0.3;
-  return [
-    createPath(
-      "block",
-      curveAt(bendX, player.y + (wallY - player.y) * 0.62),
-      pointAt(15.5, wallY - 2),
-    ),
-  ];
+  const wallY = WALL_DEPTHS[player.letter];
+  if (wallY === undefined) return [createHoldUp(player)];
+  const bend =
+    player.x > 0 && player.y === 2
+      ? curveAt(player.x + 5, player.y + (wallY - player.y) * 0.45)
+      : curveAt(player.x + 5, player.y + (wallY - player.y) * 0.72);
+  return [createPath("block", bend, pointAt(15.5, wallY))];
 }
 
 function playPuntSafe(player: PlayerSlot): SpecialTeamsPath[] {
   if (player.role === "returner") return [createPath("drop", pointAt(0, 24))];
   if (getWidth(player) === 6.5) return [createContain(player)];
   const side = getSide(player);
-  const sideLetter = side < 0 ? "L" : "R";
-  if (isGunner(player)) {
-    return [{ ...createPath("man", pointAt(player.x, 0)), targetSlotId: `KICK-${sideLetter}1` }];
-  }
+  if (isGunner(player)) return [createPath("man", pointAt(player.x, 0))];
   if (player.y === 2) return [createHoldUp(player)];
   return [createPath("drop", pointAt(side * 10, 8))];
 }
@@ -155,12 +150,13 @@ function createPuntRush(gapX: number, endX: number): SpecialTeamsPath {
   );
 }
 
+/** `rushesByX` holds the path of each rusher by his x. The others hold up or contain. */
 function blockPunt(
-  listRushGaps: Record<number, [gapX: number, endX: number]>,
+  rushesByX: Record<number, [gapX: number, endX: number]>,
 ): SpecialTeamsPlay["listPaths"] {
   return (player) => {
     if (player.role === "returner") return [createPath("carry", pointAt(0, 12))];
-    const rush = listRushGaps[player.x];
+    const rush = rushesByX[player.x];
     if (rush) return [createPuntRush(...rush)];
     if (getWidth(player) === 8) return [createContain(player)];
     const isOverGunner = isGunner(player);
@@ -215,13 +211,13 @@ export const PUNT_PLAYS: SpecialTeamsPlay[] = [
     id: "punt-block-middle",
     name: "Punt Block Middle",
     unit: PUNT_BLOCK,
-    listPaths: blockPunt({ [-3.5]: [-3, -1.8], [-1.5]: [-1, -0.5], 1.5: [1, -0.1], 3.5: [3, 2.6] }),
+    listPaths: blockPunt({ [-3.5]: [-3, -2.7], [-1.5]: [-1, 0.2], 1.5: [1, 1.3], 3.5: [3, 2.6] }),
   },
   {
     id: "punt-block-edge",
     name: "Punt Block Edge",
     unit: PUNT_BLOCK,
     isOneSided: true,
-    listPaths: blockPunt({ 1.5: [1, -0.3], 3.5: [3, 2.4], 5.5: [7, 2.8], 8: [8.3, 4.4] }),
+    listPaths: blockPunt({ 1.5: [1, 0.2], 3.5: [3, 1.6], 5.5: [7, 2.7], 8: [8.3, 4.4] }),
   },
 ];

@@ -10,10 +10,14 @@ export type SpecialTeamsUnit = {
   opponents?: PlayerSlot[];
 };
 
-/** `waypoints` follow the player's own position. */
-export type SpecialTeamsPath = { role: LineRole; waypoints: LinePoint[]; targetSlotId?: string };
+export type SpecialTeamsPath = {
+  role: LineRole;
+  /** Set on a line that starts away from its player, such as a kick on the run. */
+  start?: LinePoint;
+  waypoints: LinePoint[];
+};
 
-/** Every play is drawn to the right. Depths beyond 20 yards are not to scale. */
+/** +x is the unit's own right, and plays go that way. Depths beyond 20 yards are not to scale. */
 export type SpecialTeamsPlay = {
   id: string;
   name: string;

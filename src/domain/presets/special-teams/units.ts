@@ -1,4 +1,5 @@
 import { PLAYER_COLORS } from "@/src/constants/theme.constants";
+import { mirrorPoint } from "@/src/domain/geometry/geometry.util";
 import type { SpecialTeamsUnit } from "@/src/domain/presets/special-teams/special-teams.types";
 import type { PlayerRole } from "@/src/types/card.types";
 import type { PlayerSlot, Team } from "@/src/types/document.types";
@@ -44,8 +45,12 @@ function defineUnit(name: string, team: Team, rows: Row[], named: NamedPlayer[])
   return { name, team, players };
 }
 
+/** The opponents face the unit, so their left is on its right. */
 function faceUnit(unit: SpecialTeamsUnit, opponent: SpecialTeamsUnit): SpecialTeamsUnit {
-  const opponents = opponent.players.map((player) => ({ ...player, color: PLAYER_COLORS.black }));
+  const opponents = opponent.players.map((player) => ({
+    ...mirrorPoint(player),
+    color: PLAYER_COLORS.black,
+  }));
   return { ...unit, opponents };
 }
 
