@@ -1,4 +1,3 @@
-import { replaceEqualDeep } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { zEntitlement } from "@/src/generated/zod.gen";
@@ -8,6 +7,7 @@ import { readMetadata, writeMetadata } from "@/src/services/storage/device-metad
 import type { RecordStore } from "@/src/services/storage/record-store";
 import type { Entitlement } from "@/src/types/account.types";
 import type { Services, StoreFailure, StorePurchase } from "@/src/types/services.types";
+import { isEqualJson } from "@/src/utils/json.util";
 
 /** "active" and "expired" describe the plan after the server has verified the receipt. */
 export type PurchaseOutcome =
@@ -42,7 +42,7 @@ export async function openEntitlementService(
   const canEdit = (): boolean => allowsEditing(state.getState(), clock.now());
 
   async function storeEntitlement(entitlement: Entitlement): Promise<void> {
-    if (replaceEqualDeep(state.getState(), entitlement) === state.getState()) return;
+    if (isEqualJson(state.getState(), entitlement)) return;
     state.setState(entitlement, true);
     await records.write(({ sql }) => writeMetadata(sql, { entitlement }));
   }

@@ -7,6 +7,7 @@ import {
   INITIAL_SYNC_STATE,
 } from "@/src/services/storage/document-record";
 import { isReadableDocument } from "@/src/services/storage/document-validation";
+import { isEqualJson } from "@/src/utils/json.util";
 
 /** A restore of the server can lower the count. */
 function setConflictCount(record: DocumentRecord, conflictCount: number): DocumentRecord {
@@ -37,24 +38,34 @@ export function queueForResend(record: DocumentRecord, editNumber: number): Docu
   return { ...record, pendingEditNumber: editNumber, isUnconfirmed: 0 };
 }
 
+/**
+ * After a restore, the server may have lost this device's version, and may even have given its
+ * `updatedAt` to another. A later version replaces the server's. Any other loses as a conflict,
+ * which keeps it in the history.
+ */
+function confirmOrResend(
+  record: DocumentRecord,
+  { conflictCount, ...document }: SyncedDocument,
+  takeEditNumber: () => number,
+): DocumentRecord {
+  const keptRecord = setConflictCount(record, conflictCount);
+  if (isEqualJson(JSON.parse(record.body), document)) return { ...keptRecord, isUnconfirmed: 0 };
+  const baseUpdatedAt = record.updatedAt > document.updatedAt ? document.updatedAt : null;
+  return queueForResend({ ...keptRecord, baseUpdatedAt }, takeEditNumber());
+}
+
 export function applyPulledDocument(
   record: DocumentRecord | undefined,
   document: SyncedDocument,
   takeEditNumber: () => number,
 ): DocumentRecord | undefined {
-  if (!record) return adoptServerVersion(record, document);
-  const keptRecord = setConflictCount(record, document.conflictCount);
+  if (record?.isUnconfirmed) return confirmOrResend(record, document, takeEditNumber);
   // A pending edit stays. The result of its push will carry the server's version if that wins.
-  if (record.pendingEditNumber !== null || record.updatedAt === document.updatedAt) {
-    const isUnchanged = record.conflictCount === document.conflictCount && !record.isUnconfirmed;
-    return isUnchanged ? undefined : { ...keptRecord, isUnconfirmed: 0 };
+  if (record && (record.pendingEditNumber !== null || record.updatedAt === document.updatedAt)) {
+    const hasSameCount = record.conflictCount === document.conflictCount;
+    return hasSameCount ? undefined : setConflictCount(record, document.conflictCount);
   }
-  if (!record.isUnconfirmed) return adoptServerVersion(record, document);
-  // The restored server may have lost this device's version. A later one replaces the server's;
-  // an earlier one loses as a conflict, which keeps it in the history.
-  const isLater = record.updatedAt > document.updatedAt;
-  const baseUpdatedAt = isLater ? document.updatedAt : record.baseUpdatedAt;
-  return queueForResend({ ...keptRecord, baseUpdatedAt }, takeEditNumber());
+  return adoptServerVersion(record, document);
 }
 
 export function applyPushResult(

@@ -89,6 +89,16 @@ describe("after a restore of the server", () => {
     expect(device.network.requests.map(({ path }) => path)).not.toContain("/sync/push");
   });
 
+  it("does not mistake another version with the same updatedAt for its own", async () => {
+    const device = await loseEdits(buildCard({ name: "Lost" }));
+    const [{ updatedAt }] = device.listDeviceDocuments("card");
+    device.server.storeDocuments([buildCard({ name: "Other", updatedAt })]);
+    await flushPromises();
+    const { revisions } = device.server.getAccount().collection.entries["card-1"];
+    expect(revisions).toMatchObject([{ document: { name: "Lost" } }]);
+    expect(device.listCardNames()).toEqual(["Other"]);
+  });
+
   it("puts a lost edit in the history when the card has changed since", async () => {
     const phone = await loseEdits(buildCard({ name: "Lost" }));
     await phone.setOnline(false);

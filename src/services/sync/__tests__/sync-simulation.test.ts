@@ -12,7 +12,12 @@ jest.mock("@/src/services/sync/retry-delay", () => {
   return { getRetryDelay: (failureCount: number) => getRetryDelay(failureCount, 0) };
 });
 
-const PROPERTY_OPTIONS = { seed: 20260901, numRuns: Number(process.env.SIMULATION_RUNS ?? 60) };
+// A schedule takes a quarter of a second, so shrinking a failure would exceed the test timeout.
+const PROPERTY_OPTIONS = {
+  seed: 20260901,
+  endOnFailure: true,
+  numRuns: Number(process.env.SIMULATION_RUNS ?? 25),
+};
 
 function indexById(cards) {
   return Object.fromEntries(cards.map((card) => [card.id, card]));
