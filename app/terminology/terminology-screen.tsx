@@ -1,1 +1,75 @@
-export { NotFoundScreen as TerminologyScreen } from "@/app/navigation/not-found-screen";
+import { useMemo, useState, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { TermList } from "@/app/terminology/TermList";
+import { ChipBar } from "@/component/ChipBar";
+import { EmptyState } from "@/component/EmptyState";
+import { Header } from "@/component/Header";
+import { TERM_KIND_LABELS } from "@/component/lineup/term-kind-labels";
+import { Screen } from "@/component/Screen";
+import { SearchField } from "@/component/SearchField";
+import { StatusBanners } from "@/component/StatusBanners";
+import { listTerms } from "@/src/domain/terminology/term-list";
+import { useCatalog } from "@/src/hooks/use-catalog";
+import type { TermKind } from "@/src/types/document.types";
+import type { RootScreenProps } from "@/src/types/navigation.types";
+import { formatCount } from "@/src/utils/format.util";
+
+const TERM_KINDS: TermKind[] = ["formation", "front", "coverage", "personnel"];
+
+export function TerminologyScreen({ navigation }: RootScreenProps<"Terminology">): ReactElement {
+  const catalog = useCatalog();
+  const [query, setQuery] = useState("");
+  const [chosenKind, setChosenKind] = useState<TermKind>("formation");
+  const tabs = useMemo(
+    () => TERM_KINDS.map((kind) => ({ kind, terms: listTerms(catalog, kind, query) })),
+    [catalog, query],
+  );
+  const renamedCount = TERM_KINDS.flatMap((kind) => listTerms(catalog, kind)).filter(
+    (term) => term.isRenamed,
+  ).length;
+
+  // A search covers every kind, so it leaves a tab that has no match for one that does.
+  const matchingTabs = tabs.filter((tab) => tab.terms.length > 0);
+  const activeTab = matchingTabs.find((tab) => tab.kind === chosenKind) ?? matchingTabs[0];
+
+  return (
+    <Screen
+      header={
+        <Header
+          title="Terminology"
+          subtitle={
+            renamedCount > 0 ? `${formatCount(renamedCount, "name")} changed` : "Your team's names"
+          }
+          onBack={navigation.goBack}
+        >
+          <SearchField label="Search names" value={query} onChangeText={setQuery} />
+        </Header>
+      }
+    >
+      <View className="w-full max-w-3xl self-center">
+        <StatusBanners />
+        {activeTab && (
+          <ChipBar
+            options={matchingTabs.map(({ kind }) => ({
+              value: kind,
+              label: TERM_KIND_LABELS[kind],
+            }))}
+            value={activeTab.kind}
+            onChange={setChosenKind}
+          />
+        )}
+      </View>
+      {activeTab ? (
+        <TermList key={activeTab.kind} terms={activeTab.terms} />
+      ) : (
+        <EmptyState
+          icon="search"
+          title="No names match"
+          message="Search by your team's name or by the default one."
+          action={{ label: "Show all names", variant: "secondary", onPress: () => setQuery("") }}
+        />
+      )}
+    </Screen>
+  );
+}

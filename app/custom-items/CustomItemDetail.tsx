@@ -1,0 +1,142 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { AlignmentGrid } from "@/app/custom-items/AlignmentGrid";
+import type { CustomItem } from "@/app/custom-items/custom-item.util";
+import { ItemPreview } from "@/app/custom-items/ItemPreview";
+import {
+  LineupStepsSheet,
+  type LineupIds,
+  type LineupSteps,
+} from "@/app/custom-items/LineupStepsSheet";
+import { useCustomItemActions } from "@/app/custom-items/use-custom-item-actions";
+import { Button } from "@/component/Button";
+import { Header } from "@/component/Header";
+import { HeaderButton } from "@/component/HeaderButton";
+import { Dialog } from "@/component/modal/Dialog";
+import { NameSheet } from "@/component/modal/NameSheet";
+import { Screen } from "@/component/Screen";
+import { ScrollContent } from "@/component/ScrollContent";
+import { StickyFooter } from "@/component/StickyFooter";
+import { describeItem } from "@/src/domain/catalog/item-descriptions";
+import { getItemPreview } from "@/src/domain/catalog/item-preview";
+import { MAX_NAME_LENGTH } from "@/src/generated/limits.gen";
+import { useCatalog } from "@/src/hooks/use-catalog";
+import { useEditGuard } from "@/src/hooks/use-edit-guard";
+
+const FORMATION_STEP = { key: "formationId", title: "Align to which formation?" } as const;
+const ALIGNMENT_STEPS: Record<"front" | "coverage", LineupSteps> = {
+  front: [FORMATION_STEP],
+  coverage: [FORMATION_STEP, { key: "frontId", title: "Behind which front?" }],
+};
+
+type OpenModal = "rename" | "confirmDelete" | "addAlignment";
+
+type CustomItemDetailProps = { item: CustomItem; onDeleteStart: () => void };
+
+export function CustomItemDetail({ item, onDeleteStart }: CustomItemDetailProps): ReactElement {
+  const { kind, id, name } = item;
+  const navigation = useNavigation();
+  const catalog = useCatalog();
+  const guardEdit = useEditGuard();
+  const { canUndoDelete, renameItem, deleteItem, deleteAlignment } = useCustomItemActions(item);
+  const [openModal, setOpenModal] = useState<OpenModal>();
+  const showModal = (modal: OpenModal): void => guardEdit(() => setOpenModal(modal));
+  const closeModal = (): void => setOpenModal(undefined);
+
+  function openEditor({ formationId, frontId }: LineupIds = {}): void {
+    guardEdit(() =>
+      navigation.navigate("CustomItemEditor", { kind, itemId: id, formationId, frontId }),
+    );
+  }
+
+  async function handleDelete(): Promise<void> {
+    closeModal();
+    onDeleteStart();
+    if (await deleteItem()) navigation.goBack();
+  }
+
+  function handleAlignmentChosen(lineup: LineupIds | undefined): void {
+    closeModal();
+    if (lineup) openEditor(lineup);
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={name}
+          subtitle={`Custom ${kind}`}
+          onBack={navigation.goBack}
+          actions={
+            <>
+              <HeaderButton icon="pencil" label="Rename" onPress={() => showModal("rename")} />
+              <HeaderButton
+                icon="trash-outline"
+                label="Delete"
+                onPress={() =>
+                  canUndoDelete ? guardEdit(handleDelete) : showModal("confirmDelete")
+                }
+              />
+            </>
+          }
+        />
+      }
+      footer={
+        <StickyFooter>
+          {kind === "formation" ? (
+            <Button label="Edit formation" onPress={openEditor} className="flex-1" />
+          ) : (
+            <>
+              <Button variant="secondary" label="Edit default" onPress={openEditor} />
+              <Button
+                icon="add"
+                label="Add alignment"
+                onPress={() => showModal("addAlignment")}
+                className="flex-1"
+              />
+            </>
+          )}
+        </StickyFooter>
+      }
+    >
+      {kind === "formation" ? (
+        <ScrollContent>
+          <ItemPreview item={item} title={describeItem(catalog, kind, id)} />
+        </ScrollContent>
+      ) : (
+        <View className="w-full max-w-3xl flex-1 self-center">
+          <AlignmentGrid item={item} onEdit={openEditor} onRemove={deleteAlignment} />
+        </View>
+      )}
+      {kind !== "formation" && openModal === "addAlignment" && (
+        <LineupStepsSheet
+          steps={ALIGNMENT_STEPS[kind]}
+          baseRequest={kind === "front" ? getItemPreview(catalog, kind, id) : { side: "offense" }}
+          onHidden={handleAlignmentChosen}
+        />
+      )}
+      <NameSheet
+        isVisible={openModal === "rename"}
+        title={`Rename ${kind}`}
+        initialName={name}
+        maxLength={MAX_NAME_LENGTH}
+        onSubmit={renameItem}
+        onClose={closeModal}
+      />
+      <Dialog
+        isVisible={openModal === "confirmDelete"}
+        tone="danger"
+        icon="trash-outline"
+        title={`Delete “${name}”?`}
+        message={`You have more ${kind}s than your plan allows, so this cannot be undone. Cards made from it keep their drawing.`}
+        onClose={closeModal}
+        actions={[
+          { label: `Delete ${kind}`, variant: "danger", onPress: handleDelete },
+          { label: "Keep it", variant: "secondary", onPress: closeModal },
+        ]}
+      />
+    </Screen>
+  );
+}
