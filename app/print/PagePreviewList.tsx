@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from "react";
+import { FlatList, Pressable, useWindowDimensions, View } from "react-native";
+
+import { PagePreview } from "@/app/print/PagePreview";
+import type { Page, PrintDocument, Size } from "@/src/domain/print/print.types";
+
+const GAP = 16;
+const MAX_PAGE_SCALE = 1.25;
+/** Leaves the edge of the next page in view, which shows that a row of pages scrolls. */
+const NEXT_PAGE_PEEK = 12;
+
+type PagePreviewListProps = {
+  printDocument: PrintDocument;
+  isHorizontal?: boolean;
+  initialPageIndex?: number;
+  onPagePress?: (pageIndex: number) => void;
+};
+
+function fitPage(pageSize: Size, listSize: Size, isHorizontal: boolean): Size {
+  const scale = Math.min(
+    (listSize.width - 2 * GAP - (isHorizontal ? NEXT_PAGE_PEEK : 0)) / pageSize.width,
+    isHorizontal ? (listSize.height - 2 * GAP) / pageSize.height : MAX_PAGE_SCALE,
+  );
+  return { width: pageSize.width * scale, height: pageSize.height * scale };
+}
+
+/** A scrolling list of pages, of which only those near the visible area are drawn. */
+export function PagePreviewList(props: PagePreviewListProps): ReactElement {
+  const { printDocument, isHorizontal = false, initialPageIndex, onPagePress } = props;
+  const { pages, pageSize } = printDocument;
+  const windowSize = useWindowDimensions();
+  const [listSize, setListSize] = useState<Size | null>(null);
+  const shownSize = fitPage(pageSize, listSize ?? windowSize, isHorizontal);
+  const itemLength = (isHorizontal ? shownSize.width : shownSize.height) + GAP;
+
+  function renderPage(page: Page, index: number): ReactElement {
+    const pageProps = {
+      "aria-label": `Page ${index + 1} of ${pages.length}`,
+      className: "self-center border border-borderStrong bg-paper",
+      style: [shownSize, isHorizontal ? { marginRight: GAP } : { marginBottom: GAP }],
+      children: <PagePreview page={page} pageSize={pageSize} />,
+    };
+    if (!onPagePress) return <View accessible role="img" {...pageProps} />;
+    return (
+      <Pressable
+        role="button"
+        accessibilityHint="Enlarges the page"
+        onPress={() => onPagePress(index)}
+        {...pageProps}
+      />
+    );
+  }
+
+  return (
+    <View className="flex-1 bg-control" onLayout={(event) => setListSize(event.nativeEvent.layout)}>
+      <FlatList
+        aria-label="Page preview"
+        role="group"
+        tabIndex={0}
+        data={pages}
+        horizontal={isHorizontal}
+        renderItem={({ item, index }) => renderPage(item, index)}
+        getItemLayout={(_, index) => ({ index, length: itemLength, offset: index * itemLength })}
+        initialScrollIndex={initialPageIndex}
+        initialNumToRender={2}
+        maxToRenderPerBatch={1}
+        windowSize={3}
+        contentContainerStyle={
+          isHorizontal
+            ? { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingLeft: GAP }
+            : { paddingTop: GAP }
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,103 @@
+import { useMemo, type ReactElement } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+
+import { PreviewPane } from "@/app/print/PreviewPane";
+import { PrintFooter } from "@/app/print/PrintFooter";
+import { PrintOptionsForm } from "@/app/print/PrintOptionsForm";
+import { RenumberRow } from "@/app/print/RenumberRow";
+import { useCallNumbers } from "@/app/print/use-call-numbers";
+import { useOwnCallCards } from "@/app/print/use-own-call-cards";
+import { usePrintActions } from "@/app/print/use-print-actions";
+import type { PrintOptionsState } from "@/app/print/use-print-options";
+import { Banner } from "@/component/Banner";
+import { Header } from "@/component/Header";
+import { HeaderButton } from "@/component/HeaderButton";
+import { Screen } from "@/component/Screen";
+import type { Collection } from "@/src/domain/library/collections";
+import { layoutDocument } from "@/src/domain/print/layout-document";
+import { listEntries } from "@/src/domain/print/print-source";
+import type { PrintSource } from "@/src/domain/print/print.types";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
+import { formatCount } from "@/src/utils/format.util";
+
+/** The share of a portrait window's height that the preview takes above the options. */
+const PREVIEW_HEIGHT_RATIO = 0.38;
+
+type PrintWorkspaceProps = PrintOptionsState & {
+  source: PrintSource;
+  collection: Collection | undefined;
+  onBack: () => void;
+  onChangeSource: () => void;
+};
+
+function UndrawnCardsBanner({ source }: { source: PrintSource }): ReactElement | null {
+  const count = new Set(
+    listEntries(source).flatMap(({ card }) => (card.needsDrawing ? card.id : [])),
+  ).size;
+  if (count === 0) return null;
+  const message = `${formatCount(count, "card")} still ${count === 1 ? "needs" : "need"} drawing.`;
+  return <Banner tone="warning" message={message} />;
+}
+
+/** The options beside or under the live preview, for a source that has cards. */
+export function PrintWorkspace(props: PrintWorkspaceProps): ReactElement {
+  const { source, collection, options, changeOptions, onBack, onChangeSource } = props;
+  const { isWide, isLandscape } = useWindowLayout();
+  const windowHeight = useWindowDimensions().height;
+  const { callNumbers, saveNumbers, canRenumber, renumberCalls } = useCallNumbers(
+    source,
+    collection,
+  );
+  const libraryCards = useOwnCallCards(source);
+  const printDocument = useMemo(
+    () => layoutDocument({ source, options, callNumbers, libraryCards }),
+    [source, options, callNumbers, libraryCards],
+  );
+  const showsNumbers = options.format !== "cards";
+  const actions = usePrintActions(printDocument, showsNumbers ? saveNumbers : undefined);
+
+  const isSideBySide = isWide || isLandscape;
+  const counts = [
+    formatCount(listEntries(source).length, "card"),
+    formatCount(printDocument.pages.length, "page"),
+  ];
+  const header = (
+    <Header
+      title={collection ? `Print ${source.title}` : "Print cards"}
+      subtitle={counts.join(" · ")}
+      onBack={onBack}
+      actions={
+        <HeaderButton
+          icon="swap-horizontal"
+          label="Change"
+          isLabelVisible
+          onPress={onChangeSource}
+        />
+      }
+    />
+  );
+  const footer = <PrintFooter actions={actions} />;
+  const previewStyle = isSideBySide ? { flex: 1 } : { height: windowHeight * PREVIEW_HEIGHT_RATIO };
+
+  return (
+    <Screen header={header} footer={!isWide && footer}>
+      <View className={isSideBySide ? "flex-1 flex-row-reverse" : "flex-1"}>
+        <View style={previewStyle}>
+          <PreviewPane printDocument={printDocument} isHorizontal={!isWide} />
+        </View>
+        <View className={isSideBySide ? "w-[360px] border-r border-border" : "flex-1"}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-4">
+            <UndrawnCardsBanner source={source} />
+            <PrintOptionsForm
+              options={options}
+              changeOptions={changeOptions}
+              sourceKind={source.kind}
+            />
+            {showsNumbers && canRenumber && <RenumberRow onRenumber={renumberCalls} />}
+          </ScrollView>
+          {isWide && footer}
+        </View>
+      </View>
+    </Screen>
+  );
+}
