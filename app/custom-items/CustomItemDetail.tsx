@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { AlignmentGrid } from "@/app/custom-items/AlignmentGrid";
 import type { CustomItem } from "@/app/custom-items/custom-item.util";
-import { ItemPreview } from "@/app/custom-items/ItemPreview";
+import { FormationSummary } from "@/app/custom-items/FormationSummary";
 import {
   LineupStepsSheet,
   type LineupIds,
@@ -17,9 +17,7 @@ import { HeaderButton } from "@/component/HeaderButton";
 import { Dialog } from "@/component/modal/Dialog";
 import { NameSheet } from "@/component/modal/NameSheet";
 import { Screen } from "@/component/Screen";
-import { ScrollContent } from "@/component/ScrollContent";
 import { StickyFooter } from "@/component/StickyFooter";
-import { describeItem } from "@/src/domain/catalog/item-descriptions";
 import { getItemPreview } from "@/src/domain/catalog/item-preview";
 import { MAX_NAME_LENGTH } from "@/src/generated/limits.gen";
 import { useCatalog } from "@/src/hooks/use-catalog";
@@ -102,9 +100,7 @@ export function CustomItemDetail({ item, onDeleteStart }: CustomItemDetailProps)
       }
     >
       {kind === "formation" ? (
-        <ScrollContent>
-          <ItemPreview item={item} title={describeItem(catalog, kind, id)} />
-        </ScrollContent>
+        <FormationSummary item={item} />
       ) : (
         <View className="w-full max-w-3xl flex-1 self-center">
           <AlignmentGrid item={item} onEdit={openEditor} onRemove={deleteAlignment} />

@@ -9,6 +9,7 @@ import {
 } from "@/app/custom-items/custom-item.util";
 import { UsagePanel } from "@/app/custom-items/UsagePanel";
 import { EmptyState } from "@/component/EmptyState";
+import { OFFENSE_ASPECT_RATIO } from "@/component/lineup/FormationGrid";
 import { LineupDiagram } from "@/component/lineup/LineupDiagram";
 import { ThumbnailTile } from "@/component/ThumbnailTile";
 import { TileGrid } from "@/component/TileGrid";
@@ -65,7 +66,10 @@ export function CustomItemGrid({ kind }: { kind: CustomKind }): ReactElement {
           detail={getDetail(item)}
           onPress={() => navigation.navigate("CustomItem", { itemId: item.id })}
         >
-          <LineupDiagram request={getItemPreview(catalog, kind, item.id)} />
+          <LineupDiagram
+            request={getItemPreview(catalog, kind, item.id)}
+            aspectRatio={kind === "formation" ? OFFENSE_ASPECT_RATIO : undefined}
+          />
         </ThumbnailTile>
       )}
     />

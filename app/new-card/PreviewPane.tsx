@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 
+import { CardPreview } from "@/app/new-card/CardPreview";
 import { AppText } from "@/component/AppText";
 import { EmptyState } from "@/component/EmptyState";
-import { CardPreview } from "@/component/lineup/CardPreview";
 import type { CardContent } from "@/src/types/card.types";
 
 /** The card so far, beside the grid on a wide window. */

@@ -13,6 +13,7 @@ import { useWizardNavigation } from "@/app/new-card/use-wizard-navigation";
 import { getStepSubtitle, getStepTitle } from "@/app/new-card/wizard-labels";
 import { WizardFooter } from "@/app/new-card/WizardFooter";
 import { Header } from "@/component/Header";
+import { HeaderButton } from "@/component/HeaderButton";
 import { Screen } from "@/component/Screen";
 import { StepProgress } from "@/component/StepProgress";
 import { createCard } from "@/src/domain/card/create-card";
@@ -52,7 +53,8 @@ export function NewCardScreen(props: RootScreenProps<"NewCard">): ReactElement {
   }, [request, catalog, defaultFieldOptions]);
 
   const Step = STEP_COMPONENTS[draft.step];
-  const { stepNumber, stepCount, isOptional } = getStepPosition(draft);
+  const { stepNumber, stepCount, isOptional, advancesOnChoice } = getStepPosition(draft);
+  const skipStep = (): void => choose({});
   const isLineupStep = draft.step !== "start" && draft.step !== "personnel";
 
   return (
@@ -62,6 +64,17 @@ export function NewCardScreen(props: RootScreenProps<"NewCard">): ReactElement {
           title={getStepTitle(draft)}
           subtitle={getStepSubtitle(draft, catalog, card?.name)}
           onBack={goBack}
+          actions={
+            isOptional &&
+            advancesOnChoice && (
+              <HeaderButton
+                isLabelVisible
+                icon="play-skip-forward"
+                label="Skip"
+                onPress={skipStep}
+              />
+            )
+          }
         >
           <StepProgress stepNumber={stepNumber} stepCount={stepCount} />
         </Header>
@@ -83,7 +96,7 @@ export function NewCardScreen(props: RootScreenProps<"NewCard">): ReactElement {
             draft={draft}
             request={request}
             onChoose={choose}
-            onSkip={isOptional ? () => choose({}) : undefined}
+            onSkip={isOptional ? skipStep : undefined}
           />
         </View>
         {isLineupStep && isWide && !isShort && <PreviewPane card={card} />}

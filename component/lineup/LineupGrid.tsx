@@ -14,8 +14,8 @@ export type LineupOption = {
   key: string;
   title: string;
   detail: string;
-  /** The filter chip that lists this option. Without one it is listed only under "All". */
-  group?: string;
+  /** The filter chip that lists this option. */
+  group: string;
   /** The card that the tile shows. */
   preview: CardRequest;
   isSelected: boolean;
@@ -34,17 +34,23 @@ export type LineupPickerProps<Selection = string> = {
 type LineupGridProps = {
   options: LineupOption[];
   /** The first tile, such as "No front". It is left out without `onSelect`. */
-  noneOption?: Omit<LineupOption, "key" | "onSelect"> & { onSelect?: () => void };
+  noneOption?: Omit<LineupOption, "key" | "group" | "onSelect"> & { onSelect?: () => void };
   aspectRatio?: number;
 };
+
+/** The coach's own items come last in the grid, so their chip comes first. */
+function listGroups(options: LineupOption[]): string[] {
+  const groups = options.map((option) => option.group);
+  return [...new Set(groups.includes(CUSTOM_GROUP) ? [CUSTOM_GROUP, ...groups] : groups)];
+}
 
 /** A single-choice grid of card previews, with a filter chip for each group. */
 export function LineupGrid({ options, noneOption, aspectRatio }: LineupGridProps): ReactElement {
   const [chosenGroup, setChosenGroup] = useState(ALL_GROUPS);
-  const groups = [...new Set(options.flatMap((option) => option.group ?? []))];
+  const groups = listGroups(options);
   const activeGroup = groups.includes(chosenGroup) ? chosenGroup : ALL_GROUPS;
   const allOptions = noneOption?.onSelect
-    ? [{ ...noneOption, key: "none", onSelect: noneOption.onSelect }, ...options]
+    ? [{ ...noneOption, key: "none", group: ALL_GROUPS, onSelect: noneOption.onSelect }, ...options]
     : options;
 
   return (

@@ -4,10 +4,7 @@ import { ScrollView, View } from "react-native";
 import { FacetFilter } from "@/component/presets/FacetFilter";
 import { SegmentedControl } from "@/component/SegmentedControl";
 import { SIDE_LABELS } from "@/component/SidePill";
-import {
-  setSideFilter,
-  type Facet,
-} from "@/src/domain/preset-filters/preset-facets";
+import { setSideFilter, type Facet } from "@/src/domain/preset-filters/preset-facets";
 import type { PresetFilters } from "@/src/domain/presets/preset-search";
 import { useCatalog } from "@/src/hooks/use-catalog";
 

@@ -19,12 +19,12 @@ test("custom items", async ({ page }) => {
   await page.getByRole("button", { name: "Rhino" }).click();
   await captureScreen(page, "custom-formation");
 
-  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Back", exact: true }).click();
   await page.getByRole("radio", { name: "Fronts" }).click();
   await page.getByRole("button", { name: "Tiger" }).click();
   await captureScreen(page, "custom-front");
 
-  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Back", exact: true }).click();
   await page.getByRole("radio", { name: "Coverages" }).click();
   await captureScreen(page, "custom-items-empty");
 

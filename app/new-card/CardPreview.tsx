@@ -8,10 +8,8 @@ import { getCardInfo } from "@/src/domain/card/card-info";
 import { useCatalog } from "@/src/hooks/use-catalog";
 import type { CardContent } from "@/src/types/card.types";
 
-type CardPreviewProps = { card: CardContent; aspectRatio?: number };
-
 /** A card that is not saved yet, drawn in full with its name and card info. */
-export function CardPreview({ card, aspectRatio = 4 / 3 }: CardPreviewProps): ReactElement {
+export function CardPreview({ card }: { card: CardContent }): ReactElement {
   const cardInfo = getCardInfo(card, useCatalog());
   return (
     <Panel>
@@ -27,7 +25,7 @@ export function CardPreview({ card, aspectRatio = 4 / 3 }: CardPreviewProps): Re
       </View>
       <CardDiagram
         drawing={card}
-        aspectRatio={aspectRatio}
+        aspectRatio={4 / 3}
         accessibilityLabel={`Preview of ${card.name}`}
       />
     </Panel>
