@@ -1,0 +1,100 @@
+import { useEffect, type ReactElement } from "react";
+
+import { HistoryButtons, SaveButton, ToolButton } from "@/app/editor/bars/EditorButtons";
+import { RailButton } from "@/app/editor/bars/RailButton";
+import { CardPaper } from "@/app/editor/CardPaper";
+import {
+  useApplyEdit,
+  useEditorState,
+  useEditorStore,
+  useShowEditSheet,
+} from "@/app/editor/EditorContext";
+import { EditorLayout } from "@/app/editor/EditorLayout";
+import { LeaveDialog } from "@/app/editor/LeaveDialog";
+import { DetailsSheet } from "@/app/editor/sheets/DetailsSheet";
+import { DrawingSheets } from "@/app/editor/sheets/DrawingSheets";
+import { FieldSheet } from "@/app/editor/sheets/FieldSheet";
+import { LineupSheets } from "@/app/editor/sheets/LineupSheets";
+import { MoreSheet } from "@/app/editor/sheets/MoreSheet";
+import { SaveAsCopySheet } from "@/app/editor/sheets/SaveAsCopySheet";
+import { SaveAsCustomSheets } from "@/app/editor/sheets/SaveAsCustomSheets";
+import { useCardStorage } from "@/app/editor/use-card-storage";
+import { useDraftAutosave } from "@/app/editor/use-draft-autosave";
+import { useEditorShortcuts } from "@/app/editor/use-editor-shortcuts";
+import { EDITOR_TOOLS } from "@/src/constants/editor.constants";
+import { getCardInfo } from "@/src/domain/card/card-info";
+import { flipCard } from "@/src/domain/card/flip-card";
+import { useCatalog } from "@/src/hooks/use-catalog";
+import { hasUnsavedChanges } from "@/src/stores/editor.store";
+import { showToast } from "@/src/stores/toast.store";
+
+/** Tells the coach when a saved card has opened with the changes of a leftover draft. */
+function useRestoredDraftNotice(): void {
+  const store = useEditorStore();
+  useEffect(() => {
+    const { card, savedCard, commitEdit } = store.getInitialState();
+    if (!savedCard || card === savedCard) return;
+    showToast({
+      message: "Your unsaved changes are back.",
+      action: { label: "Discard", onPress: () => commitEdit(savedCard) },
+    });
+  }, [store]);
+}
+
+export function CardEditor({ cardId }: { cardId: string }): ReactElement {
+  const catalog = useCatalog();
+  const name = useEditorState((state) => state.card.name);
+  const info = useEditorState(({ card }) =>
+    card.fieldOptions.cardInfo ? getCardInfo(card, catalog) : "",
+  );
+  const isSaved = !useEditorState(hasUnsavedChanges);
+  const showSheet = useEditorState((state) => state.showSheet);
+  const showEditSheet = useShowEditSheet();
+  const applyEdit = useApplyEdit();
+  const saveCard = useCardStorage(cardId);
+  useDraftAutosave(cardId);
+  useRestoredDraftNotice();
+  useEditorShortcuts(saveCard);
+
+  return (
+    <>
+      <EditorLayout
+        saveButton={<SaveButton isSaved={isSaved} onSave={saveCard} />}
+        tools={
+          <>
+            {EDITOR_TOOLS.map((tool) => (
+              <ToolButton key={tool} tool={tool} />
+            ))}
+            <RailButton
+              label="Lineup"
+              icon="people-outline"
+              onPress={() => showEditSheet("lineup")}
+            />
+          </>
+        }
+        actions={
+          <>
+            <HistoryButtons />
+            <RailButton label="Flip" icon="flip" onPress={() => applyEdit(flipCard)} />
+            <RailButton
+              label="Field"
+              icon="options-outline"
+              onPress={() => showEditSheet("field")}
+            />
+            <RailButton label="More" icon="ellipsis-horizontal" onPress={() => showSheet("more")} />
+          </>
+        }
+      >
+        <CardPaper title={name} info={info} onPressTitle={() => showSheet("details")} />
+      </EditorLayout>
+      <DrawingSheets />
+      <LineupSheets />
+      <FieldSheet />
+      <DetailsSheet />
+      <MoreSheet cardId={cardId} onSave={saveCard} />
+      <SaveAsCopySheet />
+      <SaveAsCustomSheets />
+      <LeaveDialog subject="card" onSave={saveCard} />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { useMemo, useState, type ReactElement } from "react";
+import { Pressable, View, type LayoutChangeEvent } from "react-native";
+
+import { CanvasHints } from "@/app/editor/bars/CanvasHints";
+import { SelectionBar } from "@/app/editor/bars/SelectionBar";
+import { StrokeKindBar } from "@/app/editor/bars/StrokeKindBar";
+import { TITLE_BAR_HEIGHT, TitleBar, type TitleBarProps } from "@/app/editor/bars/TitleBar";
+import { CardCanvas } from "@/app/editor/canvas/CardCanvas";
+import { useCanvasCamera, type CanvasCamera } from "@/app/editor/canvas/use-canvas-camera";
+import { useEditorState } from "@/app/editor/EditorContext";
+import { ToolMenu } from "@/app/editor/menu/ToolMenu";
+import { Icon } from "@/component/Icon";
+import { isDrawingClipped } from "@/src/domain/editor/camera";
+import type { Size } from "@/src/types/editor.types";
+
+export const CARD_PAPER_ID = "card-paper";
+
+function FitButton({ camera, limits, isFitted, fitCard }: CanvasCamera): ReactElement | null {
+  const isClipped = useEditorState(({ card }) => isDrawingClipped(card, camera, limits.size));
+  if (isFitted && !isClipped) return null;
+  return (
+    <Pressable
+      role="button"
+      aria-label="Show the whole card"
+      onPress={fitCard}
+      className="absolute bottom-2 right-2 h-11 w-11 items-center justify-center rounded-xl bg-header hover:opacity-90 active:opacity-70"
+    >
+      <Icon name="scan-outline" color="paper" />
+    </Pressable>
+  );
+}
+
+function PaperContent({ width, height }: Size): ReactElement {
+  const canvasSize = useMemo(() => ({ width, height: height - TITLE_BAR_HEIGHT }), [width, height]);
+  const canvasCamera = useCanvasCamera(canvasSize);
+  return (
+    <>
+      <CardCanvas canvasCamera={canvasCamera} />
+      <CanvasHints maxWidth={width > height ? width * 0.42 : width - 68} />
+      <FitButton {...canvasCamera} />
+      <SelectionBar />
+      <StrokeKindBar />
+      <ToolMenu camera={canvasCamera.camera} canvasSize={canvasSize} />
+    </>
+  );
+}
+
+/** The card itself: title bar and field, and everything that floats over them. */
+export function CardPaper(titleBarProps: TitleBarProps): ReactElement {
+  const [size, setSize] = useState<Size>();
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen that another one covers can report an empty layout.
+    if (layout.height > TITLE_BAR_HEIGHT) setSize({ width: layout.width, height: layout.height });
+  }
+
+  return (
+    <View
+      testID={CARD_PAPER_ID}
+      onLayout={handleLayout}
+      className="flex-1 overflow-hidden rounded-xl bg-paper"
+    >
+      <TitleBar {...titleBarProps} />
+      {size && <PaperContent key={`${size.width}x${size.height}`} {...size} />}
+    </View>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+import Animated, { useAnimatedProps, type DerivedValue } from "react-native-reanimated";
+import { Path } from "react-native-svg";
+
+import { getPathProps } from "@/component/card/ScenePrimitives";
+import type { PathStyle } from "@/src/domain/scene/scene.types";
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+/** Draws nothing. The native renderers keep their previous path when `d` becomes empty. */
+const EMPTY_PATH = "M0 0";
+
+type LivePathProps = { data: DerivedValue<string>; style: PathStyle };
+
+/** A path whose data changes on the UI thread, without a React commit. */
+export function LivePath({ data, style }: LivePathProps): ReactElement {
+  const animatedProps = useAnimatedProps(() => ({ d: data.get() || EMPTY_PATH }));
+  return <AnimatedPath animatedProps={animatedProps} {...getPathProps(style)} />;
+}

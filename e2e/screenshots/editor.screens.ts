@@ -1,0 +1,156 @@
+import { expect, test, type Page } from "@playwright/test";
+
+import { captureScreen } from "@/e2e/screenshots/capture-screen";
+import { createAccount, setPlan, signIn } from "@/e2e/support/account";
+import {
+  clickField,
+  clickPlayer,
+  dragMouseAlong,
+  getPlayer,
+  holdMouseAlong,
+  locatePlayer,
+  openEditor,
+} from "@/e2e/support/editor";
+import { createFloodCard, createLineupCard } from "@/test-support/editor-cards";
+
+async function press(page: Page, name: string | RegExp, role: "button" | "radio" = "button") {
+  await page.getByRole(role, { name, exact: true }).click();
+}
+
+/** Captures the open sheet whose heading is `title`. */
+async function captureSheet(page: Page, title: string, name: string) {
+  await page.getByRole("heading", { name: title, exact: true }).waitFor();
+  await captureScreen(page, name);
+}
+
+async function closeSheet(page: Page) {
+  await press(page, "Close");
+  await expect(page.getByRole("dialog")).toBeHidden();
+}
+
+test("editor on offense", async ({ page }) => {
+  await openEditor(page, createFloodCard());
+  await captureScreen(page, "editor");
+  await clickPlayer(page, "H");
+  await captureScreen(page, "editor-player-selected");
+
+  await press(page, "Route", "radio");
+  await captureSheet(page, "Route for H", "editor-route-menu");
+  await press(page, "Block", "radio");
+  await press(page, "Close menu");
+  await clickPlayer(page, "LG");
+  await captureSheet(page, "Block for LG", "editor-block-menu");
+
+  await press(page, "Select", "radio");
+  await holdMouseAlong(page, [
+    { x: 19, y: -1 },
+    { x: 23, y: -3 },
+  ]);
+  await page.screenshot({ path: `screenshots/${test.info().project.name}/editor-dragging.png` });
+  await page.mouse.up();
+
+  await press(page, "Draw", "radio");
+  await dragMouseAlong(page, [
+    { x: -2, y: -5 },
+    { x: -8, y: -4 },
+    { x: -12, y: -2 },
+    { x: -14, y: 1 },
+    { x: -14.5, y: 5 },
+    { x: -14.5, y: 16 },
+  ]);
+  await captureScreen(page, "editor-draw");
+
+  const { x, y } = await locatePlayer(page, "C");
+  await press(page, "Select", "radio");
+  await page.mouse.move(x, y);
+  await page.mouse.wheel(0, -500);
+  await page.getByRole("button", { name: "Show the whole card" }).waitFor();
+  await captureScreen(page, "editor-zoomed");
+
+  await press(page, "Back");
+  await captureSheet(page, "Save your changes?", "editor-unsaved-changes");
+});
+
+test("editor on defense", async ({ page }) => {
+  await openEditor(
+    page,
+    createLineupCard({ side: "defense", frontId: "nickel-over", coverageId: "cover-3-sky" }),
+  );
+  await clickField(page, { x: -22, y: 20 });
+  await captureScreen(page, "editor-zone-selected");
+
+  await press(page, "Zone", "radio");
+  await clickPlayer(page, "M", "defense");
+  await captureSheet(page, "Zone for M", "editor-zone-menu");
+  await press(page, "Blitz", "radio");
+  await captureSheet(page, "Blitz for M", "editor-blitz-menu");
+  await press(page, "Stunt", "radio");
+  await press(page, "Close menu");
+  await clickPlayer(page, "T", "defense");
+  await captureSheet(page, "Stunt for T", "editor-stunt-menu");
+});
+
+test("editor sheets", async ({ page }) => {
+  await openEditor(
+    page,
+    createFloodCard({ name: "Trips Rt Zip Motion Flood Z Comeback Alert Hot vs Over Front" }),
+  );
+  await clickField(page, { x: -18, y: 7 });
+  await captureScreen(page, "editor-line-selected");
+  await press(page, "Style");
+  await captureSheet(page, "Line style", "editor-line-sheet");
+  await closeSheet(page);
+
+  await clickPlayer(page, "H");
+  await press(page, "Edit H");
+  await captureSheet(page, "Edit H", "editor-player-sheet");
+  await closeSheet(page);
+  await press(page, "Remove H");
+
+  await press(page, "Field");
+  await captureSheet(page, "Field options", "editor-field-sheet");
+  await closeSheet(page);
+
+  await press(page, "Lineup");
+  await captureSheet(page, "Lineup", "editor-lineup");
+  await press(page, "Add a player");
+  await captureSheet(page, "Add a player", "editor-add-player");
+  await press(page, "Put H back");
+  await press(page, "Lineup");
+  await press(page, "Apply play");
+  await captureSheet(page, "Apply play", "editor-apply-play");
+  await closeSheet(page);
+
+  await press(page, "More");
+  await captureSheet(page, "More", "editor-more");
+  await press(page, "Name, notes and tags");
+  await captureSheet(page, "Name, notes and tags", "editor-details");
+  await closeSheet(page);
+
+  await press(page, "More");
+  await press(page, "Save as custom");
+  await captureSheet(page, "Save as custom", "editor-save-as-custom");
+  await press(page, "Save front as custom");
+  await captureSheet(page, "New custom front", "editor-new-custom");
+});
+
+test("editor without a plan", async ({ page }) => {
+  const account = await createAccount([
+    createLineupCard({ side: "special", formationId: undefined, conceptId: "kickoff-deep" }),
+  ]);
+  await setPlan(account, "state", "dev:expired");
+  await signIn(page, account, "/cards/card-1");
+  await press(page, "Close");
+  await page.getByText("View only").waitFor();
+  await captureScreen(page, "editor-read-only");
+});
+
+test("custom item editor", async ({ page }) => {
+  await signIn(
+    page,
+    await createAccount(),
+    "/custom-item-editor/front?formationId=i-pro&frontId=4-3-over",
+  );
+  await getPlayer(page, "M", "defense").waitFor();
+  await captureScreen(page, "custom-item-editor");
+});

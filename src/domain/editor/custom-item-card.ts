@@ -1,0 +1,32 @@
+import { createCard } from "@/src/domain/card/create-card";
+import type { Catalog } from "@/src/domain/catalog/catalog";
+import { SAMPLE_FRONT_ID } from "@/src/domain/catalog/item-preview";
+import type { CustomKind } from "@/src/domain/customs/custom.types";
+import type { CardContent } from "@/src/types/card.types";
+
+/** Without `itemId`, the lineup ids name what a new custom starts from. */
+export type CustomItemRequest = {
+  kind: CustomKind;
+  itemId?: string;
+  formationId?: string;
+  frontId?: string;
+  coverageId?: string;
+};
+
+/** Returns the card on which a custom is drawn, or undefined if `catalog` lacks the item. */
+export function createCustomItemCard(
+  { kind, itemId, ...ids }: CustomItemRequest,
+  catalog: Catalog,
+): CardContent | undefined {
+  const sourceId = itemId ?? ids[`${kind}Id`];
+  const source = catalog.listItems(kind).find((item) => item.id === sourceId);
+  if (!source || (itemId !== undefined && !source.isCustom)) return undefined;
+
+  const { formationId, frontId = SAMPLE_FRONT_ID } = ids;
+  if (kind === "formation") return createCard({ side: "offense", formationId: sourceId }, catalog);
+  if (kind === "coverage") {
+    return createCard({ side: "defense", formationId, frontId, coverageId: sourceId }, catalog);
+  }
+  const frontCard = createCard({ side: "defense", formationId, frontId: sourceId }, catalog);
+  return { ...frontCard, lines: [], zones: [] };
+}

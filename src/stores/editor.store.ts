@@ -1,0 +1,149 @@
+import { createStore, type StoreApi } from "zustand";
+
+import { MAX_UNDO_STEP_COUNT } from "@/src/constants/editor.constants";
+import { getTargetPosition } from "@/src/domain/editor/drag-target";
+import { updateNeedsDrawing } from "@/src/domain/editor/needs-drawing";
+import type { CardContent } from "@/src/types/card.types";
+import type { Team } from "@/src/types/document.types";
+import type { EditorTool, EditTarget, StrokeKind } from "@/src/types/editor.types";
+
+export type EditorSheet =
+  | "player"
+  | "line"
+  | "zone"
+  | "field"
+  | "details"
+  | "more"
+  | "copy"
+  | "leave"
+  | "lineup"
+  | "formation"
+  | "front"
+  | "coverage"
+  | "play"
+  | "addPlayer"
+  | "custom"
+  | "newCustom"
+  | "existingCustom";
+
+export type EditorSource = {
+  card: CardContent;
+  /** The content that is stored on the device. `null` until a new card is first saved. */
+  savedCard: CardContent | null;
+  /** The `updatedAt` of the stored version that the edits started from. */
+  baseUpdatedAt?: string;
+  /** The team that is shown for reference only, as the offense is while a front is edited. */
+  lockedTeam?: Team;
+};
+
+type EditorData = EditorSource & {
+  undoStack: CardContent[];
+  redoStack: CardContent[];
+  tool: EditorTool;
+  strokeKind: StrokeKind;
+  selection: EditTarget | null;
+  /** The item that the drag overlay draws in place of the card's own drawing. */
+  dragTarget: EditTarget | null;
+  /** Whether the active tool's menu is open for the selected player. */
+  isMenuOpen: boolean;
+  openSheet: EditorSheet | null;
+};
+
+export type EditorState = EditorData & {
+  /** Shows `editedCard` as one undo step. An edit that changes nothing adds no step. */
+  commitEdit(editedCard: CardContent): void;
+  undo(): void;
+  redo(): void;
+  /** Shows a version that was stored from elsewhere. It never enters the undo history. */
+  loadSavedCard(card: CardContent, updatedAt: string): void;
+  /** Treats the card as having nothing to save, so that the editor can close without it. */
+  abandonChanges(): void;
+  selectTool(tool: EditorTool): void;
+  selectTarget(target: EditTarget | null): void;
+  showSheet(sheet: EditorSheet): void;
+  closeSheet(): void;
+};
+
+export type EditorStore = StoreApi<EditorState>;
+
+export function hasUnsavedChanges(state: EditorData): boolean {
+  return state.card !== state.savedCard;
+}
+
+function isMenuTool(tool: EditorTool): boolean {
+  return tool !== "select" && tool !== "draw";
+}
+
+/** Shows `card`, and drops a selection that it no longer holds. */
+function showCard(card: CardContent, { selection }: EditorData): Partial<EditorData> {
+  const isSelectionValid = selection !== null && getTargetPosition(card, selection) !== undefined;
+  return { card, dragTarget: null, ...(!isSelectionValid && { selection: null }) };
+}
+
+/** Opens `card`. If it differs from `savedCard`, as a draft does, one undo returns to that. */
+export function createEditorStore(source: EditorSource): EditorStore {
+  const { card, savedCard } = source;
+  return createStore<EditorState>((set) => ({
+    ...source,
+    undoStack: savedCard && savedCard !== card ? [savedCard] : [],
+    redoStack: [],
+    tool: "select",
+    strokeKind: card.side === "defense" ? "coverage" : "route",
+    selection: null,
+    dragTarget: null,
+    isMenuOpen: false,
+    openSheet: null,
+
+    commitEdit: (editedCard) =>
+      set((state) => {
+        if (JSON.stringify(editedCard) === JSON.stringify(state.card)) return state;
+        const undoStack = [...state.undoStack, state.card].slice(-MAX_UNDO_STEP_COUNT);
+        const nextCard = updateNeedsDrawing(state.card, editedCard);
+        return { ...showCard(nextCard, state), undoStack, redoStack: [] };
+      }),
+
+    undo: () =>
+      set((state) => {
+        const previousCard = state.undoStack.at(-1);
+        if (!previousCard) return state;
+        return {
+          ...showCard(previousCard, state),
+          undoStack: state.undoStack.slice(0, -1),
+          redoStack: [...state.redoStack, state.card],
+        };
+      }),
+
+    redo: () =>
+      set((state) => {
+        const nextCard = state.redoStack.at(-1);
+        if (!nextCard) return state;
+        return {
+          ...showCard(nextCard, state),
+          undoStack: [...state.undoStack, state.card],
+          redoStack: state.redoStack.slice(0, -1),
+        };
+      }),
+
+    loadSavedCard: (loadedCard, baseUpdatedAt) =>
+      set((state) => ({
+        ...showCard(loadedCard, state),
+        savedCard: loadedCard,
+        baseUpdatedAt,
+        undoStack: [],
+        redoStack: [],
+      })),
+
+    abandonChanges: () => set((state) => ({ savedCard: state.card })),
+
+    selectTool: (tool) =>
+      set(({ selection }) => ({
+        tool,
+        selection: tool === "draw" ? null : selection,
+        isMenuOpen: isMenuTool(tool),
+      })),
+
+    selectTarget: (selection) => set(({ tool }) => ({ selection, isMenuOpen: isMenuTool(tool) })),
+    showSheet: (openSheet) => set({ openSheet }),
+    closeSheet: () => set({ openSheet: null }),
+  }));
+}
