@@ -39,7 +39,7 @@ export type FormationAnalysis<Player extends PlayerSlot = PlayerSlot> = {
   linemen: Player[];
   /** The x of the middle lineman, which is not the ball's x in an unbalanced line. */
   centerX: number;
-  /** Takes the snap. A quarterback who is split out counts as a receiver. */
+  /** Takes the snap. A quarterback who is split out is a receiver if a back takes it instead. */
   quarterback?: Player;
   quarterbackAlignment: QuarterbackAlignment;
   /** Deepest first, without `quarterback`. */
@@ -196,8 +196,11 @@ export function analyzeFormation<Player extends PlayerSlot>(
   const line = locateInteriorLine(linemen);
   const skillPlayers = offense.filter((player) => !isOffensiveLineman(player));
   const backfield = skillPlayers.filter((player) => isInBackfield(player, line));
-  const receiverPlayers = skillPlayers.filter((player) => !backfield.includes(player));
-  const quarterback = findQuarterback(backfield);
+  const quarterback =
+    findQuarterback(backfield) ?? skillPlayers.find((player) => player.role === "quarterback");
+  const receiverPlayers = skillPlayers.filter(
+    (player) => player !== quarterback && !backfield.includes(player),
+  );
   const backs = backfield
     .filter((player) => player !== quarterback)
     .sort((first, second) => first.y - second.y);

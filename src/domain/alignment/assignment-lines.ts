@@ -35,11 +35,11 @@ const MIN_ARROW_LENGTH = 2;
 const MAN_BEND_OFFSETS = [1.2, -1.2, 1.8, -1.8];
 
 /** The id of the line that a coverage or a pressure gives to `slotId`. */
-export function getCalledLineId(slotId: string): string {
+function getCalledLineId(slotId: string): string {
   return `${slotId}-call`;
 }
 
-export function getZoneId(slotId: string): string {
+function getZoneId(slotId: string): string {
   return `${slotId}-zone`;
 }
 
@@ -115,8 +115,32 @@ export function createManLine(
   return context.players.includes(target) ? { ...line, targetSlotId: target.slotId } : line;
 }
 
+/** Points `line` at `target`, keeping its id and appearance. */
+export function retargetManLine(
+  context: DefenseContext,
+  line: ActionLine,
+  owner: PlayerSlot,
+  target: PlayerSlot,
+): ActionLine {
+  const request = {
+    id: line.id,
+    defender: toCardDefender(owner),
+    target,
+    presetKey: MATCHED_MAN_KEY,
+  };
+  const { kind, style, end, color } = line;
+  return { ...createManLine(context, request), kind, style, end, color };
+}
+
+/** Gives a line or zone to `slotId`. An id that named the former owner names the new one. */
+export function reassignOwner<Item extends ActionLine | Zone>(item: Item, slotId: string): Item {
+  const prefix = `${item.playerSlotId}-`;
+  const id = item.id.startsWith(prefix) ? `${slotId}-${item.id.slice(prefix.length)}` : item.id;
+  return { ...item, id, playerSlotId: slotId };
+}
+
 /** Names the gap from the rusher's own side, so that the key stays true when the card flips. */
-export function getRushKey(
+function getRushKey(
   formation: FormationAnalysis,
   defender: PlayerSlot,
   { side, gap, isLoop }: RushAssignment,

@@ -23,7 +23,7 @@ function findAlignmentFouls(offense: PlayerSlot[]): string[] {
   );
   const messages: string[] = [];
   if (backfieldCount > MAX_BACKFIELD_COUNT) {
-    messages.push(`Illegal formation: ${backfieldCount} in the backfield. Only 4 may be.`);
+    messages.push(`Illegal formation: ${backfieldCount} in the backfield. Only 4 are allowed.`);
   }
   if (!hasSnapper) messages.push("Illegal formation: nobody is over the ball to snap it.");
   for (const player of offense) {
@@ -45,7 +45,9 @@ function findMotionFouls(offense: PlayerSlot[], lines: readonly ActionLine[]): s
     .filter(isOnLine)
     .map((player) => `Illegal motion: ${player.letter} starts on the line.`);
   if (movingPlayers.length > 1) {
-    messages.push(`Illegal motion: ${movingPlayers.length} men moving. Only one may at the snap.`);
+    messages.push(
+      `Illegal motion: ${movingPlayers.length} men moving. Only one may move at the snap.`,
+    );
   }
   return messages;
 }

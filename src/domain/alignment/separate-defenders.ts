@@ -3,8 +3,8 @@ import { clampValue, getDistance, snapToGrid } from "@/src/domain/geometry/geome
 import type { PlayerSlot } from "@/src/types/document.types";
 
 /** Snaps `defenders` into bounds, then deepens each one until he clears all the earlier ones. */
-export function separateDefenders(defenders: PlayerSlot[]): void {
-  const placed: PlayerSlot[] = [];
+export function separateDefenders(defenders: PlayerSlot[], fixedPlayers: PlayerSlot[] = []): void {
+  const placed = [...fixedPlayers];
   for (const defender of defenders) {
     defender.x = clampValue(snapToGrid(defender.x), -MAX_PLAYER_X, MAX_PLAYER_X);
     while (placed.some((other) => getDistance(other, defender) < MIN_PLAYER_DISTANCE)) {

@@ -42,7 +42,8 @@ function findGap(
     .map((lane) => lane.assignment)
     .filter((rush) => {
       const offset = getOutsideDistance(side, getGapX(formation, rush.side, rush.gap), defender.x);
-      return offset * direction > OWN_GAP_DISTANCE;
+      const isOwnEdge = rush.side === side && rush.gap === "edge";
+      return offset * direction > OWN_GAP_DISTANCE && (direction > 0 || !isOwnEdge);
     });
   return direction > 0 ? gaps[gaps.length - steps] : gaps[-steps - 1];
 }
@@ -158,6 +159,7 @@ function planPinch({ formation, defender, teammates }: StuntRequest): StuntCall[
 }
 
 function planSlant({ formation, side, defender }: StuntRequest, steps: number): StuntCall[] {
+  if (!isAtLineDepth(defender)) return [];
   return listCalls([defender, findGap(formation, side, defender, steps)]);
 }
 

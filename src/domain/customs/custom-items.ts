@@ -1,7 +1,9 @@
 import { getCoverageKey } from "@/src/domain/alignment/custom-coverage-placement";
 import { isDefensiveLineman } from "@/src/domain/alignment/defender";
+import { readDrawnFront } from "@/src/domain/alignment/drawn-front";
+import { analyzeOpponent } from "@/src/domain/alignment/reference-formation";
 import type { Catalog } from "@/src/domain/catalog/catalog";
-import { splitCard, type DefenseDrawing } from "@/src/domain/customs/card-sides";
+import { splitCard, type CardSides, type DefenseDrawing } from "@/src/domain/customs/card-sides";
 import { fillAlignments, hasAlignmentRoom } from "@/src/domain/customs/custom-alignments";
 import type {
   CoverageContent,
@@ -60,17 +62,21 @@ function findDefensivePersonnelId(players: PlayerSlot[]): string {
   return nearest?.id ?? "";
 }
 
-/** Leaves out the linemen who only rush, since each front brings its own. */
-function selectCoveragePlayers({ players, lines, zones }: DefenseDrawing): DefenseDrawing {
-  const isCovering = (player: PlayerSlot): boolean =>
-    !isDefensiveLineman(player) ||
-    zones.some((zone) => zone.playerSlotId === player.slotId) ||
-    lines.some((line) => line.playerSlotId === player.slotId && line.kind === "coverage");
+/** Leaves out the four rushers unless they cover, since each front brings its own. */
+function selectCoveragePlayers({ offense, defense }: CardSides): DefenseDrawing {
+  const { players, lines, zones } = defense;
+  const isCovering = ({ slotId }: PlayerSlot): boolean =>
+    zones.some((zone) => zone.playerSlotId === slotId) ||
+    lines.some((line) => line.playerSlotId === slotId && line.kind === "coverage");
   const rusherIds = new Set<string | undefined>(
-    players.filter((player) => !isCovering(player)).map((player) => player.slotId),
+    readDrawnFront(analyzeOpponent(offense), players, true)
+      .defenders.filter(
+        (player) => (player.isRushing || isDefensiveLineman(player)) && !isCovering(player),
+      )
+      .map((player) => player.slotId),
   );
   return {
-    players: players.filter(isCovering),
+    players: players.filter((player) => !rusherIds.has(player.slotId)),
     lines: lines.filter((line) => !rusherIds.has(line.playerSlotId)),
     zones,
   };
@@ -82,9 +88,9 @@ function getFormationFields(card: SourceCard): Pick<FormationContent, "players" 
 }
 
 function getCoverageDefaults(
-  defense: DefenseDrawing,
+  card: SourceCard,
 ): Pick<CoverageContent, "defaultAlignment" | "lines" | "zones"> {
-  const { players, lines, zones } = selectCoveragePlayers(defense);
+  const { players, lines, zones } = selectCoveragePlayers(splitCard(card));
   return { defaultAlignment: players, lines, zones };
 }
 
@@ -95,9 +101,8 @@ function getFrontUpdate(front: FrontContent, card: SourceCard): Partial<FrontCon
 }
 
 function getCoverageUpdate(coverage: CoverageContent, card: SourceCard): Partial<CoverageContent> {
-  const { defense } = splitCard(card);
-  const { players, lines, zones } = defense;
-  if (card.formationId === undefined) return getCoverageDefaults(defense);
+  const { players, lines, zones } = splitCard(card).defense;
+  if (card.formationId === undefined) return getCoverageDefaults(card);
   const key = getCoverageKey(card.formationId, card.frontId);
   return {
     alignments: { ...coverage.alignments, [key]: players },
@@ -131,7 +136,7 @@ function createDefensiveCustom(
 ): FrontContent | CoverageContent {
   const { defense } = splitCard(card);
   if (kind === "coverage") {
-    const defaults = getCoverageDefaults(defense);
+    const defaults = getCoverageDefaults(card);
     return { kind, name, ...defaults, alignments: {}, assignments: {}, isCustom: true };
   }
   return {

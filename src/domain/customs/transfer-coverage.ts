@@ -1,9 +1,5 @@
 import { analyzeFormation } from "@/src/domain/alignment/analyze-formation";
-import {
-  createManLine,
-  MATCHED_MAN_KEY,
-  type DefenseContext,
-} from "@/src/domain/alignment/assignment-lines";
+import { reassignOwner, retargetManLine } from "@/src/domain/alignment/assignment-lines";
 import {
   isCorner,
   sortFromSide,
@@ -69,21 +65,6 @@ function moveFreehandLine(line: ActionLine, owner: PlayerSlot): ActionLine {
   return { ...line, points: fitPointsToField(points) };
 }
 
-function redrawManLine(
-  context: DefenseContext,
-  line: ActionLine,
-  defender: Defender,
-): ActionLine[] {
-  if (defender.assignment?.type !== "man") return [];
-  const { points, targetSlotId } = createManLine(context, {
-    id: line.id,
-    defender: toCardDefender(defender),
-    target: defender.assignment.target,
-    presetKey: MATCHED_MAN_KEY,
-  });
-  return [{ ...line, points, targetSlotId, presetKey: MATCHED_MAN_KEY }];
-}
-
 function mapLineSide(transfer: Transfer, line: ActionLine): ActionLine {
   const { source, target } = transfer;
   const isMirrored =
@@ -121,24 +102,24 @@ export function transferCoverage(card: CardSides, offense: PlayerSlot[]): Defens
   const newOwners = reorderUnderZones(transfer, mappedZones, defenders);
   const reassign = <Item extends Zone | ActionLine>(item: Item): Item => {
     const playerSlotId = newOwners.get(item.playerSlotId ?? "");
-    return playerSlotId ? { ...item, playerSlotId } : item;
+    return playerSlotId ? reassignOwner(item, playerSlotId) : item;
   };
   const zones = mappedZones.map(reassign);
   const players = [
     ...offense.map((player) => toCardPlayer(player, "offense")),
     ...defenders.map(toCardDefender),
   ];
+  const context = { formation: transfer.target, players: [...offense, ...defenders] };
   const lines = card.defense.lines.flatMap((sourceLine) => {
     const line = mapLineSide(transfer, reassign(sourceLine));
     const owner = defenders.find((defender) => defender.slotId === line.playerSlotId);
     const { targetSlotId: _formerTarget, ...untargetedLine } = line;
     if (!owner) return [untargetedLine];
     if (isManLine(line)) {
-      return redrawManLine(
-        { formation: transfer.target, players: [...offense, ...defenders] },
-        line,
-        owner,
-      );
+      const { assignment } = owner;
+      return assignment?.type === "man"
+        ? [retargetManLine(context, line, owner, assignment.target)]
+        : [];
     }
     return [redrawDefensiveLine(line, players, zones) ?? moveFreehandLine(untargetedLine, owner)];
   });

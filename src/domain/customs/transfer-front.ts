@@ -10,7 +10,7 @@ import {
   isCorner,
   isDefensiveBack,
   isUnassigned,
-  LINEBACKER_DEPTH,
+  sortFromSide,
   toPlayerSlot,
   type Defender,
 } from "@/src/domain/alignment/defender";
@@ -26,7 +26,11 @@ import {
   moveDefender,
 } from "@/src/domain/alignment/secondary";
 import { separateDefenders } from "@/src/domain/alignment/separate-defenders";
-import { centerLoneLinebacker, walkOutToSlots } from "@/src/domain/alignment/walk-out";
+import {
+  centerLoneLinebacker,
+  isInsideLinebacker,
+  walkOutToSlots,
+} from "@/src/domain/alignment/walk-out";
 import type { CardSides } from "@/src/domain/customs/card-sides";
 import type { Point } from "@/src/types/card.types";
 import type { PlayerSlot } from "@/src/types/document.types";
@@ -36,8 +40,11 @@ export type Transfer = { source: FormationAnalysis; target: FormationAnalysis };
 
 /** A safety this close to the middle of the formation is a single high safety. */
 const MAX_MIDDLE_SAFETY_WIDTH = 4;
+const OVERHANG_DEPTH = 4;
+/** Base alignments toward the run strength, by the number of linebackers off the line. */
+const LINEBACKER_OFFSETS = [[], [0], [2.5, -2.5], [4.5, 0, -4.5], [8.5, 2, -2, -8.5]];
 
-export function mapPassSide({ source, target }: Transfer, side: FormationSide): FormationSide {
+function mapPassSide({ source, target }: Transfer, side: FormationSide): FormationSide {
   return side === source.passStrong ? target.passStrong : target.passWeak;
 }
 
@@ -45,28 +52,76 @@ function getWidth(formation: FormationAnalysis, player: Point): number {
   return Math.abs(player.x - formation.centerX);
 }
 
-/** Keeps a position in the box, on the same side of the run strength. */
-function mapBoxPosition({ source, target }: Transfer, defender: Defender): Point {
-  const direction = source.runStrong.sign * target.runStrong.sign;
-  return { x: target.centerX + (defender.x - source.centerX) * direction, y: defender.y };
+function mapRunSide({ source, target }: Transfer, side: FormationSide): FormationSide {
+  return side === source.runStrong ? target.runStrong : target.runWeak;
 }
 
-/** A player who had walked out to a slot returns to the front, and may walk out again. */
+function getDistanceOutsideNine(formation: FormationAnalysis, player: Point): number {
+  const side = getSideAt(formation, player.x);
+  return getOutsideDistance(side, player.x, getTechniqueX(formation, side, "9"));
+}
+
+/** Keeps a position on its side of the run strength. An edge player stays outside a wing. */
+function mapBoxPosition(transfer: Transfer, defender: Defender): Point {
+  const { source, target } = transfer;
+  const side = mapRunSide(transfer, getSideAt(source, defender.x));
+  const edgeDistance = getDistanceOutsideNine(source, defender);
+  const x =
+    edgeDistance >= 0
+      ? getTechniqueX(target, side, "9") + side.sign * edgeDistance
+      : target.centerX + side.sign * getWidth(source, defender);
+  return { x, y: defender.y };
+}
+
+function hasWalkedOut(formation: FormationAnalysis, defender: Defender): boolean {
+  return (
+    getSideAt(formation, defender.x).slots.length > 0 &&
+    !isAtLineDepth(defender) &&
+    !isInsideLinebacker(formation, defender)
+  );
+}
+
+/** A player outside the box becomes an overhang to the same receivers, and may walk out again. */
 function mapUnderPosition(transfer: Transfer, defender: Defender): Point {
   const { source, target } = transfer;
-  const side = getSideAt(source, defender.x);
-  const overhangDistance = getOutsideDistance(side, defender.x, getTechniqueX(source, side, "9"));
-  const isInBox = side.slots.length === 0 ? overhangDistance <= 1 : overhangDistance <= 0;
-  const isEdgePlayer = isAtLineDepth(defender) && overhangDistance <= 2;
-  if (isInBox || isEdgePlayer) return mapBoxPosition(transfer, defender);
-  if (isDefensiveBack(defender) || side.slots.length === 0) {
-    return { x: getTechniqueX(target, mapPassSide(transfer, side), "8"), y: defender.y };
-  }
-  const runSide = side === source.runStrong ? target.runStrong : target.runWeak;
-  return { x: getTechniqueX(target, runSide, "5"), y: LINEBACKER_DEPTH };
+  const maxBoxDistance = isAtLineDepth(defender) ? 2 : 1;
+  const isInBox = getDistanceOutsideNine(source, defender) <= maxBoxDistance;
+  if (isInBox && !hasWalkedOut(source, defender)) return mapBoxPosition(transfer, defender);
+  const side = mapPassSide(transfer, getSideAt(source, defender.x));
+  return { x: getTechniqueX(target, side, "8"), y: Math.min(defender.y, OVERHANG_DEPTH) };
 }
 
-/** Keeps the corner's depth and leverage, taken from a side that has a wide receiver. */
+/**
+ * Linebackers who had slid toward a slot say nothing about their base alignment, so they spread
+ * evenly over the box again. Returns the base position of each one who needs it.
+ */
+function restoreLinebackers(
+  { source, target }: Transfer,
+  defenders: Defender[],
+): Map<Defender, Point> {
+  const linebackers = sortFromSide(
+    defenders.filter(
+      (player) =>
+        player.role === "linebacker" &&
+        !player.isRushing &&
+        !isAtLineDepth(player) &&
+        !isHigh(player),
+    ),
+    source.runStrong,
+  );
+  const movedPlayers = linebackers.filter((player) => hasWalkedOut(source, player));
+  const hasSlid = movedPlayers.length > 0 && linebackers.length - movedPlayers.length <= 1;
+  const offsets = LINEBACKER_OFFSETS[linebackers.length] ?? [];
+  return new Map(
+    linebackers.flatMap((player, index): [Defender, Point][] => {
+      const offset = offsets[index];
+      if (offset === undefined || !(hasSlid || movedPlayers.includes(player))) return [];
+      return [[player, { x: target.centerX + target.runStrong.sign * offset, y: player.y }]];
+    }),
+  );
+}
+
+/** Keeps the corner's depth, and his leverage if he was aligned on a detached receiver. */
 function mapCornerPosition(transfer: Transfer, corner: Defender): Point {
   const { source, target } = transfer;
   const side = corner.unit === "passStrongCorner" ? source.passStrong : source.passWeak;
@@ -94,16 +149,23 @@ function mapSafetyPosition(transfer: Transfer, safety: Defender, isTwoHigh: bool
   return getDownSafetyPosition(target, hasTrips(target) ? target.passStrong : side);
 }
 
+function mapPosition(transfer: Transfer, defender: Defender, isTwoHigh: boolean): Point {
+  if (defender.unit === "rusher") return mapBoxPosition(transfer, defender);
+  if (defender.unit === "under") return mapUnderPosition(transfer, defender);
+  if (isCorner(defender)) return mapCornerPosition(transfer, defender);
+  return mapSafetyPosition(transfer, defender, isTwoHigh);
+}
+
 /** Reads the defense's jobs against the source, and moves everyone to his base position. */
 export function mapDefenders(transfer: Transfer, players: PlayerSlot[]): Defender[] {
   const { defenders } = readDrawnFront(transfer.source, players, false);
   const isTwoHigh = hasTwoHigh(defenders);
+  const restoredPositions = restoreLinebackers(transfer, defenders);
   for (const defender of defenders) {
-    if (defender.unit === "rusher") moveDefender(defender, mapBoxPosition(transfer, defender));
-    else if (defender.unit === "under")
-      moveDefender(defender, mapUnderPosition(transfer, defender));
-    else if (isCorner(defender)) moveDefender(defender, mapCornerPosition(transfer, defender));
-    else moveDefender(defender, mapSafetyPosition(transfer, defender, isTwoHigh));
+    moveDefender(
+      defender,
+      restoredPositions.get(defender) ?? mapPosition(transfer, defender, isTwoHigh),
+    );
   }
   return defenders;
 }
