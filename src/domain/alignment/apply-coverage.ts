@@ -44,18 +44,16 @@ function canRotate(safety: Defender): boolean {
 function chooseSafetySide(
   formation: FormationAnalysis,
   front: FrontAlignment,
-  { safeties }: CoverageDefinition,
+  { safeties, underZones }: CoverageDefinition,
   pressure: Pressure | undefined,
 ): FormationSide {
-  // A safety who is part of the front leaves it only to blitz or to replace a corner.
-  const isCalled =
-    !front.isSafetyDown || pressure?.blitzers.safety || pressure?.blitzers.weakCorner;
-  if (pressure?.safetySide && isCalled) return formation[pressure.safetySide];
   // An inside linebacker who stays down keeps his side, and the linebackers slide instead.
   const staysDown = safeties.shell === "oneHigh" || safeties.shell === "noDeep";
   const safety = findUnit(front.defenders, "strongSafety");
-  const keepsSide = staysDown && safety !== undefined && !canRotate(safety);
-  return hasTrips(formation) && !keepsSide ? formation.passStrong : front.safetySide;
+  if (staysDown && safety && !canRotate(safety)) return front.safetySide;
+  // In a zone he must replace the blitzer; in man he is needed on the receivers first.
+  if (hasTrips(formation) && !(pressure && underZones)) return formation.passStrong;
+  return pressure?.safetySide ? formation[pressure.safetySide] : front.safetySide;
 }
 
 /** A down safety who would stand behind a teammate on the edge aligns inside him instead. */
@@ -98,7 +96,10 @@ function applyZoneCoverage(
       (isPressure || defender.unit !== "rusher") &&
       defender !== buzzSafety,
   );
-  const boxPlayers = walkOutToSlots(formation, defenders, candidates, isTwoHigh(coverage.safeties));
+  const boxPlayers = walkOutToSlots(formation, defenders, candidates, {
+    isTwoHigh: isTwoHigh(coverage.safeties),
+    isPressure,
+  });
   centerLoneLinebacker(formation, defenders, boxPlayers);
   clearDownSafety(formation, defenders);
   if (!isPressure && !coverage.isThreeManRush) {
@@ -125,11 +126,13 @@ function applyManCoverage(
       spare.isRushing = true;
     }
   }
-  const underPlayers = defenders.filter((defender) => !defender.isRushing && !isCorner(defender));
+  const underPlayers = defenders.filter(
+    (defender) => !defender.isRushing && !isCorner(defender) && defender.role !== "safety",
+  );
   centerLoneLinebacker(
     formation,
     defenders,
-    underPlayers.filter(({ unit }) => unit === "under" || unit === "strongSafety"),
+    underPlayers.filter((player) => player.y <= MAN_SAFETY_DEPTH),
   );
   tightenSpareOverhangs(formation, defenders);
   clearDownSafety(formation, defenders);

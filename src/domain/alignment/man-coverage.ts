@@ -1,6 +1,7 @@
 import type { FormationAnalysis, Receiver } from "@/src/domain/alignment/analyze-formation";
 import {
   findUnit,
+  isAtLineDepth,
   isDefensiveBack,
   isDefensiveLineman,
   LINEBACKER_DEPTH,
@@ -18,6 +19,7 @@ type Target = { player: PlayerSlot; receiver?: Receiver };
 const MISMATCH_COST = 100;
 const LINEMAN_COST = 150;
 const SAFETY_ON_BACK_COST = 80;
+const ON_LINE_ON_BACK_COST = 30;
 /** Added for everyone but a safety, so that no safety is left over while a linebacker covers. */
 const NON_SAFETY_COST = 3000;
 /** A defender who is farther than this from an attached receiver moves over him. */
@@ -31,6 +33,7 @@ function getMatchCost(defender: Defender, { player, receiver }: Target): number 
     (isMismatch ? MISMATCH_COST : 0) +
     (isDefensiveLineman(defender) ? LINEMAN_COST : 0) +
     (isSafety && !receiver ? SAFETY_ON_BACK_COST : 0) +
+    (isAtLineDepth(defender) && !receiver ? ON_LINE_ON_BACK_COST : 0) +
     (isSafety ? 0 : NON_SAFETY_COST)
   );
 }

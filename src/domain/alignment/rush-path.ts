@@ -15,6 +15,7 @@ const GAP_EXIT_Y = -3.2;
 const LOOP_Y = 3.7;
 /** Lateral offsets from the gap at which a blitzer may pass through his own line. */
 const LANE_OFFSETS = [0, 0.7, -0.7, 1.2, -1.2, 1.7, -1.7];
+const EDGE_LANE_OFFSETS = [0, 0.7, 1.4, 2.2];
 /** A detour that clears the markers by no more than this is not worth its bend. */
 const MIN_COST_SAVING = 3;
 const EDGE_BEND = { inward: 1.2, depth: 3 };
@@ -33,7 +34,8 @@ function listGapPoints(formation: FormationAnalysis, { side, gap }: RushAssignme
 /** The ways from `start` to the gap, the most direct one first. */
 function listApproaches(start: PlayerSlot, gapX: number, rush: RushAssignment): LinePoint[][] {
   const { side, gap, isLoop } = rush;
-  const laneXs = LANE_OFFSETS.map((offset) => gapX + side.sign * offset);
+  const offsets = gap === "edge" ? EDGE_LANE_OFFSETS : LANE_OFFSETS;
+  const laneXs = offsets.map((offset) => gapX + side.sign * offset);
   const lanes = laneXs.map((x) => ({ x, y: DEFENSIVE_LINE_DEPTH }));
   if (isLoop && isAtLineDepth(start)) {
     return lanes.map((lane) => [

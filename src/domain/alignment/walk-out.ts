@@ -11,6 +11,7 @@ import { getOutsideDistance, getSplitX } from "@/src/domain/alignment/landmarks"
 import { moveDefender } from "@/src/domain/alignment/secondary";
 import { getDistance } from "@/src/domain/geometry/geometry.util";
 import { findLowestCost } from "@/src/domain/plays/player-positions";
+import type { Point } from "@/src/types/card.types";
 import type { PlayerSlot } from "@/src/types/document.types";
 
 /** A linebacker this far outside the tackle still counts as inside. */
@@ -20,6 +21,14 @@ const SPARE_LINEBACKER_COUNT = 3;
 /** Two defenders on the edge who are closer than this cover the same ground. */
 export const MIN_OVERHANG_SPACING = 2.5;
 
+export type WalkOutOptions = { isTwoHigh: boolean; isPressure: boolean };
+
+type WalkOutRequest = WalkOutOptions & {
+  formation: FormationAnalysis;
+  defenders: Defender[];
+  hasSpareLinebacker: boolean;
+};
+
 export function isInsideLinebacker(formation: FormationAnalysis, player: PlayerSlot): boolean {
   return (
     !isAtLineDepth(player) &&
@@ -28,51 +37,74 @@ export function isInsideLinebacker(formation: FormationAnalysis, player: PlayerS
   );
 }
 
-function getApexX(side: FormationSide, slot: PlayerSlot): number {
-  return (slot.x + side.edgeX) / 2;
-}
-
-/** A linebacker takes the apex, unless a rusher already stands there. */
-function getWalkOutX(
-  side: FormationSide,
-  slot: PlayerSlot,
-  walker: Defender,
-  rushers: Defender[],
-): number {
-  const apex = { x: getApexX(side, slot), y: LINEBACKER_DEPTH };
-  const isApexTaken = rushers.some((rusher) => getDistance(rusher, apex) < MIN_OVERHANG_SPACING);
-  return getSplitX(side) ?? (isDefensiveBack(walker) || isApexTaken ? slot.x - side.sign : apex.x);
+function getApex(side: FormationSide, slot: PlayerSlot): Point {
+  return { x: (slot.x + side.edgeX) / 2, y: LINEBACKER_DEPTH };
 }
 
 function countInsideLinebackers(formation: FormationAnalysis, players: Defender[]): number {
   return players.filter((player) => isInsideLinebacker(formation, player)).length;
 }
 
-/** The player of `available` who is farthest toward `side` and may leave the box. */
-function chooseWalker(
-  formation: FormationAnalysis,
+function getWidth({ formation }: WalkOutRequest, side: FormationSide, player: Point): number {
+  return getOutsideDistance(side, player.x, formation.centerX);
+}
+
+function isTakenByRusher({ defenders }: WalkOutRequest, point: Point): boolean {
+  return defenders.some(
+    (defender) => defender.isRushing && getDistance(defender, point) < MIN_OVERHANG_SPACING,
+  );
+}
+
+/** A lone slot gets a defensive back a yard inside him, or a linebacker at the apex. */
+function getWalkOutX(
+  request: WalkOutRequest,
+  side: FormationSide,
+  slot: PlayerSlot,
+  walker: Defender,
+): number {
+  const apex = getApex(side, slot);
+  const alignsOnSlot = isDefensiveBack(walker) || isTakenByRusher(request, apex);
+  return getSplitX(side) ?? (alignsOnSlot ? slot.x - side.sign : apex.x);
+}
+
+function listPossibleWalkers(
+  request: WalkOutRequest,
   side: FormationSide,
   available: Defender[],
-  hasSpareLinebacker: boolean,
-): Defender | undefined {
-  const getWidth = (player: Defender): number =>
-    getOutsideDistance(side, player.x, formation.centerX);
-  const insideCount = countInsideLinebackers(formation, available);
-  const candidates = available.filter((player) => {
+): Defender[] {
+  const { formation, isPressure } = request;
+  // The last inside linebacker stays, unless blitzers fill the box.
+  const canEmptyBox = isPressure || countInsideLinebackers(formation, available) > 1;
+  return available.filter((player) => {
+    const isOnSide = getWidth(request, side, player) > 0;
     // A rusher who drops stays on the line, from where he reaches only a lone slot on his side.
-    if (player.unit === "rusher") return side.slots.length === 1 && getWidth(player) > 0;
-    return !player.isFixed && (insideCount > 1 || !isInsideLinebacker(formation, player));
+    if (player.unit === "rusher") return isOnSide && side.slots.length === 1;
+    // The safety who replaces a blitzer keeps that side.
+    if (isPressure && player.unit === "strongSafety") return isOnSide;
+    return !player.isFixed && (canEmptyBox || !isInsideLinebacker(formation, player));
   });
+}
+
+/** The player farthest toward `side`. An end leaves the line if no linebacker can be spared. */
+function chooseWalker(
+  request: WalkOutRequest,
+  side: FormationSide,
+  available: Defender[],
+): Defender | undefined {
+  const { formation, hasSpareLinebacker } = request;
+  const walkers = listPossibleWalkers(request, side, available);
   const walker = findLowestCost(
-    candidates.filter((player) => !isDefensiveLineman(player)),
-    (player) => -getWidth(player),
+    walkers.filter((player) => !isDefensiveLineman(player)),
+    (player) => -getWidth(request, side, player),
   );
-  const isWalkerSpare =
+  const isSpare =
     walker !== undefined &&
-    getWidth(walker) >= 0 &&
+    getWidth(request, side, walker) >= 0 &&
     (hasSpareLinebacker || !isInsideLinebacker(formation, walker));
-  if (isWalkerSpare) return walker;
-  return candidates.find((player) => isDefensiveLineman(player) && getWidth(player) > 0) ?? walker;
+  const end = walkers.find(
+    (player) => isDefensiveLineman(player) && getWidth(request, side, player) > 0,
+  );
+  return isSpare ? walker : (end ?? walker);
 }
 
 export function centerLoneLinebacker(
@@ -101,13 +133,13 @@ export function walkOutToSlots(
   formation: FormationAnalysis,
   defenders: Defender[],
   candidates: Defender[],
-  isTwoHigh: boolean,
+  options: WalkOutOptions,
 ): Defender[] {
   const { passStrong, passWeak } = formation;
-  const keepsInsideLinebackers = isTwoHigh && formation.backs.length >= 2;
   const hasSpareLinebacker =
     countInsideLinebackers(formation, candidates) >= SPARE_LINEBACKER_COUNT;
-  const rushers = defenders.filter((defender) => defender.isRushing);
+  const request = { ...options, formation, defenders, hasSpareLinebacker };
+  const keepsInsideLinebackers = options.isTwoHigh && formation.backs.length >= 2;
   let available = candidates;
   const walkOut = (walker: Defender, x: number): void => {
     if (walker.unit === "rusher") return;
@@ -117,17 +149,15 @@ export function walkOutToSlots(
   };
   for (const side of [passStrong, passWeak]) {
     const [slot] = side.slots;
-    const walker = slot && chooseWalker(formation, side, available, hasSpareLinebacker);
-    if (slot && walker) walkOut(walker, getWalkOutX(side, slot.player, walker, rushers));
+    const walker = slot && chooseWalker(request, side, available);
+    if (slot && walker) walkOut(walker, getWalkOutX(request, side, slot.player, walker));
   }
   const innermostSlot = passStrong.slots.slice(1).pop();
-  const walker =
-    innermostSlot && chooseWalker(formation, passStrong, available, hasSpareLinebacker);
+  const walker = innermostSlot && chooseWalker(request, passStrong, available);
   if (innermostSlot && walker) {
-    const isOnWeakSide = getOutsideDistance(passWeak, walker.x, formation.centerX) > 0;
-    if (isDefensiveBack(walker) || !isOnWeakSide) {
-      walkOut(walker, getApexX(passStrong, innermostSlot.player));
-    }
+    const apex = getApex(passStrong, innermostSlot.player);
+    const canReachApex = isDefensiveBack(walker) || getWidth(request, passStrong, walker) >= 0;
+    if (canReachApex && !isTakenByRusher(request, apex)) walkOut(walker, apex.x);
   }
   return available;
 }

@@ -179,7 +179,10 @@ export function adjustToReceivers(formation: FormationAnalysis, defenders: Defen
   const candidates = defenders.filter(
     (defender) => isUnassigned(defender) && !isCorner(defender) && !isHigh(defender),
   );
-  const boxPlayers = walkOutToSlots(formation, defenders, candidates, hasTwoHigh(defenders));
+  const boxPlayers = walkOutToSlots(formation, defenders, candidates, {
+    isTwoHigh: hasTwoHigh(defenders),
+    isPressure: false,
+  });
   if (boxPlayers.length < candidates.length) centerLoneLinebacker(formation, defenders, boxPlayers);
   clearDownSafety(formation, defenders);
   separateDefenders([
