@@ -19,7 +19,9 @@ const PLAIN_FIELD = {
   cardInfo: false,
   hashLevel: "hs",
 } as const;
-const YARD_LINE_STROKE = /stroke="rgb\(89\.\d+%, 90\.\d+%, 92\.\d+%\)"/;
+/** The PDF holds hash marks as filled shapes, and yard lines as strokes of a paler gray. */
+const HASH_MARK_PAINT = /fill(:|=")rgb\(81\./;
+const YARD_LINE_PAINT = /stroke(:|=")rgb\(89\./;
 
 async function openScript(page: Page, cards: PlayCard[]) {
   const account = await createAccount([...cards, buildScriptOfCards(cards)]);
@@ -31,8 +33,8 @@ function readFieldOptions(path: string, pageNumber: number) {
   const text = readPageTexts(path)[pageNumber - 1];
   const graphics = readPageGraphics(path, pageNumber);
   return {
-    hashMarks: graphics.includes("stroke-dasharray"),
-    yardLines: YARD_LINE_STROKE.test(graphics),
+    hashMarks: HASH_MARK_PAINT.test(graphics),
+    yardLines: YARD_LINE_PAINT.test(graphics),
     numbers: /4\s?0/.test(text),
     cardInfo: text.includes("10 Personnel"),
   };

@@ -1,12 +1,11 @@
 import { embedFonts } from "@/src/domain/print/render-html";
 import { loadPrintFonts } from "@/src/services/print/print-fonts";
-import type { Printer, PrintJob } from "@/src/types/services.types";
+import type { Printer } from "@/src/types/services.types";
 
 const FRAME_ID = "print-frame";
 
 async function readDataUrl(uri: string): Promise<string> {
-  // The app loaded these fonts at start-up, so the HTTP cache serves them offline.
-  const response = await fetch(uri, { cache: "force-cache" });
+  const response = await fetch(uri);
   if (!response.ok) throw new Error(`Font request for ${uri} returned status ${response.status}.`);
   const blob = await response.blob();
   return new Promise((resolve, reject) => {
@@ -35,8 +34,8 @@ function loadFrame(html: string): Promise<HTMLIFrameElement> {
 }
 
 /** Prints from a frame of its own, so that none of the app's interface is printed. */
-async function printJob(job: PrintJob): Promise<void> {
-  const frame = await loadFrame(embedFonts(job.html, await loadPrintFonts(readDataUrl)));
+async function printHtml(html: string): Promise<void> {
+  const frame = await loadFrame(html);
   const frameWindow = frame.contentWindow;
   if (!frameWindow) throw new Error("The print frame was removed before it loaded.");
   const fontLoads: Promise<FontFace>[] = [];
@@ -46,5 +45,12 @@ async function printJob(job: PrintJob): Promise<void> {
 }
 
 export function createWebPrinter(): Printer {
-  return { print: printJob };
+  // Read at start-up, because the browser may be offline by the time of printing.
+  const preloadedFonts = loadPrintFonts(readDataUrl).catch(() => null);
+  return {
+    async print(job) {
+      const fonts = (await preloadedFonts) ?? (await loadPrintFonts(readDataUrl));
+      await printHtml(embedFonts(job.html, fonts));
+    },
+  };
 }
