@@ -23,7 +23,7 @@ const RUNNING_ROOM = 1.8;
 export const OUTSIDE_HOLE_X = 7;
 
 function curveThrough(points: LinePoint[]): LinePoint[] {
-  return points.map((point) => ({ isCorner: false, ...point }));
+  return points.map((point) => ({ ...point, isCorner: false }));
 }
 
 /** Draws a smooth line from `start` through `stages`, away from markers and earlier lines. */
@@ -45,9 +45,10 @@ export function listFirstSteps(start: Point, targetX: number): PathStage {
     { x: start.x + direction * 1.6, y: start.y + 1.4 },
     { x: start.x + direction * 1.5, y: start.y + 2.4 },
     { x: start.x + direction * 3, y: start.y - 1.4 },
-    { x: start.x + direction * 2.5, y: start.y + 0.2 },
+    { x: start.x + direction * 2.8, y: start.y + 0.2 },
+    { x: start.x + direction * 6, y: start.y },
   ];
-  return allowPoints(...steps);
+  return allowPoints(...steps.filter(({ x }) => (targetX - x) * direction > -1.5));
 }
 
 /** The openings at depth `y`, preferring those near `holeX` and those that graze no defender. */
@@ -75,22 +76,41 @@ export function listCarryStages(
 ): PathStage[] {
   const bendY = Math.min(-3.8, Math.max(start.y + 1.5, -5));
   const insideApproaches = [0.2, 0.8, 2].map((offset) => ({ x: holeX - offset, y: -3.2 }));
-  const approach =
-    holeX >= OUTSIDE_HOLE_X
-      ? requirePoints(
-          { x: holeX - 3, y: bendY },
-          { x: holeX - 2, y: bendY - 1 },
-          { x: holeX - 0.5, y: bendY },
-        )
-      : allowPoints(...insideApproaches, { x: holeX, y: -2.4 });
+  const isOutside = holeX >= OUTSIDE_HOLE_X;
+  const gap = { x: holeX, y: LINE_OF_SCRIMMAGE_PLAYER_Y };
+  const approach = isOutside
+    ? requirePoints(
+        { x: holeX - 3, y: bendY },
+        { x: holeX - 2, y: bendY - 1 },
+        { x: holeX - 0.5, y: bendY },
+      )
+    : allowPoints(...insideApproaches, { x: holeX, y: -2.4 });
   return [
     listFirstSteps(start, holeX),
     approach,
-    getOpeningStage(sketch, { x: holeX, y: LINE_OF_SCRIMMAGE_PLAYER_Y }, 3, 3),
+    isOutside
+      ? requirePoints(...[0, 0.6, 1.2].map((offset) => ({ ...gap, x: holeX + offset })))
+      : getOpeningStage(sketch, gap, 3, 4),
     getOpeningStage(sketch, { x: holeX, y: DEFENSIVE_LINE_Y }, 4, 0.6),
     ...(endY > LINEBACKER_Y ? [getOpeningStage(sketch, { x: holeX, y: LINEBACKER_Y }, 6, 0)] : []),
     getOpeningStage(sketch, { x: holeX, y: endY }, 7, 0.1),
   ];
+}
+
+/** A carry that starts with `step`, a sharp first move away from the hole. */
+export function addDelayedCarry(
+  sketch: PlaySketch,
+  carrier: CardPlayer,
+  step: Point,
+  holeX: number,
+): ActionLine {
+  // The carrier's own marker is in the way of the path back.
+  const obstacles = {
+    markers: [...sketch.offense, ...sketch.defenders],
+    segments: sketch.segments,
+  };
+  const [, ...points] = findPath(step, listCarryStages(sketch, step, holeX), obstacles);
+  return addLine(sketch, carrier, "carry", [carrier, step, ...curveThrough(points)]);
 }
 
 /** A fake through the line at `holeX`, or toward the corner for a wide one. */

@@ -11,11 +11,13 @@ import {
   type PathStage,
 } from "@/src/domain/plays/find-path";
 import {
+  getDistanceToSegment,
   getObstacleCost,
+  getOverlapLength,
   isClearOfMarkers,
   type PathObstacles,
 } from "@/src/domain/plays/path-obstacles";
-import { findLowestCost, isInBackfield } from "@/src/domain/plays/player-positions";
+import { isInBackfield } from "@/src/domain/plays/player-positions";
 import { BLOCKS, type BlockId } from "@/src/domain/presets/blocks";
 import type { Point } from "@/src/types/card.types";
 import type { LinePoint } from "@/src/types/document.types";
@@ -32,8 +34,10 @@ export type BlockRequest = {
 /** From a defender's center to the bar of the block that takes him. */
 export const CONTACT_DISTANCE = MARKER_RADIUS + 0.3;
 export const DEFENSIVE_LINE_Y = 2;
-/** The middle two fit between a quarterback under center and a fullback. */
-const PULL_LANE_DEPTHS = [-2.25, -2.85, -3.33, -3.7, -4.3];
+/** -3.32 and -3.69 both fit between a quarterback under center and a fullback. */
+const PULL_LANE_DEPTHS = [-2.25, -2.85, -3.32, -3.69, -4.15, -4.85, -5.3];
+/** Less than the usual clearance, because the backfield has no wider lanes for two pullers. */
+const PULL_LANE_CLEARANCE = 0.8;
 const SHOULDER_WIDTH = 1.2;
 
 /** The path of a block without a front. Its last point is where the block expects a defender. */
@@ -58,16 +62,22 @@ export function getContactPoint(target: Point, from: Point, shoulder = 0): Point
   return { x: target.x + dx * scale, y: target.y + dy * scale };
 }
 
-/** A puller runs flat along the shallowest free lane behind the line, and turns up at `turnX`. */
+/** The depth of the shallowest lane from `fromX` to `toX` without a marker or another puller. */
+function findPullLane(fromX: number, toX: number, { markers, segments }: PathObstacles): number {
+  const lanes = PULL_LANE_DEPTHS.map((y) => ({ from: { x: fromX, y }, to: { x: toX, y } })).filter(
+    (lane) => markers.every((marker) => getDistanceToSegment(marker, lane) >= PULL_LANE_CLEARANCE),
+  );
+  const emptyLane = lanes.find((lane) =>
+    segments.every((other) => getOverlapLength(lane, other) < 1.5),
+  );
+  return (emptyLane ?? lanes[0])?.from.y ?? PULL_LANE_DEPTHS[0]!;
+}
+
+/** A puller runs flat behind the line, and turns up at `turnX`. */
 function listPullStages(start: Point, turnX: number, obstacles: PathObstacles): PathStage[] {
   const direction = turnX >= start.x ? 1 : -1;
   const entryX = start.x + direction * 0.6;
-  const y = findLowestCost(
-    PULL_LANE_DEPTHS,
-    (laneY) =>
-      getObstacleCost({ from: { x: entryX, y: laneY }, to: { x: turnX, y: laneY } }, obstacles) -
-      laneY / 10,
-  )!;
+  const y = findPullLane(entryX, turnX, obstacles);
   const exitXs = [0.6, 0, 1.3, 2.6].map((offset) => turnX - direction * offset);
   const exits = exitXs.filter((x) => (x - entryX) * direction > 0.5).map((x) => ({ x, y }));
   return [requirePoints({ x: entryX, y }), ...(exits.length > 0 ? [requirePoints(...exits)] : [])];

@@ -1,6 +1,7 @@
 import { isOnLine } from "@/src/domain/alignment/analyze-formation";
 import {
   addCurve,
+  addDelayedCarry,
   addDropBack,
   addFakeAway,
   addRunFake,
@@ -40,7 +41,7 @@ function addJetMotion(sketch: PlaySketch, runner: CardPlayer): Point {
 /** Takes a wing behind the quarterback and the backs, to where he can catch a pitch. */
 function getWingLoop(sketch: PlaySketch, wing: CardPlayer): { stages: PathStage[]; end: Point } {
   const backfield = sketch.offense.filter(({ x }) => Math.abs(x) < 3);
-  const end = { x: 0, y: Math.min(-4, ...backfield.map(({ y }) => y)) - 1.6 };
+  const end = { x: 0, y: Math.min(-5, ...backfield.map(({ y }) => y)) - 1.5 };
   return { stages: [requirePoints({ x: wing.x * 0.55, y: end.y + 0.8 }), requirePoints(end)], end };
 }
 
@@ -56,7 +57,11 @@ function addCarry(
   }
   if (concept.carrier === "backsideWing") {
     const { stages, end } = getWingLoop(sketch, carrier);
-    return addCurve(sketch, carrier, "carry", [...stages, ...listCarryStages(sketch, end, holeX)]);
+    return addCurve(sketch, carrier, "carry", [
+      ...stages,
+      requirePoints({ x: holeX - 1.2, y: end.y + 1.5 }),
+      ...listCarryStages(sketch, end, holeX).slice(1),
+    ]);
   }
   if (concept.scheme === "wedge") {
     return addCurve(
@@ -66,16 +71,14 @@ function addCarry(
       listCarryStages(sketch, carrier, holeX, SHORT_YARDAGE_Y),
     );
   }
-  const isQuarterbackDraw = concept.action === "draw" && carrier === sketch.formation.quarterback;
-  if (concept.action === "counter" || isQuarterbackDraw) {
-    const step = isQuarterbackDraw
-      ? { x: carrier.x + 1.2, y: carrier.y - 2 }
-      : { x: carrier.x - 1.9, y: carrier.y + 1.2 };
-    const stages = [
-      requirePoints({ ...step, isCorner: true }),
-      ...listCarryStages(sketch, step, holeX),
-    ];
-    return addCurve(sketch, carrier, "carry", stages);
+  if (concept.action === "counter") {
+    // A back level with the pullers' lanes steps back as well as away, to stay behind them.
+    const isInPullLane = sketch.formation.quarterbackAlignment === "underCenter" && carrier.y > -7;
+    const step = { x: carrier.x - 1.9, y: carrier.y + (isInPullLane ? -1.4 : 1.2) };
+    return addDelayedCarry(sketch, carrier, step, holeX);
+  }
+  if (concept.action === "draw" && carrier === sketch.formation.quarterback) {
+    return addDelayedCarry(sketch, carrier, { x: carrier.x + 1, y: carrier.y - 2.3 }, holeX);
   }
   return addCurve(sketch, carrier, "carry", listCarryStages(sketch, carrier, holeX));
 }
@@ -85,7 +88,7 @@ function addOption(sketch: PlaySketch, plan: BlockingPlan, roles: RunRoles): voi
   const { quarterback, carrier, pitchMan } = roles;
   const keyX = plan.readDefenders[plan.readDefenders.length - 1]?.x ?? 0;
   const keepX = Math.max(keyX, sketch.formation.right.edgeX) + 2.5;
-  const pitchPoint = { x: keepX - 2.5, y: quarterback.y < -3 ? -3.2 : -3.7 };
+  const pitchPoint = { x: keepX - 2.5, y: -3.75 };
   addCurve(sketch, quarterback, quarterback === carrier ? "carry" : "fake", [
     listFirstSteps(quarterback, keepX),
     requirePoints(pitchPoint),

@@ -27,7 +27,7 @@ const MAX_FORCE_DISTANCE = 9;
 export const EDGE_CLEARANCE = 1.5;
 /** A trap takes the first lineman past the center's shade. */
 const MIN_TRAP_X = 1.5;
-const OFF_TACKLE_X = 5;
+export const OFF_TACKLE_X = 5;
 
 export function createBlockingPlan(sketch: PlaySketch, holeX: number): BlockingPlan {
   return { sketch, holeX, assignments: [], readDefenders: [], freeDefenders: sketch.defenders };
@@ -66,10 +66,11 @@ export function findSecondLevel(plan: BlockingPlan, point: Point): CardPlayer | 
 }
 
 /** The end man on the line, or the force defender when a teammate can block the end down. */
-function findKickOutTarget(plan: BlockingPlan, blocker: CardPlayer): CardPlayer | undefined {
+function findKickOutTarget(plan: BlockingPlan): CardPlayer | undefined {
   const { right } = plan.sketch.formation;
   const end = listDefensiveLine(plan.sketch).pop();
-  const edgeX = right.attached.find(({ player }) => player !== blocker)?.player.x ?? right.tackleX;
+  const isSweep = plan.holeX > OFF_TACKLE_X;
+  const edgeX = isSweep ? right.edgeX : (right.tightEnd?.player.x ?? right.tackleX);
   if (end && end.x >= edgeX) return end;
   const forcePoint = { x: edgeX + 3, y: 2 };
   const candidates = plan.freeDefenders.filter(
@@ -78,21 +79,17 @@ function findKickOutTarget(plan: BlockingPlan, blocker: CardPlayer): CardPlayer 
   return findLowestCost(candidates, (defender) => getDistance(defender, forcePoint));
 }
 
-function findKeyTarget(
-  plan: BlockingPlan,
-  blocker: CardPlayer,
-  keyBlock: KeyBlock,
-): CardPlayer | undefined {
+function findKeyTarget(plan: BlockingPlan, keyBlock: KeyBlock): CardPlayer | undefined {
   const { sketch, holeX } = plan;
   switch (keyBlock) {
     case "kickOut":
-      return findKickOutTarget(plan, blocker);
+      return findKickOutTarget(plan);
     case "trap":
       return listDefensiveLine(sketch).find((defender) => defender.x >= MIN_TRAP_X);
     case "backsideEnd":
       return listDefensiveLine(sketch)[0];
     case "linebacker":
-      return findSecondLevel(plan, { x: Math.min(holeX, OFF_TACKLE_X), y: 4 });
+      return findSecondLevel(plan, { x: Math.min(holeX, 3.5), y: 4 });
     case "alley":
       return findSecondLevel(plan, { x: sketch.formation.right.edgeX + 5, y: 6 });
   }
@@ -107,7 +104,7 @@ function getKeyBlockId(blocker: CardPlayer, keyBlock: KeyBlock): BlockId {
 
 /** A puller or a back whose defender is absent or taken leads on a linebacker instead. */
 export function assignKeyBlock(plan: BlockingPlan, blocker: CardPlayer, keyBlock: KeyBlock): void {
-  const target = findKeyTarget(plan, blocker, keyBlock);
+  const target = findKeyTarget(plan, keyBlock);
   if (!target || !plan.freeDefenders.includes(target)) {
     if (keyBlock !== "linebacker") assignKeyBlock(plan, blocker, "linebacker");
     return;
@@ -118,7 +115,7 @@ export function assignKeyBlock(plan: BlockingPlan, blocker: CardPlayer, keyBlock
   if (blockId === "kick") {
     // Inside an end who is over a wing, the only gap wide enough is the one off the tackle.
     const isOverWing = isFirstLevel(target) && findWing(plan.sketch.formation.right) !== undefined;
-    holeX = Math.min(target.x - 1.5, isOverWing ? OFF_TACKLE_X : aroundEndX);
+    holeX = Math.min(target.x - 1, isOverWing ? OFF_TACKLE_X : aroundEndX);
     // A trap or an off-tackle run goes just inside the kick-out, wherever that defender aligns.
     if (keyBlock === "trap" || plan.holeX >= OFF_TACKLE_X) plan.holeX = holeX;
   }

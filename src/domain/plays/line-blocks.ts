@@ -28,7 +28,7 @@ const SCHEME_RULES: Record<BlockingScheme, SchemeRules> = {
   reach: { lineLean: 1, climbLean: 1.5, backsideEndValue: 20 },
   gap: { lineLean: -0.9, climbLean: -2.5, backsideEndValue: 45 },
   trap: { lineLean: -0.9, climbLean: -0.5, backsideEndValue: 30 },
-  man: { lineLean: 0, climbLean: -0.3, backsideEndValue: 65 },
+  man: { lineLean: 0, climbLean: -0.3, backsideEndValue: 52 },
   wedge: { lineLean: 0, climbLean: 0, backsideEndValue: 45 },
 };
 
@@ -37,10 +37,13 @@ const LINEBACKER_VALUE = 70;
 /** A linebacker is worth this much less for each yard between him and the hole. */
 const LINEBACKER_VALUE_PER_YARD = 3;
 const UNREACHABLE_COST = 1000;
+/** The cost of leaving a blocker without a defender when he cannot double-team instead. */
+const SPARE_BLOCKER_COST = 60;
 const MAX_REACH = 3;
 const MAX_DOWN_BLOCK = 3.5;
 const MAX_CLIMB_PLAYSIDE = 5;
 const MAX_CLIMB_BACKSIDE = 8;
+const MAX_WING_CLIMB_BACKSIDE = 4.5;
 const MAX_DOUBLE_TEAM_DISTANCE = 2.5;
 
 function isOutside(defender: CardPlayer, blocker: CardPlayer): boolean {
@@ -60,12 +63,16 @@ function getBlockCost(
   if (isFirstLevel(defender)) {
     if (dx > MAX_REACH || dx < -MAX_DOWN_BLOCK) return UNREACHABLE_COST;
     if (concept.scheme === "wedge" && isOutside(defender, blocker)) return UNREACHABLE_COST;
-    const wingCost = isOnLine(blocker) ? 0 : 3;
-    const value = isBacksideEnd ? rules.backsideEndValue : LINEMAN_VALUE;
+    const wingCost = isOnLine(blocker) ? 0 : 3 + 2 * dx ** 2;
+    const isOutsideTrap = concept.scheme === "trap" && defender.x > plan.holeX + 1.5;
+    const value = isBacksideEnd || isOutsideTrap ? rules.backsideEndValue : LINEMAN_VALUE;
     return 1.5 * (dx - rules.lineLean) ** 2 + wingCost - value;
   }
-  if (!canClimb(concept) || dx > MAX_CLIMB_PLAYSIDE || dx < -MAX_CLIMB_BACKSIDE) {
-    return UNREACHABLE_COST;
+  if (!canClimb(concept)) return UNREACHABLE_COST;
+  const maxBacksideClimb = isOnLine(blocker) ? MAX_CLIMB_BACKSIDE : MAX_WING_CLIMB_BACKSIDE;
+  if (!isInBox(plan.sketch, defender) || dx > MAX_CLIMB_PLAYSIDE || dx < -maxBacksideClimb) {
+    // Worth nothing in itself, so it only orders the blockers whom the box leaves free.
+    return 1 + 0.25 * dx ** 2;
   }
   const value = LINEBACKER_VALUE - LINEBACKER_VALUE_PER_YARD * Math.abs(defender.x - plan.holeX);
   return 0.35 * (dx - rules.climbLean) ** 2 - value;
@@ -153,12 +160,12 @@ export function assignLineBlocks(
 ): void {
   const blockers = listUnassigned(plan, players);
   const { sketch } = plan;
-  const defenders = plan.freeDefenders.filter((defender) => isInBox(sketch, defender));
+  const defenders = plan.freeDefenders;
   const backsideEnd = listDefensiveLine(sketch).find(({ x }) => x <= sketch.formation.left.tackleX);
   const isBacksideEnd = (defender: CardPlayer): boolean => defender === backsideEnd;
   const costs = blockers.map((blocker) => [
     ...defenders.map((other) => getBlockCost(plan, concept, blocker, other, isBacksideEnd(other))),
-    ...blockers.map(() => 0),
+    ...blockers.map(() => (concept.hasDoubleTeams && isOnLine(blocker) ? 0 : SPARE_BLOCKER_COST)),
   ]);
   solveAssignment(costs).forEach((column, row) => {
     const blocker = blockers[row]!;

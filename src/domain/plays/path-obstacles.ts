@@ -12,7 +12,7 @@ export const MARKER_CLEARANCE = 0.97;
 const MARKER_COST_PER_YARD = 70;
 /** Two lines closer than this read as one. */
 const LINE_CLEARANCE = 0.33;
-const OVERLAP_COST_PER_YARD = 1.6;
+const OVERLAP_COST_PER_YARD = 2.2;
 const TEE_HALF_WIDTH = 0.55;
 
 export function getDistanceToSegment(point: Point, segment: Segment): number {

@@ -9,6 +9,7 @@ import {
   findWing,
   listEligibleReceivers,
 } from "@/src/domain/plays/formation-needs";
+import { OFF_TACKLE_X } from "@/src/domain/plays/key-blocks";
 import { findLowestCost } from "@/src/domain/plays/player-positions";
 import type {
   Carrier,
@@ -88,6 +89,7 @@ export function getRunRoles(
   const lead = leadBlock && (findLeadBack(freeBacks, leadBlock) ?? wing);
   const spareBacks = freeBacks.filter((back) => back !== lead);
   const escorts = spareBacks.filter((back) => back.x >= 1 && concept.scheme !== "wedge");
+  const escortBlock = concept.holeX < OFF_TACKLE_X && !isOption ? "linebacker" : "alley";
   return {
     quarterback,
     carrier,
@@ -96,7 +98,7 @@ export function getRunRoles(
     keyBlockers: [
       ...listPullers(formation, concept),
       ...(lead && leadBlock ? [{ blocker: lead, keyBlock: leadBlock }] : []),
-      ...escorts.map((blocker): KeyBlocker => ({ blocker, keyBlock: "alley" })),
+      ...escorts.map((blocker): KeyBlocker => ({ blocker, keyBlock: escortBlock })),
     ],
     fakingBacks: spareBacks.filter((back) => !escorts.includes(back)),
   };

@@ -10,7 +10,7 @@ const RUNS: Omit<RunConcept, "playType">[] = [
     hasDoubleTeams: true,
     carrier: "deepestBack",
     action: "handoff",
-    leadBlock: "backsideEnd",
+    leadBlock: "linebacker",
   },
   {
     id: "outside-zone",
