@@ -1,3 +1,4 @@
+import { LIMIT_REACHED_MESSAGE } from "@/src/domain/customs/custom-limits";
 import { MAX_PASSKEYS } from "@/src/generated/limits.gen";
 import type { RejectionCode } from "@/src/generated/types.gen";
 import { ApiError, NetworkError } from "@/src/services/api/api-errors";
@@ -23,7 +24,7 @@ const API_ERROR_MESSAGES: Record<string, string> = {
 };
 
 const REJECTION_MESSAGES: Record<RejectionCode, string> = {
-  limit_reached: "Limit reached for your plan.",
+  limit_reached: LIMIT_REACHED_MESSAGE,
   document_too_large: "Too large to sync. Shorten it, or split it in two.",
   invalid_document: "The server could not read it. Edit and save it to try again.",
   duplicate_id: "The server could not read it. Edit and save it to try again.",
