@@ -1,5 +1,12 @@
-/** Checks the Python of the server and of dev/server: format, lint, types and migrations. */
-import { DEVELOPMENT_SERVER_DIRECTORY, findPython, runPython } from "@/scripts/server/python";
+/** Checks the server and dev/server: lock file, format, lint, types and migrations. */
+import { execFileSync } from "node:child_process";
+
+import {
+  DEVELOPMENT_SERVER_DIRECTORY,
+  SERVER_DIRECTORY,
+  findPython,
+  runPython,
+} from "@/scripts/server/python";
 
 const SOURCE_DIRECTORIES = [".", DEVELOPMENT_SERVER_DIRECTORY];
 
@@ -11,4 +18,5 @@ const CHECKS = [
 ];
 
 const python = findPython();
+execFileSync("poetry", ["check", "--lock"], { cwd: SERVER_DIRECTORY, stdio: "inherit" });
 CHECKS.forEach((args) => runPython(python, args));

@@ -7,6 +7,8 @@ export const SERVER_DIRECTORY = path.resolve("server");
 export const DEVELOPMENT_SERVER_DIRECTORY = path.resolve("dev/server");
 
 const REQUIRED_MODULES = ["django", "daphne", "celery", "psycopg_pool", "pydantic", "webauthn"];
+const MODULE_CHECK =
+  "import importlib.util, sys; sys.exit(not all(map(importlib.util.find_spec, sys.argv[1:])))";
 
 export function exitWithError(message: string): never {
   console.error(message);
@@ -23,8 +25,7 @@ export function findPython(): string {
     exitWithError("Poetry was not found. Install it, then run: poetry -C server install");
   }
   const python = lookup.stdout.trim();
-  const moduleCheck = `import importlib.util, sys; sys.exit(not all(map(importlib.util.find_spec, sys.argv[1:])))`;
-  if (!python || spawnSync(python, ["-c", moduleCheck, ...REQUIRED_MODULES]).status !== 0) {
+  if (!python || spawnSync(python, ["-c", MODULE_CHECK, ...REQUIRED_MODULES]).status !== 0) {
     exitWithError("The server's packages are missing. Run: poetry -C server install");
   }
   return python;

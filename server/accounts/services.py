@@ -8,6 +8,7 @@ from rest_framework_simplejwt.tokens import AccessToken
 from accounts.authentication import SESSION_ID_CLAIM
 from accounts.hashing import compute_keyed_hash
 from accounts.models import DeviceSession, RetiredUserId, SignInCode, User
+from events.notifications import notify_devices_on_commit
 
 
 def derive_user_id(email: str) -> uuid.UUID:
@@ -40,6 +41,7 @@ def delete_account(user: User) -> None:
     lock_user(user)
     RetiredUserId.objects.create(id=user.id)
     SignInCode.objects.filter(email=user.email).delete()
+    notify_devices_on_commit(user.id)
     user.delete()
 
 

@@ -81,6 +81,14 @@ async def test_signed_out_socket_is_closed_instead_of_notified(websocket, token,
     assert await websocket.receive_output(TIMEOUT_SECONDS) == UNAUTHENTICATED_CLOSE
 
 
+async def test_account_deletion_closes_the_socket(websocket, token, api_client):
+    await authenticate(websocket, token)
+
+    await sync_to_async(api_client.delete)("/account")
+
+    assert await websocket.receive_output(TIMEOUT_SECONDS) == UNAUTHENTICATED_CLOSE
+
+
 async def test_unknown_path_is_refused():
     is_connected, _ = await WebsocketCommunicator(application, "/other").connect(TIMEOUT_SECONDS)
 
