@@ -22,8 +22,8 @@ import { completeDocument } from "@/test-support/fakes/sample-documents";
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearTimeout,
-  clearInterval,
+  clearTimeout: (timer) => clearTimeout(timer as NodeJS.Timeout),
+  clearInterval: (timer) => clearInterval(timer as NodeJS.Timeout),
 });
 
 // Its default is a timer, which would render after `act(flushPromises)` has ended.

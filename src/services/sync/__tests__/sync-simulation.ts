@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createFakeClock, flushPromises } from "@/test-support/fakes/fake-clock";
 import { FakeServer } from "@/test-support/fakes/fake-server";
