@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { Pressable, View, type LayoutChangeEvent } from "react-native";
 
-import { CanvasHints } from "@/app/editor/bars/CanvasHints";
+import { CanvasHint } from "@/app/editor/bars/CanvasHint";
 import { SelectionBar } from "@/app/editor/bars/SelectionBar";
 import { StrokeKindBar } from "@/app/editor/bars/StrokeKindBar";
 import { TITLE_BAR_HEIGHT, TitleBar, type TitleBarProps } from "@/app/editor/bars/TitleBar";
@@ -36,7 +36,7 @@ function PaperContent({ width, height }: Size): ReactElement {
   return (
     <>
       <CardCanvas canvasCamera={canvasCamera} />
-      <CanvasHints maxWidth={width > height ? width * 0.42 : width - 68} />
+      <CanvasHint maxWidth={width > height ? width * 0.4 : width - 68} />
       <FitButton {...canvasCamera} />
       <SelectionBar />
       <StrokeKindBar />
@@ -46,7 +46,8 @@ function PaperContent({ width, height }: Size): ReactElement {
 }
 
 /** The card itself: title bar and field, and everything that floats over them. */
-export function CardPaper(titleBarProps: TitleBarProps): ReactElement {
+export function CardPaper({ info, ...titleProps }: TitleBarProps): ReactElement {
+  const hasSelection = useEditorState((state) => state.selection !== null);
   const [size, setSize] = useState<Size>();
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -60,7 +61,7 @@ export function CardPaper(titleBarProps: TitleBarProps): ReactElement {
       onLayout={handleLayout}
       className="flex-1 overflow-hidden rounded-xl bg-paper"
     >
-      <TitleBar {...titleBarProps} />
+      <TitleBar {...titleProps} info={hasSelection ? "" : info} />
       {size && <PaperContent key={`${size.width}x${size.height}`} {...size} />}
     </View>
   );

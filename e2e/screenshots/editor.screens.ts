@@ -95,7 +95,7 @@ test("editor sheets", async ({ page }) => {
     page,
     createFloodCard({ name: "Trips Rt Zip Motion Flood Z Comeback Alert Hot vs Over Front" }),
   );
-  await clickField(page, { x: -18, y: 7 });
+  await clickField(page, { x: -14, y: 12 });
   await captureScreen(page, "editor-line-selected");
   await press(page, "Style");
   await captureSheet(page, "Line style", "editor-line-sheet");
@@ -141,7 +141,7 @@ test("editor without a plan", async ({ page }) => {
   await setPlan(account, "state", "dev:expired");
   await signIn(page, account, "/cards/card-1");
   await press(page, "Close");
-  await page.getByText("View only").waitFor();
+  await page.getByText("Locked").waitFor();
   await captureScreen(page, "editor-read-only");
 });
 

@@ -46,6 +46,8 @@ type EditorData = EditorSource & {
   dragTarget: EditTarget | null;
   /** Whether the active tool's menu is open for the selected player. */
   isMenuOpen: boolean;
+  /** True from picking a tool until it is first used. */
+  isToolHintShown: boolean;
   openSheet: EditorSheet | null;
 };
 
@@ -92,6 +94,7 @@ export function createEditorStore(source: EditorSource): EditorStore {
     selection: null,
     dragTarget: null,
     isMenuOpen: false,
+    isToolHintShown: false,
     openSheet: null,
 
     commitEdit: (editedCard) =>
@@ -99,7 +102,7 @@ export function createEditorStore(source: EditorSource): EditorStore {
         if (JSON.stringify(editedCard) === JSON.stringify(state.card)) return state;
         const undoStack = [...state.undoStack, state.card].slice(-MAX_UNDO_STEP_COUNT);
         const nextCard = updateNeedsDrawing(state.card, editedCard);
-        return { ...showCard(nextCard, state), undoStack, redoStack: [] };
+        return { ...showCard(nextCard, state), undoStack, redoStack: [], isToolHintShown: false };
       }),
 
     undo: () =>
@@ -140,6 +143,7 @@ export function createEditorStore(source: EditorSource): EditorStore {
         tool,
         selection: tool === "draw" ? null : selection,
         isMenuOpen: isMenuTool(tool),
+        isToolHintShown: true,
       })),
 
     selectTarget: (selection) => set(({ tool }) => ({ selection, isMenuOpen: isMenuTool(tool) })),

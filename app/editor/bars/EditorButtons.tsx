@@ -5,6 +5,7 @@ import { RailButton } from "@/app/editor/bars/RailButton";
 import { useEditorState } from "@/app/editor/EditorContext";
 import { useSelectedPlayer } from "@/app/editor/use-selected-item";
 import { getToolMenu } from "@/src/domain/editor/assignment-menu";
+import { useEntitlement } from "@/src/hooks/use-entitlement";
 import type { EditorTool } from "@/src/types/editor.types";
 import { capitalizeText } from "@/src/utils/format.util";
 
@@ -46,6 +47,17 @@ export function HistoryButtons(): ReactElement {
 type SaveButtonProps = { isSaved: boolean; onSave: () => void };
 
 export function SaveButton({ isSaved, onSave }: SaveButtonProps): ReactElement {
+  const navigation = useNavigation();
+  const { canEdit } = useEntitlement();
+  if (!canEdit) {
+    return (
+      <RailButton
+        label="Locked"
+        icon="lock-closed"
+        onPress={() => navigation.navigate("Paywall")}
+      />
+    );
+  }
   return isSaved ? (
     <RailButton label="Saved" icon="checkmark-done" onPress={onSave} />
   ) : (

@@ -1,7 +1,9 @@
-import { MARKER_RADIUS, SIDELINE_X } from "@/src/constants/field.constants";
+import { LINE_OF_SCRIMMAGE_PLAYER_Y, MARKER_RADIUS } from "@/src/constants/field.constants";
 import { COLORS } from "@/src/constants/theme.constants";
+import { getZoneCorner } from "@/src/domain/card/edit-zone";
 import { setAssignment } from "@/src/domain/editor/assignment-menu";
-import { sampleLine } from "@/src/domain/scene/line-curve";
+import { getDistance } from "@/src/domain/geometry/geometry.util";
+import { getUnitVector, offsetPoint, sampleLine } from "@/src/domain/scene/line-curve";
 import { buildLinePrimitives } from "@/src/domain/scene/line-primitives";
 import { getStrokeColor } from "@/src/domain/scene/scene-colors";
 import { toViewBox } from "@/src/domain/scene/scene-units";
@@ -9,14 +11,17 @@ import type { PathPrimitive, SceneTheme } from "@/src/domain/scene/scene.types";
 import { buildEllipsePath } from "@/src/domain/scene/shape-paths";
 import { buildZonePath, getZoneStyle } from "@/src/domain/scene/zone-primitives";
 import type { CardContent, CardDrawing, Point } from "@/src/types/card.types";
-import type { CardPlayer } from "@/src/types/document.types";
+import type { ActionLine, CardPlayer, Zone } from "@/src/types/document.types";
 
 // Every item is shrunk into one box, so that its strokes are equally heavy in every picture.
-const BOX_WIDTH = 6.6;
-const BOX_HEIGHT = 4.3;
+const BOX_WIDTH = 7.4;
+const BOX_HEIGHT = 5;
 const BOX_MARGIN = 0.7;
-const MAX_SHRINK_FACTOR = 0.7;
-const DOT_RADIUS = 0.45;
+const MAX_SHRINK_FACTOR = 0.9;
+const DOT_RADIUS = 0.5;
+/** A final break is drawn at least this fraction of the line's extent, or its arrowhead hides it. */
+const MIN_BREAK_RATIO = 0.5;
+const CENTER_POSITION: Point = { x: 0, y: LINE_OF_SCRIMMAGE_PLAYER_Y };
 const THEME: SceneTheme = { variant: "thumbnail", isBlackAndWhite: false };
 
 export const MENU_PICTURE_VIEW_BOX = toViewBox({
@@ -25,12 +30,6 @@ export const MENU_PICTURE_VIEW_BOX = toViewBox({
   minY: -BOX_HEIGHT / 2 - BOX_MARGIN,
   maxY: BOX_HEIGHT / 2 + BOX_MARGIN,
 });
-
-/** A zone is shown on the whole field, since its position is what tells it from the others. */
-const ZONE_FIELD_CORNERS: Point[] = [
-  { x: -SIDELINE_X + 4, y: -1 },
-  { x: SIDELINE_X - 4, y: 24 },
-];
 
 type Projection = { factor: number; project: <T extends Point>(point: T) => T };
 
@@ -67,32 +66,70 @@ function drawAlone(card: CardContent, player: CardPlayer, presetKey: string): Ca
   return { ...drawing, lines: drawing.lines.filter((line) => !lines.includes(line)) };
 }
 
+function emphasizeBreak(line: ActionLine): ActionLine {
+  const [turn, end] = line.points.slice(-2);
+  if (line.kind !== "route" || !turn || !end || turn.isCorner === false) return line;
+  const length = Math.max(
+    getDistance(turn, end),
+    MIN_BREAK_RATIO * getDistance(line.points[0]!, turn),
+  );
+  const points = [
+    ...line.points.slice(0, -1),
+    offsetPoint(turn, getUnitVector(turn, end), length, 0),
+  ];
+  return { ...line, points };
+}
+
+/** A zone is framed together with the ball, since its position tells it from the others. */
+function listFramedPoints(lines: ActionLine[], zones: Zone[]): Point[] {
+  return [
+    ...lines.flatMap((line) => sampleLine(line.points)),
+    ...zones.flatMap((zone) => [
+      CENTER_POSITION,
+      getZoneCorner(zone, { x: -1, y: -1 }),
+      getZoneCorner(zone, { x: 1, y: 1 }),
+    ]),
+  ];
+}
+
+function buildZoneArea(zone: Zone, { factor, project }: Projection): PathPrimitive {
+  const { x: cx, y: cy } = project({ x: zone.cx, y: zone.cy });
+  const d = buildZonePath({ ...zone, cx, cy, w: zone.w * factor, h: zone.h * factor });
+  return { type: "path", d, style: { ...getZoneStyle(zone, THEME), fillOpacity: 0.3 } };
+}
+
+/** The offensive players who fit in the box, as a pale reference for gaps and depths. */
+function buildLandmarks(players: CardPlayer[], { factor, project }: Projection): PathPrimitive {
+  const centers = players
+    .filter((player) => player.team === "offense")
+    .map(project)
+    .filter(
+      ({ x, y }) => Math.abs(x) <= BOX_WIDTH / 2 && Math.abs(y) <= (BOX_HEIGHT + BOX_MARGIN) / 2,
+    );
+  return buildDots(centers, MARKER_RADIUS * factor, COLORS.borderStrong);
+}
+
 /** The picture of a menu item as `player` would run it, within `MENU_PICTURE_VIEW_BOX`. */
 export function buildMenuPicture(
   card: CardContent,
   player: CardPlayer,
   presetKey: string,
 ): PathPrimitive[] {
-  const { players, lines, zones } = drawAlone(card, player, presetKey);
-  const { factor, project } = fitIntoBox(
-    zones.length > 0 ? ZONE_FIELD_CORNERS : lines.flatMap((line) => sampleLine(line.points)),
-  );
-  const landmarks = players.filter(
-    (other) => other !== player && other.team === "offense" && !presetKey.startsWith("route:"),
-  );
-  const zoneAreas = zones.map((zone): PathPrimitive => {
-    const { x: cx, y: cy } = project({ x: zone.cx, y: zone.cy });
-    const d = buildZonePath({ ...zone, cx, cy, w: zone.w * factor, h: zone.h * factor });
-    return { type: "path", d, style: { ...getZoneStyle(zone, THEME), fillOpacity: 0.35 } };
-  });
-  const shownLines = zones.length > 0 ? [] : lines;
-  const starts = lines.flatMap((line) => line.points.slice(0, 1).map(project));
+  const drawing = drawAlone(card, player, presetKey);
+  const lines = drawing.lines.map(emphasizeBreak);
+  const projection = fitIntoBox(listFramedPoints(lines, drawing.zones));
+  const projectedLines = lines.map((line) => ({
+    ...line,
+    points: line.points.map(projection.project),
+  }));
+  const landmarks = lines.some((line) => line.kind === "route") ? [] : drawing.players;
+  const starts = projectedLines.flatMap((line) => line.points.slice(0, 1));
   return [
-    buildDots(landmarks.map(project), MARKER_RADIUS * factor, COLORS.borderStrong),
-    ...zoneAreas,
-    ...shownLines.flatMap((line) =>
-      buildLinePrimitives({ ...line, points: line.points.map(project) }, THEME),
+    buildLandmarks(landmarks, projection),
+    ...drawing.zones.map((zone) => buildZoneArea(zone, projection)),
+    ...projectedLines.flatMap((line) =>
+      buildLinePrimitives(drawing.zones.length > 0 ? { ...line, end: "none" } : line, THEME),
     ),
-    buildDots(starts, zones.length > 0 ? DOT_RADIUS / 2 : DOT_RADIUS, getStrokeColor(player.color)),
+    buildDots(starts, DOT_RADIUS, getStrokeColor(player.color)),
   ].filter((primitive) => primitive.d !== "");
 }

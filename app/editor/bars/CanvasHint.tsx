@@ -7,7 +7,6 @@ import { AppText } from "@/component/AppText";
 import { Icon, type IconName } from "@/component/Icon";
 import { findFormationProblems } from "@/src/domain/alignment/formation-legality";
 import { getToolMenu } from "@/src/domain/editor/assignment-menu";
-import { useEntitlement } from "@/src/hooks/use-entitlement";
 import type { EditorTool } from "@/src/types/editor.types";
 
 const TOOL_HINTS: Partial<Record<EditorTool, string>> = {
@@ -39,25 +38,29 @@ function Hint({ message, icon, isWarning = false }: HintProps): ReactElement {
   );
 }
 
-/** Quiet notes in the corner of the field. They take no touches and block nothing. */
-export function CanvasHints({ maxWidth }: { maxWidth: number }): ReactElement {
-  const { canEdit } = useEntitlement();
+function useHint(): HintProps | undefined {
   const card = useEditorState((state) => state.card);
   const tool = useEditorState((state) => state.tool);
+  const isToolHintShown = useEditorState((state) => state.isToolHintShown);
   const player = useSelectedPlayer();
-  const toolHint = player && getToolMenu(tool, player.team) ? undefined : TOOL_HINTS[tool];
+  const toolHint = TOOL_HINTS[tool];
+  // A selected player for whom the tool has no menu brings the hint back.
+  const isToolHintNeeded = player ? !getToolMenu(tool, player.team) : isToolHintShown;
+  if (toolHint && isToolHintNeeded) return { icon: "hand-left-outline", message: toolHint };
+  if (card.needsDrawing) {
+    return { icon: "pencil", message: "This card still needs drawing.", isWarning: true };
+  }
   const [problem] = card.side === "special" ? [] : findFormationProblems(card.players, card.lines);
+  return problem && { icon: "flag", message: problem.message, isWarning: problem.isIllegal };
+}
+
+/** One quiet note in the corner of the field. It takes no touches and blocks nothing. */
+export function CanvasHint({ maxWidth }: { maxWidth: number }): ReactElement | null {
+  const hint = useHint();
+  if (!hint) return null;
   return (
-    <View
-      className="pointer-events-none absolute bottom-2 left-2 items-start gap-1"
-      style={{ maxWidth }}
-    >
-      {!canEdit && <Hint icon="lock-closed" message="View only. Editing needs a plan." />}
-      {canEdit && toolHint !== undefined && <Hint icon="hand-left-outline" message={toolHint} />}
-      {card.needsDrawing && (
-        <Hint isWarning icon="pencil" message="This card still needs drawing." />
-      )}
-      {problem && <Hint isWarning={problem.isIllegal} icon="flag" message={problem.message} />}
+    <View className="pointer-events-none absolute bottom-1.5 left-1.5" style={{ maxWidth }}>
+      <Hint {...hint} />
     </View>
   );
 }
