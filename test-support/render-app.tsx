@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, cleanupAsync, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { getLinkingURL } from "expo-linking";
 
 import { App } from "@/app/App";
@@ -16,7 +16,7 @@ export async function flushUpdates() {
 
 /** Mounts the app on `services`, as a launch through the link to `path`. A second call restarts it. */
 export async function launchApp(services: FakeServices, path = "/") {
-  cleanup();
+  await cleanupAsync();
   await flushUpdates();
   jest.mocked(getLinkingURL).mockReturnValue(`chalkdeck:/${path}`);
   render(<App services={services} />);

@@ -21,6 +21,7 @@ type NameSheetProps = {
   onSubmit: (name: string) => Promise<unknown> | void;
   describeError?: (error: unknown) => string;
   onClose: () => void;
+  onHidden?: () => void;
   children?: ReactNode;
 };
 
@@ -35,6 +36,7 @@ export function NameSheet({
   onSubmit,
   describeError = getErrorMessage,
   onClose,
+  onHidden,
   children,
 }: NameSheetProps): ReactElement {
   const { control, formState, handleSubmit, reset, setError } = useForm({
@@ -60,6 +62,7 @@ export function NameSheet({
       isVisible={isVisible}
       title={title}
       onClose={onClose}
+      onHidden={onHidden}
       hasUnsavedChanges={formState.isDirty}
       footer={
         <Button
