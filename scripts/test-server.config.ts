@@ -4,7 +4,7 @@ import path from "node:path";
 const PORT = process.env.TEST_PORT ?? "8100";
 
 function getTestDatabaseUrl(): string {
-  const url = new URL(process.env.DATABASE_URL ?? "postgres://localhost/chalkdeck");
+  const url = new URL(process.env.DATABASE_URL ?? "postgres:///chalkdeck?host=localhost,");
   url.pathname = `chalkdeck_browser_${PORT}`;
   return url.toString();
 }
