@@ -10,6 +10,8 @@ export type SqlValue = string | number | null;
 export type SqlDatabase = {
   /** Executes one or more statements without parameters. */
   executeScript(sql: string): Promise<void>;
+  /** Executes one statement that returns no rows. */
+  executeStatement(sql: string, parameters: SqlValue[]): Promise<void>;
   executeQuery<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
   close(): Promise<void>;
 };

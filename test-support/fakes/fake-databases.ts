@@ -50,6 +50,10 @@ export async function createFakeDatabases(): Promise<FakeDatabases> {
         assertExecutable(sql);
         database.exec(sql);
       },
+      async executeStatement(sql, parameters) {
+        assertExecutable(sql);
+        database.run(sql, parameters);
+      },
       async executeQuery(sql, parameters) {
         assertExecutable(sql);
         return selectRows(database, sql, parameters);

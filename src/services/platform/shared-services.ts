@@ -21,6 +21,7 @@ const databases: SqlDatabaseOpener = {
     const database = await openDatabaseAsync(name);
     return {
       executeScript: (sql) => database.execAsync(sql),
+      executeStatement: async (sql, parameters) => void (await database.runAsync(sql, parameters)),
       executeQuery: (sql, parameters = []) => database.getAllAsync(sql, parameters),
       close: () => database.closeAsync(),
     };

@@ -40,7 +40,7 @@ export async function writeMetadata(
 ): Promise<void> {
   const entries = Object.entries(values);
   if (entries.length === 0) return;
-  await sql.executeQuery(
+  await sql.executeStatement(
     `INSERT OR REPLACE INTO metadata VALUES ${entries.map(() => "(?, ?)").join(", ")}`,
     entries.flatMap(([key, value]) => [key, JSON.stringify(value)]),
   );

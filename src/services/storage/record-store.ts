@@ -63,7 +63,7 @@ export function selectRecords(sql: SqlDatabase, ids: string[]): Promise<Document
 async function upsertRecords(sql: SqlDatabase, records: DocumentRecord[]): Promise<void> {
   if (records.length === 0) return;
   const placeholders = records.map(() => `(${COLUMNS.map(() => "?").join()})`);
-  await sql.executeQuery(
+  await sql.executeStatement(
     `INSERT OR REPLACE INTO documents (${COLUMNS.join()}) VALUES ${placeholders.join()}`,
     records.flatMap((record) => COLUMNS.map((column) => record[column])),
   );

@@ -39,7 +39,7 @@ export async function hasUnsyncedDocuments(sql: SqlDatabase): Promise<boolean> {
 }
 
 export async function acknowledgeConflicts(sql: SqlDatabase, ids: string[]): Promise<void> {
-  await sql.executeQuery(
+  await sql.executeStatement(
     `UPDATE documents SET acknowledgedConflictCount = conflictCount
      WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(ids)],
