@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { PRESET_CATALOG } from "@/src/domain/catalog/catalog";
 import { getOffense } from "@/test-support/defense-cards";

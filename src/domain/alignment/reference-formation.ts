@@ -7,7 +7,7 @@ import { PRESET_FORMATIONS } from "@/src/domain/presets/formations";
 import type { PlayerSlot } from "@/src/types/document.types";
 
 /** A defense that is drawn without an offense aligns as it would against this formation. */
-export const REFERENCE_FORMATION_ID = "i-pro";
+const REFERENCE_FORMATION_ID = "i-pro";
 
 const REFERENCE_PLAYERS = PRESET_FORMATIONS.filter(
   (formation) => formation.id === REFERENCE_FORMATION_ID,

@@ -8,7 +8,7 @@ import {
 } from "@/src/domain/alignment/landmarks";
 import { GAPS } from "@/src/domain/presets/techniques";
 
-export type Lane = { assignment: RushAssignment; x: number };
+type Lane = { assignment: RushAssignment; x: number };
 type LaneChoice = { cost: number; lanes: Lane[] };
 
 /** Moves each lane's landmark inward, so that a head-up defender takes the outside gap. */

@@ -1,8 +1,10 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { alignDefense } from "@/src/domain/alignment/align-defense";
 import { PRESET_COVERAGES } from "@/src/domain/presets/coverages";
 import { PRESSURES } from "@/src/domain/presets/pressures";
+import { createCustomDocument } from "@/test-support/custom-documents";
+import { drawDefenseCard } from "@/test-support/defense-cards";
 import {
   checkDetachedReceivers,
   checkDrawingInBounds,
@@ -46,5 +48,26 @@ describe("a defense against a randomly drawn formation", () => {
   it("aligns over each detached eligible in man", () => {
     const check = (card) => checkDetachedReceivers(card, 0.5);
     assertNoViolations(check, manCoverage, fc.constant(undefined));
+  });
+});
+
+describe("a custom front with players missing", () => {
+  const shortFront = fc.tuple(randomFront, fc.array(fc.integer({ min: 11, max: 21 }), { maxLength: 10 })).map(
+    ([front, removedIndexes]) => {
+      const card = drawDefenseCard("i-pro", front.id);
+      const players = card.players.filter((_player, index) => !removedIndexes.includes(index));
+      return createCustomDocument("front", { ...card, players });
+    },
+  );
+
+  it("gives each remaining defender one assignment", () => {
+    const request = fc.record({ offense: randomOffense, front: shortFront, coverage: randomCoverage, pressure: optionalPressure });
+    fc.assert(
+      fc.property(request, (choices) => {
+        const defense = alignDefense({ ...choices, hasAssignments: true });
+        expect(checkOneAssignmentEach(defense)).toEqual([]);
+      }),
+      { seed: 20_260_903, numRuns: 500 },
+    );
   });
 });

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { alignDefense } from "@/src/domain/alignment/align-defense";
 import { movePlayer } from "@/src/domain/card/move-player";
