@@ -17,7 +17,7 @@ export type Formation = {
   isCustom: boolean;
 };
 
-export const SKILL_PLAYER_COLORS: Record<SkillLetter, string> = {
+const SKILL_PLAYER_COLORS: Record<SkillLetter, string> = {
   X: PLAYER_COLORS.blue,
   Z: PLAYER_COLORS.red,
   Y: PLAYER_COLORS.orange,
@@ -36,7 +36,7 @@ function createSlot(
   return { slotId: letter, role, x, y, letter, color };
 }
 
-export const OFFENSIVE_LINE: PlayerSlot[] = [
+const OFFENSIVE_LINE: PlayerSlot[] = [
   createSlot("LT", "tackle", [-4, LINE_OF_SCRIMMAGE_PLAYER_Y]),
   createSlot("LG", "guard", [-2, LINE_OF_SCRIMMAGE_PLAYER_Y]),
   createSlot("C", "center", [0, LINE_OF_SCRIMMAGE_PLAYER_Y]),

@@ -52,16 +52,21 @@ describe("a defense against a randomly drawn formation", () => {
 });
 
 describe("a custom front with players missing", () => {
-  const shortFront = fc.tuple(randomFront, fc.array(fc.integer({ min: 11, max: 21 }), { maxLength: 10 })).map(
-    ([front, removedIndexes]) => {
+  const shortFront = fc
+    .tuple(randomFront, fc.array(fc.integer({ min: 11, max: 21 }), { maxLength: 10 }))
+    .map(([front, removedIndexes]) => {
       const card = drawDefenseCard("i-pro", front.id);
       const players = card.players.filter((_player, index) => !removedIndexes.includes(index));
       return createCustomDocument("front", { ...card, players });
-    },
-  );
+    });
 
   it("gives each remaining defender one assignment", () => {
-    const request = fc.record({ offense: randomOffense, front: shortFront, coverage: randomCoverage, pressure: optionalPressure });
+    const request = fc.record({
+      offense: randomOffense,
+      front: shortFront,
+      coverage: randomCoverage,
+      pressure: optionalPressure,
+    });
     fc.assert(
       fc.property(request, (choices) => {
         const defense = alignDefense({ ...choices, hasAssignments: true });
