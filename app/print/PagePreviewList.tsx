@@ -11,26 +11,31 @@ const NEXT_PAGE_PEEK = 12;
 
 type PagePreviewListProps = {
   printDocument: PrintDocument;
-  isHorizontal?: boolean;
+  isHorizontal: boolean;
+  /** Lets a page be longer than the list in the direction that it scrolls. */
+  canOverflow: boolean;
   initialPageIndex?: number;
   onPagePress?: (pageIndex: number) => void;
 };
 
-function fitPage(pageSize: Size, listSize: Size, isHorizontal: boolean): Size {
-  const scale = Math.min(
-    (listSize.width - 2 * GAP - (isHorizontal ? NEXT_PAGE_PEEK : 0)) / pageSize.width,
-    isHorizontal ? (listSize.height - 2 * GAP) / pageSize.height : MAX_PAGE_SCALE,
-  );
-  return { width: pageSize.width * scale, height: pageSize.height * scale };
+function fitPage(listSize: Size, props: PagePreviewListProps): Size {
+  const { width, height } = props.printDocument.pageSize;
+  const widthScale = (listSize.width - 2 * GAP) / width;
+  const heightScale = (listSize.height - 2 * GAP) / height;
+  const [crossScale, lengthScale] = props.isHorizontal
+    ? [heightScale, widthScale - NEXT_PAGE_PEEK / width]
+    : [widthScale, heightScale];
+  const scale = Math.min(crossScale, props.canOverflow ? MAX_PAGE_SCALE : lengthScale);
+  return { width: width * scale, height: height * scale };
 }
 
 /** A scrolling list of pages, of which only those near the visible area are drawn. */
 export function PagePreviewList(props: PagePreviewListProps): ReactElement {
-  const { printDocument, isHorizontal = false, initialPageIndex, onPagePress } = props;
+  const { printDocument, isHorizontal, initialPageIndex, onPagePress } = props;
   const { pages, pageSize } = printDocument;
   const windowSize = useWindowDimensions();
   const [listSize, setListSize] = useState<Size | null>(null);
-  const shownSize = fitPage(pageSize, listSize ?? windowSize, isHorizontal);
+  const shownSize = fitPage(listSize ?? windowSize, props);
   const itemLength = (isHorizontal ? shownSize.width : shownSize.height) + GAP;
 
   function renderPage(page: Page, index: number): ReactElement {
@@ -54,6 +59,9 @@ export function PagePreviewList(props: PagePreviewListProps): ReactElement {
   return (
     <View className="flex-1 bg-control" onLayout={(event) => setListSize(event.nativeEvent.layout)}>
       <FlatList
+        // The initial scroll offset depends on the page size, so it is applied again once measured.
+        key={initialPageIndex && listSize ? "measured" : "initial"}
+        style={{ opacity: listSize ? 1 : 0 }}
         aria-label="Page preview"
         role="group"
         tabIndex={0}

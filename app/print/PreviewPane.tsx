@@ -6,11 +6,11 @@ import { Sheet } from "@/component/modal/Sheet";
 import type { PrintDocument } from "@/src/domain/print/print.types";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
-type PreviewPaneProps = { printDocument: PrintDocument; isHorizontal: boolean };
+type PreviewPaneProps = { printDocument: PrintDocument };
 
 /** The live preview. On a small screen, a tap on a page enlarges it. */
-export function PreviewPane({ printDocument, isHorizontal }: PreviewPaneProps): ReactElement {
-  const { isWide } = useWindowLayout();
+export function PreviewPane({ printDocument }: PreviewPaneProps): ReactElement {
+  const { isWide, isLandscape } = useWindowLayout();
   const [enlargedPageIndex, setEnlargedPageIndex] = useState(0);
   const [isEnlarged, setIsEnlarged] = useState(false);
 
@@ -26,16 +26,17 @@ export function PreviewPane({ printDocument, isHorizontal }: PreviewPaneProps): 
         tone="warning"
         icon="resize-outline"
         title="The calls do not fit this band"
-        message="Add a panel or choose a larger size, so that players can read every call."
+        message="Players must be able to read every call. Add a panel, choose a larger size or use fewer calls."
       />
     );
   }
   return (
     <>
       <PagePreviewList
-        key={String(isHorizontal)}
+        key={String(isWide)}
         printDocument={printDocument}
-        isHorizontal={isHorizontal}
+        isHorizontal={!isWide}
+        canOverflow={isWide}
         onPagePress={isWide ? undefined : handlePagePress}
       />
       <Sheet
@@ -44,7 +45,13 @@ export function PreviewPane({ printDocument, isHorizontal }: PreviewPaneProps): 
         layout="list"
         onClose={() => setIsEnlarged(false)}
       >
-        <PagePreviewList printDocument={printDocument} initialPageIndex={enlargedPageIndex} />
+        <PagePreviewList
+          key={String(isLandscape)}
+          printDocument={printDocument}
+          isHorizontal={!isLandscape}
+          canOverflow
+          initialPageIndex={enlargedPageIndex}
+        />
       </Sheet>
     </>
   );

@@ -20,8 +20,9 @@ import type { PrintSource } from "@/src/domain/print/print.types";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import { formatCount } from "@/src/utils/format.util";
 
-/** The share of a portrait window's height that the preview takes above the options. */
-const PREVIEW_HEIGHT_RATIO = 0.38;
+/** In portrait, the preview takes this share of the window, or what the controls leave if more. */
+const MIN_PREVIEW_HEIGHT_RATIO = 0.38;
+const CONTROLS_HEIGHT = 560;
 
 type PrintWorkspaceProps = PrintOptionsState & {
   source: PrintSource;
@@ -63,7 +64,7 @@ export function PrintWorkspace(props: PrintWorkspaceProps): ReactElement {
   ];
   const header = (
     <Header
-      title={collection ? `Print ${source.title}` : "Print cards"}
+      title={collection ? source.title : "Print cards"}
       subtitle={counts.join(" · ")}
       onBack={onBack}
       actions={
@@ -77,13 +78,15 @@ export function PrintWorkspace(props: PrintWorkspaceProps): ReactElement {
     />
   );
   const footer = <PrintFooter actions={actions} />;
-  const previewStyle = isSideBySide ? { flex: 1 } : { height: windowHeight * PREVIEW_HEIGHT_RATIO };
+  const previewStyle = isSideBySide
+    ? { flex: 1 }
+    : { height: Math.max(windowHeight * MIN_PREVIEW_HEIGHT_RATIO, windowHeight - CONTROLS_HEIGHT) };
 
   return (
     <Screen header={header} footer={!isWide && footer}>
       <View className={isSideBySide ? "flex-1 flex-row-reverse" : "flex-1"}>
         <View style={previewStyle}>
-          <PreviewPane printDocument={printDocument} isHorizontal={!isWide} />
+          <PreviewPane printDocument={printDocument} />
         </View>
         <View className={isSideBySide ? "w-[360px] border-r border-border" : "flex-1"}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-4">

@@ -2,6 +2,7 @@ import { expect, test, type Page } from "@playwright/test";
 
 import { captureScreen } from "@/e2e/screenshots/capture-screen";
 import { createAccount, signIn } from "@/e2e/support/account";
+import { WIDE_LAYOUT_MIN_WIDTH } from "@/src/constants/theme.constants";
 import { buildScript } from "@/test-support/fakes/sample-documents";
 import {
   buildDrawnCards,
@@ -52,6 +53,14 @@ test("the formats of a script", async ({ page }) => {
   await page.getByLabel("Width in inches").fill("12");
   await page.getByRole("button", { name: "Use this size" }).click();
   await captureScreen(page, "print-wristband-size-error");
+});
+
+test("an enlarged page", async ({ page, viewport }) => {
+  test.skip(viewport!.width >= WIDE_LAYOUT_MIN_WIDTH, "A wide window shows pages at full size.");
+  await openPrint(page, "/print?scriptId=script-1");
+  await page.getByRole("button", { name: "Page 2 of 3" }).click();
+  await expect(page.getByRole("img", { name: "Page 2 of 3" })).toBeInViewport();
+  await captureScreen(page, "print-enlarged");
 });
 
 test("calls that do not fit a wristband", async ({ page }) => {

@@ -64,6 +64,16 @@ describe("choosing what to print", () => {
     expect(await screen.findByText("We could not find that script")).toBeOnTheScreen();
   });
 
+  it("offers Retry when the cards cannot be read", async () => {
+    const services = await renderApp({ path: "/print", documents: DOCUMENTS });
+    services.databases.failStatements(/json_each/);
+    await pressControl("Tuesday Team");
+    await screen.findByText("Could not load the cards");
+    services.databases.failStatements(null);
+    await pressControl("Retry");
+    expect(await screen.findByText("5 cards · 2 pages")).toBeOnTheScreen();
+  });
+
   it("warns of cards that still need drawing", async () => {
     await openScript({ documents: [...buildCards(2, { needsDrawing: true }), SCRIPT] });
     expect(await screen.findByText("2 cards still need drawing.")).toBeOnTheScreen();
@@ -75,6 +85,12 @@ describe("preview and options", () => {
     await openScript();
     await pressControl("1", "radio");
     expect(screen.getByText("5 cards · 5 pages")).toBeOnTheScreen();
+  });
+
+  it("enlarges a page that is tapped", async () => {
+    await openScript();
+    await pressControl("Page 2 of 2");
+    expect(await screen.findByRole("img", { name: "Page 2 of 2" })).toBeOnTheScreen();
   });
 
   it("draws only the first pages of a long script", async () => {
