@@ -1,4 +1,4 @@
-import { MAX_FIELD_Y, MIN_FIELD_Y } from "@/src/constants/field.constants";
+import { MAX_FIELD_Y, MAX_PLAYER_X, MIN_FIELD_Y } from "@/src/constants/field.constants";
 import { clampValue } from "@/src/domain/geometry/geometry.util";
 import type { ActionLine, CardPlayer, LinePoint } from "@/src/types/document.types";
 
@@ -28,9 +28,9 @@ function roundCoordinate(value: number): number {
 }
 
 /** Rounds `points` and keeps all but the first, which is the player's position, on the field. */
-export function fitPointsToField(points: LinePoint[]): LinePoint[] {
+export function fitPointsToField(points: LinePoint[], maxX = MAX_LINE_X): LinePoint[] {
   const fittedPoints = points.map((point, index) => ({
-    x: roundCoordinate(index === 0 ? point.x : clampValue(point.x, -MAX_LINE_X, MAX_LINE_X)),
+    x: roundCoordinate(index === 0 ? point.x : clampValue(point.x, -maxX, maxX)),
     y: roundCoordinate(clampValue(point.y, MIN_FIELD_Y, MAX_FIELD_Y)),
     ...(point.isCorner === false && index > 0 && index < points.length - 1 && { isCorner: false }),
   }));
@@ -56,7 +56,7 @@ export function createLine(request: LineRequest): ActionLine {
     playerSlotId: request.player.slotId,
     ...(request.target && { targetSlotId: request.target.slotId }),
     ...LINE_APPEARANCES[request.role],
-    points: fitPointsToField(request.points),
+    points: fitPointsToField(request.points, request.target ? MAX_PLAYER_X : MAX_LINE_X),
     color: request.player.color,
     presetKey: request.presetKey,
   };

@@ -39,13 +39,16 @@ export function preferX(stage: PathStage, x: number, weight: number): PathStage 
   return { ...stage, options };
 }
 
-/** The `count` grid positions at the depth of `preferred`, nearest first, that no marker covers. */
-export function listOpenings(preferred: Point, markers: Point[], count: number): Point[] {
+/**
+ * The `count` grid positions at the depth of `preferred` that no marker covers, nearest first.
+ * A tie goes to `side`.
+ */
+export function listOpenings(preferred: Point, markers: Point[], count: number, side = 1): Point[] {
   const centerX = snapToGrid(preferred.x);
   const rowMarkers = markers.filter((marker) => Math.abs(marker.y - preferred.y) < 1);
   const openings: Point[] = [];
   for (const step of OPENING_SEARCH_STEPS) {
-    const point = { x: centerX + step * GRID_STEP, y: preferred.y };
+    const point = { x: centerX + side * step * GRID_STEP, y: preferred.y };
     if (isClearOfMarkers(point, rowMarkers)) openings.push(point);
     if (openings.length === count) break;
   }

@@ -89,7 +89,10 @@ function findKeyTarget(plan: BlockingPlan, keyBlock: KeyBlock): CardPlayer | und
     case "backsideEnd":
       return listDefensiveLine(sketch)[0];
     case "linebacker":
-      return findSecondLevel(plan, { x: Math.min(holeX, 3.5), y: 4 });
+      return (
+        findSecondLevel(plan, { x: Math.min(holeX, 3.5), y: 4 }) ??
+        findLowestCost(plan.freeDefenders, ({ x }) => Math.abs(x - holeX))
+      );
     case "alley":
       return findSecondLevel(plan, { x: sketch.formation.right.edgeX + 5, y: 6 });
   }
@@ -102,7 +105,10 @@ function getKeyBlockId(blocker: CardPlayer, keyBlock: KeyBlock): BlockId {
   return keyBlock === "alley" ? "arc" : "lead";
 }
 
-/** A puller or a back whose defender is absent or taken leads on a linebacker instead. */
+/**
+ * A puller or a back whose defender is absent or taken leads on a linebacker instead, and against
+ * a front with none left, on the free lineman nearest the hole.
+ */
 export function assignKeyBlock(plan: BlockingPlan, blocker: CardPlayer, keyBlock: KeyBlock): void {
   const target = findKeyTarget(plan, keyBlock);
   if (!target || !plan.freeDefenders.includes(target)) {

@@ -60,7 +60,7 @@ function planLeg(from: Point, to: LinePoint, { side, teammates }: PathContext): 
   const detours = obstructions
     .flatMap(({ x, y }) => DETOUR_OFFSETS.map((step) => ({ x: x + step.x * side, y: y + step.y })))
     .filter((point) => isClearOfMarkers(point, teammates));
-  const gaps = listOpenings({ x: to.x, y: LINE_OF_SCRIMMAGE_PLAYER_Y }, teammates, 3);
+  const gaps = listOpenings({ x: to.x, y: LINE_OF_SCRIMMAGE_PLAYER_Y }, teammates, 3, side);
   const stages = [allowPoints(...detours), allowPoints(...detours, ...gaps), requirePoints(to)];
   return findPath(from, stages, { markers: teammates, segments: [] }).slice(1);
 }

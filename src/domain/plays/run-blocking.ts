@@ -1,6 +1,8 @@
 import { clampValue } from "@/src/domain/geometry/geometry.util";
 import { OUTSIDE_HOLE_X } from "@/src/domain/plays/backfield-paths";
+import { isFirstLevel } from "@/src/domain/plays/block-target";
 import {
+  addAssignment,
   addRead,
   assignKeyBlock,
   assignPerimeter,
@@ -10,7 +12,8 @@ import {
   type BlockingPlan,
 } from "@/src/domain/plays/key-blocks";
 import { assignLineBlocks, assignSpareBlockers } from "@/src/domain/plays/line-blocks";
-import type { PlaySketch } from "@/src/domain/plays/play-sketch";
+import type { BlockAssignment, PlaySketch } from "@/src/domain/plays/play-sketch";
+import { findLowestCost } from "@/src/domain/plays/player-positions";
 import type { RunRoles } from "@/src/domain/plays/run-roles";
 import type { KeyBlock, RunConcept } from "@/src/domain/presets/concepts/concept.types";
 import type { CardPlayer } from "@/src/types/document.types";
@@ -19,15 +22,22 @@ import type { CardPlayer } from "@/src/types/document.types";
 const KEY_BLOCK_ORDER: KeyBlock[] = ["kickOut", "trap", "backsideEnd", "alley", "linebacker"];
 
 const INSIDE_GAP_XS = [1, 3];
+const POINT_OF_ATTACK_HALF_WIDTH = 3;
 
 function addReads(plan: BlockingPlan, { action }: RunConcept): void {
   const defensiveLine = listDefensiveLine(plan.sketch);
-  const { tackleX } = plan.sketch.formation.right;
-  if (action === "zoneRead") addRead(plan, defensiveLine[0]);
+  const { left, right } = plan.sketch.formation;
+  if (action === "zoneRead") {
+    // A lineman inside the back-side tackle is too close to the handoff to be read.
+    addRead(
+      plan,
+      defensiveLine.find(({ x }) => x <= left.tackleX + 0.5),
+    );
+  }
   if (action === "speedOption") addRead(plan, defensiveLine[defensiveLine.length - 1]);
   if (action === "tripleOption") {
     // The first lineman on or outside the tackle is the dive key, and the next is the pitch key.
-    const keys = defensiveLine.filter((defender) => defender.x >= tackleX - 0.5);
+    const keys = defensiveLine.filter((defender) => defender.x >= right.tackleX - 0.5);
     keys.slice(0, 2).forEach((key) => addRead(plan, key));
   }
 }
@@ -56,6 +66,37 @@ function getInitialHoleX(
   return [holeX, ...INSIDE_GAP_XS].find(isOpen) ?? holeX;
 }
 
+/** Pullers and backs can turn to any lineman; a climbing lineman or wing only to a near one. */
+function canTurnTo({ blocker, blockId, target }: BlockAssignment, lineman: CardPlayer): boolean {
+  if (!target || isFirstLevel(target) || blockId === "stalk") return false;
+  return (blockId !== "climb" && blockId !== "combo") || Math.abs(blocker.x - lineman.x) <= 2.5;
+}
+
+/** A loaded front can leave a lineman free at the hole. He is blocked before anyone deeper is. */
+function blockFreeLinemen(plan: BlockingPlan): void {
+  const getHoleDistance = ({ x, y }: CardPlayer): number => Math.hypot(x - plan.holeX, y);
+  const freeLinemen = listDefensiveLine(plan.sketch)
+    .filter((lineman) => plan.freeDefenders.includes(lineman) && lineman.x > 0)
+    .filter(({ x }) => Math.abs(x - plan.holeX) <= POINT_OF_ATTACK_HALF_WIDTH)
+    .sort((first, second) => getHoleDistance(first) - getHoleDistance(second));
+  for (const lineman of freeLinemen) {
+    const assignment = findLowestCost(
+      plan.assignments.filter((candidate) => canTurnTo(candidate, lineman)),
+      ({ target }) => -getHoleDistance(target!),
+    );
+    if (!assignment) continue;
+    const { blocker, blockId, holeX } = assignment;
+    const isClimbing = blockId === "climb" || blockId === "combo";
+    plan.assignments.splice(plan.assignments.indexOf(assignment), 1);
+    addAssignment(plan, {
+      blocker,
+      blockId: isClimbing ? "base" : blockId,
+      target: lineman,
+      holeX,
+    });
+  }
+}
+
 /** Chooses every blocker's defender for `concept` against the defenders of `sketch`. */
 export function planRunBlocking(
   sketch: PlaySketch,
@@ -80,5 +121,6 @@ export function planRunBlocking(
   const lineBlockers = blockers.filter((player) => !isDetached(player) && !backs.includes(player));
   assignLineBlocks(plan, concept, lineBlockers);
   assignSpareBlockers(plan, concept, blockers);
+  blockFreeLinemen(plan);
   return plan;
 }

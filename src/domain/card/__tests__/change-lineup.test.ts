@@ -1,0 +1,219 @@
+import fc from "fast-check";
+
+import { setDefenseAssignment } from "@/src/domain/alignment/defense-menus";
+import { changeLineup, type Lineup } from "@/src/domain/card/change-lineup";
+import { createCard } from "@/src/domain/card/create-card";
+import { flipCard } from "@/src/domain/card/flip-card";
+import { PRESET_CATALOG } from "@/src/domain/catalog/catalog";
+import { setMenuLine } from "@/src/domain/plays/menu-lines";
+import { buildPresetCard, listPresetCards } from "@/src/domain/presets/preset-cards";
+import type { CardContent, CardRequest } from "@/src/types/card.types";
+import type { CardPlayer } from "@/src/types/document.types";
+import { getLine, getPosition } from "@/test-support/defense-cards";
+import { createTestLine } from "@/test-support/drawing-fixtures";
+import { getCoordinates, getPlayer, listMissedBlockIds } from "@/test-support/play-invariants";
+
+function create(request: Partial<CardRequest>) {
+  return createCard({ side: "offense", ...request }, PRESET_CATALOG);
+}
+
+function change(card: CardContent, lineup: Lineup) {
+  return changeLineup(card, lineup, PRESET_CATALOG);
+}
+
+function editPlayer(card: CardContent, slotId: string, fields: Partial<CardPlayer>) {
+  const players = card.players.map((player) =>
+    player.slotId === slotId ? { ...player, ...fields } : player,
+  );
+  return { ...card, players };
+}
+
+describe("the defense", () => {
+  it("realigns to a new formation", () => {
+    const lineup = { formationId: "trips", frontId: "4-3-over" };
+    expect(change(create({ ...lineup, formationId: "i-pro" }), lineup)).toEqual(create(lineup));
+  });
+
+  it("realigns on a flipped card", () => {
+    const card = flipCard(create({ formationId: "i-pro", frontId: "4-3-over" }));
+    const lineup = { formationId: "doubles", frontId: "4-3-over" };
+    expect(change(card, lineup)).toEqual(flipCard(create(lineup)));
+  });
+
+  it("takes the zones of a new coverage", () => {
+    const request = { side: "defense", formationId: "trips", frontId: "4-3-over" } as const;
+    const card = create({ ...request, coverageId: "cover-2" });
+    const lineup = { ...request, coverageId: "cover-3-sky" };
+    expect(change(card, lineup)).toEqual(create(lineup));
+  });
+
+  it("keeps its pressure against a new formation", () => {
+    const card = create({
+      side: "defense",
+      formationId: "trips",
+      frontId: "nickel-over",
+      conceptId: "strong-fire",
+    });
+    expect(change(card, { ...card, formationId: "doubles" }).name).toBe(
+      "Nickel Over Strong Fire vs Doubles Rt",
+    );
+  });
+
+  it("keeps an assignment that the coach picked", () => {
+    const card = create({
+      side: "defense",
+      formationId: "trips",
+      frontId: "4-3-over",
+      coverageId: "cover-2",
+    });
+    const changedCard = change(setDefenseAssignment(card, "MIKE", "zone:spy"), {
+      ...card,
+      formationId: "ace",
+    });
+    const mikeLines = changedCard.lines.filter(({ playerSlotId }) => playerSlotId === "MIKE");
+    expect(mikeLines.map(({ presetKey }) => presetKey)).toEqual(["zone:spy"]);
+  });
+
+  it("leaves with its coverage when the front is removed", () => {
+    const card = create({ formationId: "trips", frontId: "4-3-over", coverageId: "cover-2" });
+    expect(change(card, { formationId: "trips", coverageId: "cover-2" })).toEqual(
+      create({ formationId: "trips" }),
+    );
+  });
+});
+
+describe("the offense", () => {
+  it("keeps the coach's positions when only the front changes", () => {
+    const card = editPlayer(create({ formationId: "trips" }), "Z", { x: 22 });
+    expect(getPosition(change(card, { formationId: "trips", frontId: "4-3-over" }), "Z")).toEqual([
+      22, -1,
+    ]);
+  });
+
+  it("keeps a letter, a number and a color", () => {
+    const edits = { letter: "W", number: 0, color: "#7C3AED" };
+    const card = editPlayer(create({ formationId: "trips" }), "Z", edits);
+    expect(getPlayer(change(card, { formationId: "i-pro" }), "Z")).toMatchObject(edits);
+  });
+
+  it("leaves with its lines when the formation is removed", () => {
+    const card = create({ formationId: "trips", conceptId: "flood", frontId: "4-3-over" });
+    expect(change(card, { frontId: "4-3-over" })).toEqual(create({ frontId: "4-3-over" }));
+  });
+
+  it("flips when only the direction changes", () => {
+    const card = create({ formationId: "trips", conceptId: "flood" });
+    expect(change(card, { formationId: "trips", direction: "left" })).toEqual(flipCard(card));
+  });
+});
+
+describe("lines", () => {
+  it("redraws a menu route with its break at the same depth", () => {
+    const card = setMenuLine(create({ formationId: "trips" }), "Z", "route:dig");
+    const line = getLine(change(card, { formationId: "i-pro" }), "Z");
+    expect(getCoordinates(line)).toEqual([
+      [18, -2.5],
+      [18, 12],
+      [7, 12],
+    ]);
+  });
+
+  it("moves a freehand line with its player", () => {
+    const points = [
+      { x: 19, y: -1 },
+      { x: 15, y: 9 },
+    ];
+    const card = {
+      ...create({ formationId: "trips" }),
+      lines: [createTestLine({ playerSlotId: "Z", points })],
+    };
+    expect(getCoordinates(getLine(change(card, { formationId: "i-pro" }), "Z"))).toEqual([
+      [18, -2.5],
+      [14, 7.5],
+    ]);
+  });
+
+  it("hands the route of a player who leaves to the one who replaces him", () => {
+    const card = setMenuLine(create({ formationId: "trips" }), "H", "route:flat");
+    expect(getLine(change(card, { formationId: "i-pro" }), "F").presetKey).toBe("route:flat");
+  });
+
+  it("finds a menu block its new defender", () => {
+    const card = setMenuLine(
+      create({ formationId: "i-pro", frontId: "4-3-over" }),
+      "RT",
+      "block:climb",
+    );
+    expect(
+      getLine(change(card, { formationId: "i-pro", frontId: "3-4-okie" }), "RT").targetSlotId,
+    ).toBe("MIKE");
+  });
+
+  it("blocks a run again for a new front", () => {
+    const request = { formationId: "i-pro", conceptId: "power" };
+    const card = create({ ...request, frontId: "4-3-over" });
+    expect(change(card, { ...request, frontId: "3-4-okie" })).toEqual(
+      create({ ...request, frontId: "3-4-okie" }),
+    );
+  });
+
+  it("ends the blocks of a run at the defenders of an added front", () => {
+    const card = change(create({ formationId: "i-pro", conceptId: "power" }), {
+      formationId: "i-pro",
+      frontId: "3-3-stack",
+    });
+    expect(listMissedBlockIds(card)).toEqual([]);
+  });
+
+  it("keeps a route that the coach put in place of the concept's", () => {
+    const card = setMenuLine(
+      create({ formationId: "trips", conceptId: "flood" }),
+      "Z",
+      "route:post",
+    );
+    const lines = change(card, { formationId: "trey" }).lines.filter(
+      ({ playerSlotId }) => playerSlotId === "Z",
+    );
+    expect(lines.map(({ presetKey }) => presetKey)).toEqual(["route:post"]);
+  });
+
+  it("keeps the lines but not the name of a concept that no longer fits", () => {
+    const { name, lines } = change(create({ formationId: "trips", conceptId: "flood" }), {
+      formationId: "doubles",
+    });
+    expect([name, lines.length]).toEqual(["Doubles Rt", 11]);
+  });
+});
+
+it("leaves unique ids and no dangling reference after any changes to any preset", () => {
+  const randomId = (items: { id: string }[]) =>
+    fc.option(fc.constantFrom(...items.map(({ id }) => id)), { nil: undefined });
+  const randomLineup = fc.record({
+    formationId: randomId(PRESET_CATALOG.formations),
+    frontId: randomId(PRESET_CATALOG.fronts),
+    coverageId: randomId(PRESET_CATALOG.coverages),
+    direction: fc.constantFrom("left" as const, "right" as const),
+  });
+  const property = fc.property(
+    fc.constantFrom(...listPresetCards()),
+    fc.array(randomLineup, { maxLength: 4 }),
+    (preset, lineups) => {
+      const { players, lines, zones } = lineups.reduce(
+        change,
+        buildPresetCard(preset, PRESET_CATALOG),
+      );
+      const slotIds = players.map(({ slotId }) => slotId);
+      const references = [
+        ...lines.flatMap((line) => [line.playerSlotId, line.targetSlotId]),
+        ...zones.map((zone) => zone.playerSlotId),
+      ];
+      expect(
+        references.filter((slotId) => slotId !== undefined && !slotIds.includes(slotId)),
+      ).toEqual([]);
+      for (const ids of [slotIds, lines.map(({ id }) => id), zones.map(({ id }) => id)]) {
+        expect(new Set(ids).size).toBe(ids.length);
+      }
+    },
+  );
+  fc.assert(property, { seed: 53, numRuns: 300 });
+});
