@@ -32,10 +32,10 @@ const SCHEME_RULES: Record<BlockingScheme, SchemeRules> = {
   wedge: { lineLean: 0, climbLean: 0, backsideEndValue: 45 },
 };
 
-const LINEMAN_VALUE = 100;
+const LINEMAN_VALUE = 120;
 const LINEBACKER_VALUE = 70;
-/** A linebacker is worth this much less for each yard between him and the hole. */
-const LINEBACKER_VALUE_PER_YARD = 3;
+/** A defender is worth this much less for each yard between him and the hole. */
+const VALUE_LOST_PER_YARD = 3;
 const UNREACHABLE_COST = 1000;
 /** The cost of leaving a blocker without a defender when he cannot double-team instead. */
 const SPARE_BLOCKER_COST = 60;
@@ -60,12 +60,14 @@ function getBlockCost(
 ): number {
   const rules = SCHEME_RULES[concept.scheme];
   const dx = defender.x - blocker.x;
+  const distanceDiscount = VALUE_LOST_PER_YARD * Math.abs(defender.x - plan.holeX);
   if (isFirstLevel(defender)) {
     if (dx > MAX_REACH || dx < -MAX_DOWN_BLOCK) return UNREACHABLE_COST;
     if (concept.scheme === "wedge" && isOutside(defender, blocker)) return UNREACHABLE_COST;
     const wingCost = isOnLine(blocker) ? 0 : 3 + 2 * dx ** 2;
     const isOutsideTrap = concept.scheme === "trap" && defender.x > plan.holeX + 1.5;
-    const value = isBacksideEnd || isOutsideTrap ? rules.backsideEndValue : LINEMAN_VALUE;
+    const value =
+      isBacksideEnd || isOutsideTrap ? rules.backsideEndValue : LINEMAN_VALUE - distanceDiscount;
     return 1.5 * (dx - rules.lineLean) ** 2 + wingCost - value;
   }
   if (!canClimb(concept)) return UNREACHABLE_COST;
@@ -74,8 +76,7 @@ function getBlockCost(
     // Worth nothing in itself, so it only orders the blockers whom the box leaves free.
     return 1 + 0.25 * dx ** 2;
   }
-  const value = LINEBACKER_VALUE - LINEBACKER_VALUE_PER_YARD * Math.abs(defender.x - plan.holeX);
-  return 0.35 * (dx - rules.climbLean) ** 2 - value;
+  return 0.35 * (dx - rules.climbLean) ** 2 - (LINEBACKER_VALUE - distanceDiscount);
 }
 
 function canClimb(concept: RunConcept): boolean {
