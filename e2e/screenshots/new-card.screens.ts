@@ -1,11 +1,8 @@
-import { test, type Page } from "@playwright/test";
+import { test } from "@playwright/test";
 
 import { captureScreen } from "@/e2e/screenshots/capture-screen";
 import { createAccount, signIn } from "@/e2e/support/account";
-
-function clickControl(page: Page, name: string, role: "button" | "radio" = "button") {
-  return page.getByRole(role, { name, exact: true }).click();
-}
+import { clickControl } from "@/e2e/support/controls";
 
 test("offense wizard", async ({ page }) => {
   await signIn(page, await createAccount(), "/new-card");

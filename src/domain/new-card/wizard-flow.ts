@@ -42,11 +42,13 @@ export function listSteps(start: CardStart | undefined): WizardStep[] {
   return [...requiredSteps, ...optionalSteps];
 }
 
-export function getStepPosition({ start, step }: WizardDraft): StepPosition {
+export function getStepPosition({ start, step, frontId }: WizardDraft): StepPosition {
   const steps = listSteps(start);
   const stepIndex = steps.indexOf(step);
   const stepCount = listRequiredSteps(start).length;
-  const nextStep = steps[stepIndex + 1];
+  // A coverage is drawn over a front, so an offense without one ends at the front step.
+  const isWithoutDefense = start === "offense" && step === "front" && frontId === undefined;
+  const nextStep = isWithoutDefense ? undefined : steps[stepIndex + 1];
   const isLastRequiredStep = stepIndex === stepCount - 1;
   return {
     stepNumber: Math.min(stepIndex + 1, stepCount),

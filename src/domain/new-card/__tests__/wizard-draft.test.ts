@@ -20,12 +20,14 @@ const POWER_DRAFT: WizardDraft = {
 
 describe("applyChoices", () => {
   it("clears the later steps", () => {
-    expect(applyChoices({ ...POWER_DRAFT, step: "formation" }, { formationId: "i-twins" })).toEqual({
-      step: "formation",
-      start: "offense",
-      personnelId: "personnel-21",
-      formationId: "i-twins",
-    });
+    expect(applyChoices({ ...POWER_DRAFT, step: "formation" }, { formationId: "i-twins" })).toEqual(
+      {
+        step: "formation",
+        start: "offense",
+        personnelId: "personnel-21",
+        formationId: "i-twins",
+      },
+    );
   });
 
   it("removes the run direction with the play", () => {
