@@ -110,10 +110,10 @@ export async function openAccount(
   async function close(retention: DataRetention): Promise<void> {
     stopScheduler();
     sync.stop();
+    // Queued together, so that no save can commit between the check and the deletion.
+    const [hasUnsynced] = await Promise.all([records.read(hasUnsyncedDocuments), records.close()]);
     const shouldDeleteDatabase =
-      retention === "erase" ||
-      (retention === "keepIfUnsynced" && !(await records.read(hasUnsyncedDocuments)));
-    await records.close();
+      retention === "erase" || (retention === "keepIfUnsynced" && !hasUnsynced);
     if (shouldDeleteDatabase) await services.databases.deleteDatabase(getDatabaseName(user.id));
     if (retention === "erase") await removeAllItems(storage);
   }
