@@ -6,6 +6,7 @@ import type { LineRole } from "@/src/domain/plays/create-line";
 import {
   allowPoints,
   findPath,
+  keepInside,
   listOpenings,
   preferX,
   requirePoints,
@@ -14,6 +15,9 @@ import {
 import { addLine, getObstacles, type PlaySketch } from "@/src/domain/plays/play-sketch";
 import type { Point } from "@/src/types/card.types";
 import type { ActionLine, CardPlayer, LinePoint } from "@/src/types/document.types";
+
+/** Where a run crosses the line, and the kicked-out lineman inside whom it stays. */
+export type Hole = { holeX: number; kickOutX?: number };
 
 const LINEBACKER_Y = 5;
 const CARRY_END_Y = 8;
@@ -57,8 +61,10 @@ function getOpeningStage(
   preferred: Point,
   count: number,
   weight: number,
+  maxX?: number,
 ): PathStage {
-  const openings = listOpenings(preferred, [...sketch.offense, ...sketch.defenders], count);
+  const markers = [...sketch.offense, ...sketch.defenders];
+  const openings = keepInside(listOpenings(preferred, markers, count), maxX);
   const rowDefenders = sketch.defenders.filter(({ y }) => Math.abs(y - preferred.y) < RUNNING_ROOM);
   const options = openings.map((point) => {
     const room = Math.min(RUNNING_ROOM, ...rowDefenders.map((other) => getDistance(other, point)));
@@ -71,7 +77,7 @@ function getOpeningStage(
 export function listCarryStages(
   sketch: PlaySketch,
   start: Point,
-  holeX: number,
+  { holeX, kickOutX }: Hole,
   endY = CARRY_END_Y,
 ): PathStage[] {
   const bendY = Math.min(-3.8, Math.max(start.y + 1.5, -5));
@@ -83,6 +89,7 @@ export function listCarryStages(
         { x: holeX - 3, y: bendY },
         { x: holeX - 2, y: bendY - 1 },
         { x: holeX - 0.5, y: bendY },
+        { x: holeX - 2, y: bendY + 0.7 },
       )
     : allowPoints(...insideApproaches, { x: holeX, y: -2.4 });
   return [
@@ -90,8 +97,8 @@ export function listCarryStages(
     approach,
     isOutside
       ? requirePoints(...[0, 0.6, 1.2].map((offset) => ({ ...gap, x: holeX + offset })))
-      : getOpeningStage(sketch, gap, 3, 4),
-    getOpeningStage(sketch, { x: holeX, y: DEFENSIVE_LINE_Y }, 4, 0.6),
+      : getOpeningStage(sketch, gap, 3, 4, kickOutX),
+    getOpeningStage(sketch, { x: holeX, y: DEFENSIVE_LINE_Y }, 4, 0.6, kickOutX),
     ...(endY > LINEBACKER_Y ? [getOpeningStage(sketch, { x: holeX, y: LINEBACKER_Y }, 6, 0)] : []),
     getOpeningStage(sketch, { x: holeX, y: endY }, 7, 0.1),
   ];
@@ -102,14 +109,14 @@ export function addDelayedCarry(
   sketch: PlaySketch,
   carrier: CardPlayer,
   step: Point,
-  holeX: number,
+  hole: Hole,
 ): ActionLine {
   // The carrier's own marker is in the way of the path back.
   const obstacles = {
     markers: [...sketch.offense, ...sketch.defenders],
     segments: sketch.segments,
   };
-  const [, ...points] = findPath(step, listCarryStages(sketch, step, holeX), obstacles);
+  const [, ...points] = findPath(step, listCarryStages(sketch, step, hole), obstacles);
   return addLine(sketch, carrier, "carry", [carrier, step, ...curveThrough(points)]);
 }
 

@@ -5,6 +5,7 @@ import { clampValue, getDistance } from "@/src/domain/geometry/geometry.util";
 import {
   allowPoints,
   findPath,
+  keepInside,
   listOpenings,
   preferX,
   requirePoints,
@@ -29,6 +30,8 @@ export type BlockRequest = {
   target?: Point;
   /** The lineman whom a combination block hits before it climbs to `target`. */
   comboTarget?: Point;
+  /** The x of the kicked-out lineman, inside whom a puller or a lead back stays. */
+  kickOutX?: number;
 };
 
 /** From a defender's center to the bar of the block that takes him. */
@@ -103,15 +106,18 @@ function listBackfieldStages(start: Point, turnX: number): PathStage[] {
 
 /** A kick-out comes from the inside, so it never crosses the line outside its defender. */
 function getHoleStage(request: BlockRequest, end: Point, markers: Point[]): PathStage {
-  const { blockId, holeX } = request;
-  const gaps = listOpenings({ x: holeX, y: LINE_OF_SCRIMMAGE_PLAYER_Y }, markers, 3);
-  const insideGaps = gaps.filter(({ x }) => blockId !== "kick" || x < end.x);
-  return preferX(requirePoints(...(insideGaps.length > 0 ? insideGaps : gaps)), holeX, 1);
+  const { blockId, holeX, kickOutX } = request;
+  const gaps = listOpenings({ x: holeX, y: LINE_OF_SCRIMMAGE_PLAYER_Y }, markers, 4);
+  return preferX(
+    requirePoints(...keepInside(gaps, blockId === "kick" ? end.x : kickOutX)),
+    holeX,
+    blockId === "wrap" ? 0.2 : 1,
+  );
 }
 
 /** The ways between the defensive linemen near `x`. */
-function listLaneStages(x: number, markers: Point[]): PathStage[] {
-  const lanes = listOpenings({ x, y: DEFENSIVE_LINE_Y }, markers, 5);
+function listLaneStages(x: number, markers: Point[], maxX?: number): PathStage[] {
+  const lanes = keepInside(listOpenings({ x, y: DEFENSIVE_LINE_Y }, markers, 5), maxX);
   return [-1, 0.6].map((depth) =>
     allowPoints(...lanes.map((lane) => ({ x: lane.x, y: lane.y + depth }))),
   );
@@ -161,7 +167,11 @@ function listApproachStages(
     );
   }
   if (end.y <= DEFENSIVE_LINE_Y + 1) return stages;
-  return [...stages, ...listLaneStages(crossingX, markers), getLinebackerDetourStage(end, markers)];
+  return [
+    ...stages,
+    ...listLaneStages(crossingX, markers, request.kickOutX),
+    getLinebackerDetourStage(end, markers),
+  ];
 }
 
 function getUntargetedPath(request: BlockRequest, obstacles: PathObstacles): LinePoint[] {

@@ -10,6 +10,7 @@ import {
   listCarryStages,
   listFirstSteps,
   OUTSIDE_HOLE_X,
+  type Hole,
 } from "@/src/domain/plays/backfield-paths";
 import { isFirstLevel } from "@/src/domain/plays/block-target";
 import { allowPoints, requirePoints, type PathStage } from "@/src/domain/plays/find-path";
@@ -49,18 +50,18 @@ function addCarry(
   sketch: PlaySketch,
   concept: RunConcept,
   carrier: CardPlayer,
-  holeX: number,
+  hole: Hole,
 ): ActionLine {
   if (concept.carrier === "jetRunner") {
     const start = addJetMotion(sketch, carrier);
-    return addCurve(sketch, carrier, "carry", listCarryStages(sketch, start, holeX), start);
+    return addCurve(sketch, carrier, "carry", listCarryStages(sketch, start, hole), start);
   }
   if (concept.carrier === "backsideWing") {
     const { stages, end } = getWingLoop(sketch, carrier);
     return addCurve(sketch, carrier, "carry", [
       ...stages,
-      requirePoints({ x: holeX - 1.2, y: end.y + 1.5 }),
-      ...listCarryStages(sketch, end, holeX).slice(1),
+      requirePoints({ x: hole.holeX - 1.2, y: end.y + 1.5 }),
+      ...listCarryStages(sketch, end, hole).slice(1),
     ]);
   }
   if (concept.scheme === "wedge") {
@@ -68,19 +69,19 @@ function addCarry(
       sketch,
       carrier,
       "carry",
-      listCarryStages(sketch, carrier, holeX, SHORT_YARDAGE_Y),
+      listCarryStages(sketch, carrier, hole, SHORT_YARDAGE_Y),
     );
   }
   if (concept.action === "counter") {
     // A back level with the pullers' lanes steps back as well as away, to stay behind them.
     const isInPullLane = sketch.formation.quarterbackAlignment === "underCenter" && carrier.y > -7;
     const step = { x: carrier.x - 1.9, y: carrier.y + (isInPullLane ? -1.4 : 1.2) };
-    return addDelayedCarry(sketch, carrier, step, holeX);
+    return addDelayedCarry(sketch, carrier, step, hole);
   }
   if (concept.action === "draw" && carrier === sketch.formation.quarterback) {
-    return addDelayedCarry(sketch, carrier, { x: carrier.x + 1, y: carrier.y - 2.3 }, holeX);
+    return addDelayedCarry(sketch, carrier, { x: carrier.x + 1.6, y: carrier.y - 2.3 }, hole);
   }
-  return addCurve(sketch, carrier, "carry", listCarryStages(sketch, carrier, holeX));
+  return addCurve(sketch, carrier, "carry", listCarryStages(sketch, carrier, hole));
 }
 
 /** The quarterback attacks the last read, and the pitch man stays wider and deeper. */
@@ -158,7 +159,7 @@ export function drawRun(sketch: PlaySketch, concept: RunConcept, quarterback: Ca
   );
   for (const assignment of assignments) addBlock(sketch, assignment);
   if (action !== "speedOption") {
-    const carry = addCarry(sketch, concept, roles.carrier, plan.holeX);
+    const carry = addCarry(sketch, concept, roles.carrier, plan);
     if (action !== "tripleOption" && roles.carrier !== quarterback) {
       addQuarterbackAction(sketch, concept, plan, roles, carry);
     }

@@ -55,6 +55,12 @@ export function listOpenings(preferred: Point, markers: Point[], count: number, 
   return openings.length > 0 ? openings : [preferred];
 }
 
+/** The `openings` inside `maxX`, or all of them when none is. */
+export function keepInside(openings: Point[], maxX = Infinity): Point[] {
+  const insideOpenings = openings.filter(({ x }) => x < maxX);
+  return insideOpenings.length > 0 ? insideOpenings : openings;
+}
+
 function getStepCost({ point, previous }: PathNode, next: Point): number {
   const length = getDistance(point, next);
   if (!previous) return length;

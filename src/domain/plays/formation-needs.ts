@@ -43,7 +43,8 @@ export function findPitchMan(formation: Formation, diveBack?: CardPlayer): CardP
 
 function hasTripleOptionBackfield(formation: Formation): boolean {
   const diveBack = findShallowestBack(formation.backs);
-  return diveBack !== undefined && Math.abs(diveBack.x) < 1 && !!findPitchMan(formation, diveBack);
+  const isFullback = diveBack !== undefined && Math.abs(diveBack.x) < 1 && diveBack.y >= -5.5;
+  return isFullback && findPitchMan(formation, diveBack) !== undefined;
 }
 
 const NEED_CHECKS: Record<FormationNeed, (formation: Formation) => boolean> = {

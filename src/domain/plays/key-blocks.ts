@@ -15,6 +15,8 @@ import { solveAssignment } from "@/src/utils/assignment.util";
 export type BlockingPlan = {
   sketch: PlaySketch;
   holeX: number;
+  /** The x of the lineman who is kicked out or trapped. The play goes inside him. */
+  kickOutX?: number;
   assignments: BlockAssignment[];
   readDefenders: CardPlayer[];
   freeDefenders: CardPlayer[];
@@ -124,8 +126,10 @@ export function assignKeyBlock(plan: BlockingPlan, blocker: CardPlayer, keyBlock
     holeX = Math.min(target.x - 1, isOverWing ? OFF_TACKLE_X : aroundEndX);
     // A trap or an off-tackle run goes just inside the kick-out, wherever that defender aligns.
     if (keyBlock === "trap" || plan.holeX >= OFF_TACKLE_X) plan.holeX = holeX;
+    if (isFirstLevel(target)) plan.kickOutX = target.x;
   }
-  addAssignment(plan, { blocker, blockId, target, holeX });
+  const kickOutX = keyBlock === "linebacker" ? plan.kickOutX : undefined;
+  addAssignment(plan, { blocker, blockId, target, holeX, kickOutX });
 }
 
 /** Gives each of `blockers` his own defender among `candidates`, by the lowest total distance. */

@@ -64,6 +64,8 @@ function getBlockCost(
   if (isFirstLevel(defender)) {
     if (dx > MAX_REACH || dx < -MAX_DOWN_BLOCK) return UNREACHABLE_COST;
     if (concept.scheme === "wedge" && isOutside(defender, blocker)) return UNREACHABLE_COST;
+    // The back side of a zone scheme never turns back for a defender.
+    if (rules.lineLean > 0 && blocker.x <= 0 && dx < -1) return UNREACHABLE_COST;
     const wingCost = isOnLine(blocker) ? 0 : 3 + 2 * dx ** 2;
     const isOutsideTrap = concept.scheme === "trap" && defender.x > plan.holeX + 1.5;
     const value =
@@ -109,7 +111,7 @@ function listDoubleTeamTargets(
 }
 
 /** A lineman on his way to a linebacker first helps his neighbor on the defender between them. */
-function addComboBlocks(plan: BlockingPlan, blockers: CardPlayer[]): void {
+export function addComboBlocks(plan: BlockingPlan, blockers: CardPlayer[]): void {
   for (const assignment of plan.assignments) {
     const { blocker, blockId, target } = assignment;
     if (blockId !== "climb" || !target || !blockers.includes(blocker) || !isOnLine(blocker))
@@ -164,9 +166,15 @@ export function assignLineBlocks(
   const defenders = plan.freeDefenders;
   const backsideEnd = listDefensiveLine(sketch).find(({ x }) => x <= sketch.formation.left.tackleX);
   const isBacksideEnd = (defender: CardPlayer): boolean => defender === backsideEnd;
+  const canDoubleTeam = (blocker: CardPlayer): boolean =>
+    concept.hasDoubleTeams &&
+    isOnLine(blocker) &&
+    defenders.some(
+      (other) => isFirstLevel(other) && Math.abs(other.x - blocker.x) <= MAX_DOUBLE_TEAM_DISTANCE,
+    );
   const costs = blockers.map((blocker) => [
     ...defenders.map((other) => getBlockCost(plan, concept, blocker, other, isBacksideEnd(other))),
-    ...blockers.map(() => (concept.hasDoubleTeams && isOnLine(blocker) ? 0 : SPARE_BLOCKER_COST)),
+    ...blockers.map(() => (canDoubleTeam(blocker) ? 0 : SPARE_BLOCKER_COST)),
   ]);
   solveAssignment(costs).forEach((column, row) => {
     const blocker = blockers[row]!;
@@ -174,5 +182,4 @@ export function assignLineBlocks(
     if (!target) return;
     addAssignment(plan, { blocker, blockId: getLineBlockId(concept, blocker, target), target });
   });
-  if (concept.hasDoubleTeams) addComboBlocks(plan, blockers);
 }

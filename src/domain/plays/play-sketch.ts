@@ -32,6 +32,7 @@ export type BlockAssignment = {
   comboTarget?: CardPlayer;
   /** Where a puller or a back crosses the line of scrimmage. */
   holeX?: number;
+  kickOutX?: number;
 };
 
 const CONCEPT_LINE_PREFIX = "play-";
@@ -104,8 +105,8 @@ export function addRoute(
 }
 
 export function addBlock(sketch: PlaySketch, assignment: BlockAssignment): void {
-  const { blocker, blockId, target, comboTarget, holeX = 0 } = assignment;
-  const request: BlockRequest = { blockId, start: blocker, holeX, target, comboTarget };
+  const { blocker, blockId, target, holeX = 0 } = assignment;
+  const request: BlockRequest = { ...assignment, start: blocker, holeX };
   const points = getBlockPath(request, getObstacles(sketch, blocker));
   const presetKey = formatPresetKey({ menu: "block", itemId: blockId });
   addLine(sketch, blocker, "block", points, { presetKey, target });

@@ -11,7 +11,11 @@ import {
   listDefensiveLine,
   type BlockingPlan,
 } from "@/src/domain/plays/key-blocks";
-import { assignLineBlocks, assignSpareBlockers } from "@/src/domain/plays/line-blocks";
+import {
+  addComboBlocks,
+  assignLineBlocks,
+  assignSpareBlockers,
+} from "@/src/domain/plays/line-blocks";
 import type { BlockAssignment, PlaySketch } from "@/src/domain/plays/play-sketch";
 import { findLowestCost } from "@/src/domain/plays/player-positions";
 import type { RunRoles } from "@/src/domain/plays/run-roles";
@@ -69,7 +73,7 @@ function getInitialHoleX(
 /** Pullers and backs can turn to any lineman; a climbing lineman or wing only to a near one. */
 function canTurnTo({ blocker, blockId, target }: BlockAssignment, lineman: CardPlayer): boolean {
   if (!target || isFirstLevel(target) || blockId === "stalk") return false;
-  return (blockId !== "climb" && blockId !== "combo") || Math.abs(blocker.x - lineman.x) <= 2.5;
+  return blockId !== "climb" || Math.abs(blocker.x - lineman.x) <= 2.5;
 }
 
 /** A loaded front can leave a lineman free at the hole. He is blocked before anyone deeper is. */
@@ -86,7 +90,7 @@ function blockFreeLinemen(plan: BlockingPlan): void {
     );
     if (!assignment) continue;
     const { blocker, blockId, holeX } = assignment;
-    const isClimbing = blockId === "climb" || blockId === "combo";
+    const isClimbing = blockId === "climb";
     plan.assignments.splice(plan.assignments.indexOf(assignment), 1);
     addAssignment(plan, {
       blocker,
@@ -122,5 +126,6 @@ export function planRunBlocking(
   assignLineBlocks(plan, concept, lineBlockers);
   assignSpareBlockers(plan, concept, blockers);
   blockFreeLinemen(plan);
+  if (concept.hasDoubleTeams) addComboBlocks(plan, lineBlockers);
   return plan;
 }

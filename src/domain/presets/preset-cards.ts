@@ -3,7 +3,6 @@ import {
   getConcept,
   listConcepts,
   PLAY_TYPE_NAMES,
-  type AvailableConcept,
   type PlayType,
 } from "@/src/domain/card/concepts";
 import { PRESET_CATALOG, type Catalog, type Formation } from "@/src/domain/catalog/catalog";
@@ -14,6 +13,7 @@ import {
   FORMATIONS_BY_DEFENSIVE_PERSONNEL,
   FRONTS_BY_PERSONNEL,
   GOAL_LINE_COVERAGE_IDS,
+  OMITTED_CONCEPT_IDS,
   PRESET_COVERAGE_IDS,
 } from "@/src/domain/presets/preset-matchups";
 import { getPressure } from "@/src/domain/presets/pressures";
@@ -48,8 +48,10 @@ function getInTurn(items: string[] | undefined, index: number): string | undefin
 
 function listFormationPresets(formation: Formation): PresetCard[] {
   const formationId = formation.id;
-  const concepts = listConcepts({ side: "offense", formationId }, PRESET_CATALOG);
-  return concepts.map(({ id: conceptId, playType, playDirections }: AvailableConcept, index) => {
+  const concepts = listConcepts({ side: "offense", formationId }, PRESET_CATALOG).filter(
+    ({ id }) => !OMITTED_CONCEPT_IDS[formationId]?.includes(id),
+  );
+  return concepts.map(({ id: conceptId, playType, playDirections }, index) => {
     const featuredCall = FEATURED_CALLS.find(
       (call) => call.formationId === formationId && call.conceptId === conceptId,
     );

@@ -26,6 +26,22 @@ export const FORMATIONS_BY_DEFENSIVE_PERSONNEL: Record<string, string[]> = {
   "personnel-6-2": ["i-tight", "power-i", "double-wing"],
 };
 
+/** Concepts that these tight backfields can line up for, but have no room to run. */
+export const OMITTED_CONCEPT_IDS: Record<string, string[]> = {
+  "single-wing": [
+    "buck-sweep",
+    "counter",
+    "dart",
+    "jet-sweep",
+    "slip-screen",
+    "toss",
+    "wing-power",
+    "zone-read",
+  ],
+  "double-wing": ["buck-sweep", "counter", "slip-screen", "split-zone"],
+  "goal-line": ["wing-power"],
+};
+
 export const PRESET_COVERAGE_IDS = ["cover-3-sky", "cover-2", "cover-4", "cover-1"];
 export const GOAL_LINE_COVERAGE_IDS = ["cover-0"];
 
