@@ -54,7 +54,7 @@ export function LeaveDialog({ subject, onSave }: LeaveDialogProps): ReactElement
       }
       onHidden={() => void handleHidden()}
       actions={[
-        { label: "Save", onPress: () => handleChoose("save") },
+        { label: isNew ? `Save ${subject}` : "Save changes", onPress: () => handleChoose("save") },
         { label: "Don't save", variant: "secondary", onPress: () => handleChoose("discard") },
         { label: "Keep editing", variant: "text", onPress: sheetProps.onClose },
       ]}

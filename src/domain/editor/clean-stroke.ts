@@ -1,4 +1,5 @@
 import { clampToField, snapToField } from "@/src/domain/card/field-bounds";
+import { findCornerIndexes } from "@/src/domain/editor/stroke-corners";
 import { getDistance } from "@/src/domain/geometry/geometry.util";
 import { getDistanceToSegment } from "@/src/domain/plays/path-obstacles";
 import { getUnitVector, offsetPoint } from "@/src/domain/scene/line-curve";
@@ -6,17 +7,8 @@ import { MAX_LINE_POINTS } from "@/src/generated/limits.gen";
 import type { Point } from "@/src/types/card.types";
 import type { LinePoint } from "@/src/types/document.types";
 
-// A stroke is resampled at intervals of one tolerance, so these lengths count samples.
+/** Samples are one tolerance apart. A stroke with no more than this many is a tap that slipped. */
 const MIN_SAMPLE_COUNT = 4;
-const NEAR_WINDOW = 4;
-const FAR_WINDOW = 10;
-/** Corners this close together are one break that the finger rounded off. */
-const CORNER_MERGE_DISTANCE = 4;
-
-const MIN_CORNER_DEGREES = 22;
-const SHARP_CORNER_DEGREES = 75;
-/** A break turns as much in the near window as in the far one. An arc turns 0.4 as much. */
-const MIN_CORNER_CONCENTRATION = 0.68;
 /** A stretch between breaks is straight while it bows by less than this fraction of its length. */
 const MAX_STRAIGHT_BOW = 0.06;
 /** A straight stem within this slope of vertical or horizontal is made exactly so. */
@@ -72,37 +64,6 @@ function findVertexIndexes(
   ];
 }
 
-function getTurnDegrees(samples: Point[], index: number, window: number): number {
-  const incoming = getUnitVector(samples[Math.max(0, index - window)]!, samples[index]!);
-  const last = samples[Math.min(samples.length - 1, index + window)]!;
-  const outgoing = getUnitVector(samples[index]!, last);
-  const cross = incoming.x * outgoing.y - incoming.y * outgoing.x;
-  const dot = incoming.x * outgoing.x + incoming.y * outgoing.y;
-  return (Math.abs(Math.atan2(cross, dot)) * 180) / Math.PI;
-}
-
-function isCorner(samples: Point[], index: number): boolean {
-  const nearTurn = getTurnDegrees(samples, index, NEAR_WINDOW);
-  const farTurn = getTurnDegrees(samples, index, FAR_WINDOW);
-  const isConcentrated = nearTurn >= farTurn * MIN_CORNER_CONCENTRATION;
-  return nearTurn >= SHARP_CORNER_DEGREES || (nearTurn >= MIN_CORNER_DEGREES && isConcentrated);
-}
-
-/** Of vertices that lie close together, only the sharpest can be a corner. */
-function findCornerIndexes(samples: Point[], tolerance: number): number[] {
-  const corners: number[] = [];
-  const candidates = findVertexIndexes(samples, 0, samples.length - 1, tolerance)
-    .filter((index) => isCorner(samples, index))
-    .map((index) => ({ index, turn: getTurnDegrees(samples, index, NEAR_WINDOW) }))
-    .sort((first, second) => second.turn - first.turn);
-  for (const { index } of candidates) {
-    if (corners.every((corner) => Math.abs(corner - index) > CORNER_MERGE_DISTANCE)) {
-      corners.push(index);
-    }
-  }
-  return corners.sort((first, second) => first - second);
-}
-
 function findCurvePoints(
   samples: Point[],
   startIndex: number,
@@ -113,7 +74,7 @@ function findCurvePoints(
   const maxBow = Math.max(1.5 * tolerance, MAX_STRAIGHT_BOW * chordLength);
   if (findFarthestSample(samples, startIndex, endIndex).distance <= maxBow) return [];
   return findVertexIndexes(samples, startIndex, endIndex, tolerance).map((index) => ({
-    ...clampToField(samples[index]!),
+    ...samples[index]!,
     isCorner: false,
   }));
 }
@@ -125,10 +86,11 @@ function alignToAxis(start: Point, end: Point): Point {
 }
 
 function traceSamples(samples: Point[], start: Point, tolerance: number): LinePoint[] {
+  const smoothedSamples = smoothSamples(samples);
   const points: LinePoint[] = [start];
   let startIndex = 0;
   for (const endIndex of [...findCornerIndexes(samples, tolerance), samples.length - 1]) {
-    const curvePoints = findCurvePoints(samples, startIndex, endIndex, tolerance);
+    const curvePoints = findCurvePoints(smoothedSamples, startIndex, endIndex, tolerance);
     const end = snapToField(samples[endIndex]!);
     const previous = points[points.length - 1]!;
     points.push(...curvePoints, curvePoints.length === 0 ? alignToAxis(previous, end) : end);
@@ -142,7 +104,7 @@ function traceSamples(samples: Point[], start: Point, tolerance: number): LinePo
  * `tolerance` is the largest wobble to remove, in yards. Empty for a stroke as short as a tap.
  */
 export function cleanStroke(stroke: Point[], start: Point, tolerance: number): LinePoint[] {
-  const samples = smoothSamples(resampleStroke(stroke, tolerance));
+  const samples = resampleStroke(stroke.map(clampToField), tolerance);
   if (samples.length <= MIN_SAMPLE_COUNT) return [];
   const points = traceSamples(samples, start, tolerance);
   return points.length > MAX_LINE_POINTS ? cleanStroke(stroke, start, tolerance * 1.25) : points;
