@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef, useState, type ReactElement } from "react";
 
+import { CUSTOM_KINDS } from "@/app/custom-items/custom-item.util";
 import { HistoryButtons, SaveButton, ToolButton } from "@/app/editor/bars/EditorButtons";
 import { RailButton } from "@/app/editor/bars/RailButton";
 import { CardPaper } from "@/app/editor/CardPaper";
@@ -117,6 +118,8 @@ export function CustomItemEditorScreen({
 }: RootScreenProps<"CustomItemEditor">): ReactElement {
   const catalog = useCatalog();
   const [store] = useState(() => {
+    // A link can hold any text as its `kind`.
+    if (!CUSTOM_KINDS.includes(route.params.kind)) return undefined;
     const card = createCustomItemCard(route.params, catalog);
     const lockedTeam = route.params.kind === "formation" ? "defense" : "offense";
     return card && createEditorStore({ card, savedCard: card, lockedTeam });

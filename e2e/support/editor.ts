@@ -14,7 +14,7 @@ export async function openEditor(
   card: PlayCard,
   otherDocuments: StoredDocument[] = [],
 ) {
-  const account = await createAccount([card, ...otherDocuments]);
+  const account = await createAccount([...otherDocuments, card]);
   await signIn(page, account, `/cards/${card.id}`);
   await page
     .getByRole("button", { name: /, offense, / })

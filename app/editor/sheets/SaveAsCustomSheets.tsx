@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 
+import { CUSTOM_KINDS } from "@/app/custom-items/custom-item.util";
 import { useApplyEdit, useEditorState, useSheetProps } from "@/app/editor/EditorContext";
 import { NewCustomSheet } from "@/app/editor/sheets/NewCustomSheet";
 import { useUpdateCustom } from "@/app/editor/use-update-custom";
@@ -12,7 +13,6 @@ import { useEntitlement } from "@/src/hooks/use-entitlement";
 import type { EditorSheet } from "@/src/stores/editor.store";
 import { showToast } from "@/src/stores/toast.store";
 
-const NEW_KINDS: CustomKind[] = ["formation", "front", "coverage"];
 /** The kinds that hold one alignment for each formation. */
 const ALIGNED_KINDS: CustomKind[] = ["front", "coverage"];
 
@@ -50,7 +50,7 @@ export function SaveAsCustomSheets(): ReactElement {
     });
   }
 
-  const newActions = NEW_KINDS.map((newKind): SheetAction => {
+  const newActions = CUSTOM_KINDS.map((newKind): SheetAction => {
     const { isAtLimit, label } = getCustomUsage(catalog, newKind, customLimit);
     const problem = isAtLimit ? LIMIT_REACHED_MESSAGE : findSaveProblem(newKind, card);
     return {

@@ -18,8 +18,6 @@ export function createCustomItemCard(
   { kind, itemId, ...ids }: CustomItemRequest,
   catalog: Catalog,
 ): CardContent | undefined {
-  // `kind` comes from a link, so it can be any text.
-  if (!CUSTOM_KINDS.includes(kind)) return undefined;
   const sourceId = itemId ?? ids[`${kind}Id`];
   const source = catalog.listItems(kind).find((item) => item.id === sourceId);
   if (!source || (itemId !== undefined && !source.isCustom)) return undefined;

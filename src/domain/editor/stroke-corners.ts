@@ -6,8 +6,8 @@
 import type { Point } from "@/src/types/card.types";
 
 // Costs are squared errors in units of the tolerance.
-const STRAIGHT_PIECE_COST = 4.5;
-const CURVED_PIECE_COST = 6.5;
+const STRAIGHT_PIECE_COST = 5;
+const CURVED_PIECE_COST = 7;
 const MIN_CURVE_SAMPLE_COUNT = 7;
 /** Bounds the time that a long scribble takes. A longer stem becomes several collinear pieces. */
 const MAX_PIECE_SAMPLE_COUNT = 120;
