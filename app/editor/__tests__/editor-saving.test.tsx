@@ -19,7 +19,7 @@ import {
 
 function listDraftNames(services: FakeServices): string[] {
   return [...services.keyValueStorage.items]
-    .filter(([key]) => key.startsWith("draft:"))
+    .filter(([key]) => key.includes("draft:"))
     .map(([, json]) => JSON.parse(json).content.name);
 }
 

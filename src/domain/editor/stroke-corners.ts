@@ -13,7 +13,7 @@ const MIN_CURVE_SAMPLE_COUNT = 7;
 const MAX_PIECE_SAMPLE_COUNT = 120;
 
 const MIN_STRAIGHT_CORNER_DEGREES = 20;
-/** Higher, because the end tangent of a fitted curve is less certain than that of a line. */
+/** Higher next to a curve, whose end tangent is less certain and whose ends may fit as lines. */
 const MIN_CURVED_CORNER_DEGREES = 55;
 
 /** Sums over one coordinate v of a piece's samples, where t is the index within the piece. */
@@ -81,22 +81,31 @@ function getHeading({ x, y, isCurved }: Piece, end: -1 | 1): number {
   return Math.atan2(y.slope + weight * y.bend, x.slope + weight * x.bend);
 }
 
-function isCorner(incoming: Piece, outgoing: Piece): boolean {
+function getTurnDegrees(incoming: Piece, outgoing: Piece): number {
   const turnRadians = Math.acos(Math.cos(getHeading(outgoing, -1) - getHeading(incoming, 1)));
-  const hasCurve = incoming.isCurved || outgoing.isCurved;
-  const minDegrees = hasCurve ? MIN_CURVED_CORNER_DEGREES : MIN_STRAIGHT_CORNER_DEGREES;
-  return (turnRadians * 180) / Math.PI >= minDegrees;
+  return (turnRadians * 180) / Math.PI;
+}
+
+function splitIntoPieces(samples: Point[], tolerance: number): Piece[] {
+  const bestPieces = findBestPieces(samples, tolerance);
+  const pieces: Piece[] = [];
+  for (let piece = bestPieces.at(-1); piece; piece = bestPieces[piece.startIndex]) {
+    pieces.unshift(piece);
+  }
+  return pieces;
 }
 
 /** Returns the ascending indexes of the breaks in `samples`, which are `tolerance` apart. */
 export function findCornerIndexes(samples: Point[], tolerance: number): number[] {
-  const bestPieces = findBestPieces(samples, tolerance);
-  const cornerIndexes: number[] = [];
-  let outgoing = bestPieces[samples.length - 1];
-  while (outgoing) {
-    const incoming = bestPieces[outgoing.startIndex];
-    if (incoming && isCorner(incoming, outgoing)) cornerIndexes.unshift(outgoing.startIndex);
-    outgoing = incoming;
-  }
-  return cornerIndexes;
+  const pieces = splitIntoPieces(samples, tolerance);
+  return pieces.flatMap((outgoing, index) => {
+    const incoming = pieces[index - 1];
+    const isNearCurve = pieces
+      .slice(Math.max(0, index - 2), index + 2)
+      .some((piece) => piece.isCurved);
+    const minDegrees = isNearCurve ? MIN_CURVED_CORNER_DEGREES : MIN_STRAIGHT_CORNER_DEGREES;
+    return incoming && getTurnDegrees(incoming, outgoing) >= minDegrees
+      ? [outgoing.startIndex]
+      : [];
+  });
 }
