@@ -111,7 +111,7 @@ function getHoleStage(request: BlockRequest, end: Point, markers: Point[]): Path
   return preferX(
     requirePoints(...keepInside(gaps, blockId === "kick" ? end.x : kickOutX)),
     holeX,
-    blockId === "wrap" ? 0.2 : 1,
+    1.5,
   );
 }
 
@@ -145,9 +145,14 @@ function listApproachStages(
   const { markers } = obstacles;
   const { approach, waypoints } = BLOCKS[blockId];
   if (comboTarget) {
-    const hipX = comboTarget.x + (start.x >= comboTarget.x ? 1 : -1) * CONTACT_DISTANCE;
-    const hip = { x: hipX, y: comboTarget.y - 0.5 };
-    return [requirePoints(hip), allowPoints({ x: hipX, y: comboTarget.y + 1 })];
+    const side = start.x >= comboTarget.x ? 1 : -1;
+    const shoulder = { x: comboTarget.x + side * 0.65, y: comboTarget.y - 0.95 };
+    const hipX = comboTarget.x + side * CONTACT_DISTANCE;
+    return [
+      requirePoints(shoulder),
+      requirePoints({ x: hipX, y: comboTarget.y - 0.2, isCorner: false }),
+      allowPoints({ x: hipX, y: comboTarget.y + 1, isCorner: false }),
+    ];
   }
   if (approach === "arc" && isOnLine(start)) {
     const arcX = Math.max(start.x + 1.5, (start.x + end.x * 2) / 3);

@@ -40,7 +40,8 @@ function assignReceiverBlocks(plan: BlockingPlan, screenReceiver: CardPlayer): v
 function assignReleasingLinemen(plan: BlockingPlan, linemen: CardPlayer[], laneX: number): void {
   linemen.forEach((blocker, index) => {
     const target = findSecondLevel(plan, { x: laneX - index * 4, y: 4 });
-    if (!target) return;
+    // With nobody left on the screen's side of him, a lineman stays in protection.
+    if (!target || target.x < blocker.x - 2) return;
     const isFlatRelease = index === 0 && target.x > blocker.x + 3;
     addAssignment(plan, {
       blocker,

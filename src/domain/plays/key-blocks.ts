@@ -73,10 +73,14 @@ function findKickOutTarget(plan: BlockingPlan): CardPlayer | undefined {
   const end = listDefensiveLine(plan.sketch).pop();
   const isSweep = plan.holeX > OFF_TACKLE_X;
   const edgeX = isSweep ? right.edgeX : (right.tightEnd?.player.x ?? right.tackleX);
-  if (end && end.x >= edgeX) return end;
+  // On a sweep the wing pins even an end on his outside shoulder.
+  if (end && end.x >= edgeX + (isSweep ? 1 : 0)) return end;
   const forcePoint = { x: edgeX + 3, y: 2 };
   const candidates = plan.freeDefenders.filter(
-    (defender) => defender.x > edgeX && getDistance(defender, forcePoint) <= MAX_FORCE_DISTANCE,
+    (defender) =>
+      !isFirstLevel(defender) &&
+      defender.x > edgeX &&
+      getDistance(defender, forcePoint) <= MAX_FORCE_DISTANCE,
   );
   return findLowestCost(candidates, (defender) => getDistance(defender, forcePoint));
 }
@@ -129,6 +133,8 @@ export function assignKeyBlock(plan: BlockingPlan, blocker: CardPlayer, keyBlock
     if (isFirstLevel(target)) plan.kickOutX = target.x;
   }
   const kickOutX = keyBlock === "linebacker" ? plan.kickOutX : undefined;
+  // A puller turns up one gap inside the kick-out, which keeps his line off the kicker's.
+  if (blockId === "wrap" && kickOutX !== undefined) holeX = Math.max(1, holeX - 2.5);
   addAssignment(plan, { blocker, blockId, target, holeX, kickOutX });
 }
 

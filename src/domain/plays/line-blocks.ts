@@ -9,7 +9,7 @@ import {
   listDefensiveLine,
   type BlockingPlan,
 } from "@/src/domain/plays/key-blocks";
-import { findLowestCost } from "@/src/domain/plays/player-positions";
+import { findLowestCost, isInBackfield } from "@/src/domain/plays/player-positions";
 import type { BlockId } from "@/src/domain/presets/blocks";
 import type { BlockingScheme, RunConcept } from "@/src/domain/presets/concepts/concept.types";
 import type { CardPlayer } from "@/src/types/document.types";
@@ -92,14 +92,15 @@ function getLineBlockId(concept: RunConcept, blocker: CardPlayer, target: CardPl
   return concept.scheme === "zone" || concept.scheme === "reach" ? concept.scheme : "base";
 }
 
-/** The linemen next to `blocker` whom exactly one neighbor on the line blocks, the best first. */
+/** The linemen next to `blocker` whom exactly one neighbor blocks, the best first. */
 function listDoubleTeamTargets(
   plan: BlockingPlan,
   blocker: CardPlayer,
   maxDistance: number,
 ): CardPlayer[] {
   const candidates = plan.assignments.flatMap(({ blocker: neighbor, blockId, target }) => {
-    if (!target || !isFirstLevel(target) || !isOnLine(neighbor) || blockId === "kick") return [];
+    if (!target || !isFirstLevel(target) || blockId === "kick") return [];
+    if (isInBackfield(neighbor) || Math.abs(neighbor.x - target.x) > MAX_DOWN_BLOCK) return [];
     const blockCount = plan.assignments.filter(
       (other) => other.target === target || other.comboTarget === target,
     ).length;
@@ -120,7 +121,7 @@ export function addComboBlocks(plan: BlockingPlan, blockers: CardPlayer[]): void
     if (!comboTarget || comboTarget.x === blocker.x) continue;
     // He cannot work off the double team to a linebacker who is on his other side.
     const towardDoubleTeam = Math.sign(comboTarget.x - blocker.x);
-    if ((target.x - blocker.x) * towardDoubleTeam >= 0) {
+    if ((target.x - blocker.x) * towardDoubleTeam >= -1) {
       Object.assign(assignment, { blockId: "combo", comboTarget });
     }
   }

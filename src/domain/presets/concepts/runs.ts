@@ -210,7 +210,7 @@ const RUNS: Omit<RunConcept, "playType">[] = [
     needs: ["back"],
     holeX: 9,
     scheme: "reach",
-    hasDoubleTeams: false,
+    hasDoubleTeams: true,
     carrier: "quarterback",
     action: "speedOption",
     leadBlock: "alley",

@@ -68,20 +68,11 @@ function blockForMiddle(player: PlayerSlot, dropDepth: number): SpecialTeamsPath
   return createPath("block", pointAt(setX, setY), pointAt(setX + away * 2.6, setY));
 }
 
-function returnMiddle(dropDepth: number, endY: number): PathLister {
-  return (player) => {
-    if (player.role !== "returner") return [blockForMiddle(player, dropDepth)];
-    return player.x > 0
-      ? [
-          createPath(
-            "carry",
-            curveAt(3.2, player.y - 5),
-            curveAt(2.2, player.y - 12),
-            pointAt(2.5, endY),
-          ),
-        ]
-      : [createPath("block", curveAt(-3, player.y - 5), pointAt(-1.5, player.y - 12))];
-  };
+function returnMiddle(player: PlayerSlot, dropDepth: number, endY: number): SpecialTeamsPath {
+  if (player.role !== "returner") return blockForMiddle(player, dropDepth);
+  const { x, y } = player;
+  if (x < 0) return createPath("block", curveAt(-3, y - 5), pointAt(-1.5, y - 12));
+  return createPath("carry", curveAt(3.2, y - 5), curveAt(2.2, y - 12), pointAt(2.5, endY));
 }
 
 /** Everyone hooks outside his man to wall him off, and the widest player kicks out the contain. */
@@ -98,20 +89,11 @@ function blockForSideline(player: PlayerSlot, dropDepth: number): SpecialTeamsPa
   );
 }
 
-function returnSideline(dropDepth: number, endY: number): PathLister {
-  return (player) => {
-    if (player.role !== "returner") return [blockForSideline(player, dropDepth)];
-    return player.x > 0
-      ? [
-          createPath(
-            "carry",
-            curveAt(17, player.y - 6),
-            curveAt(19.5, player.y - 14),
-            pointAt(17.8, endY),
-          ),
-        ]
-      : [createPath("block", curveAt(4, player.y - 4), pointAt(13, player.y - 10))];
-  };
+function returnSideline(player: PlayerSlot, dropDepth: number, endY: number): SpecialTeamsPath {
+  if (player.role !== "returner") return blockForSideline(player, dropDepth);
+  const { x, y } = player;
+  if (x < 0) return createPath("block", curveAt(4, y - 4), pointAt(13, y - 10));
+  return createPath("carry", curveAt(17, y - 6), curveAt(19.5, y - 14), pointAt(17.8, endY));
 }
 
 function returnReverse(player: PlayerSlot): SpecialTeamsPath[] {
@@ -197,14 +179,14 @@ export const KICKOFF_PLAYS: SpecialTeamsPlay[] = [
     id: "kick-return-middle",
     name: "Kick Return Middle",
     unit: KICK_RETURN,
-    listPaths: returnMiddle(4, 7),
+    listPaths: (player) => [returnMiddle(player, 4, 7)],
   },
   {
     id: "kick-return-sideline",
     name: "Kick Return Sideline",
     unit: KICK_RETURN,
     isOneSided: true,
-    listPaths: returnSideline(5, 7),
+    listPaths: (player) => [returnSideline(player, 5, 7)],
   },
   {
     id: "kick-return-reverse",
@@ -217,14 +199,14 @@ export const KICKOFF_PLAYS: SpecialTeamsPlay[] = [
     id: "pro-return-middle",
     name: "Pro Return Middle",
     unit: PRO_RETURN,
-    listPaths: returnMiddle(2.4, 2),
+    listPaths: (player) => [returnMiddle(player, 2.4, 2)],
   },
   {
     id: "pro-return-sideline",
     name: "Pro Return Sideline",
     unit: PRO_RETURN,
     isOneSided: true,
-    listPaths: returnSideline(2.8, 2),
+    listPaths: (player) => [returnSideline(player, 2.8, 2)],
   },
   { id: "hands-team", name: "Hands Team", unit: HANDS, listPaths: fieldOnsideKick },
 ];
