@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { applyConcept } from "@/src/domain/card/apply-concept";
 import { changeLineup } from "@/src/domain/card/change-lineup";

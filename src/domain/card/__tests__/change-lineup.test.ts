@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { setDefenseAssignment } from "@/src/domain/alignment/defense-menus";
 import { changeLineup, type Lineup } from "@/src/domain/card/change-lineup";
@@ -9,6 +9,7 @@ import { setMenuLine } from "@/src/domain/plays/menu-lines";
 import { buildPresetCard, listPresetCards } from "@/src/domain/presets/preset-cards";
 import type { CardContent, CardRequest } from "@/src/types/card.types";
 import type { CardPlayer } from "@/src/types/document.types";
+import { createCatalogOf, createCustomDocument } from "@/test-support/custom-documents";
 import { getLine, getPosition } from "@/test-support/defense-cards";
 import { createTestLine } from "@/test-support/drawing-fixtures";
 import { getCoordinates, getPlayer, listMissedBlockIds } from "@/test-support/play-invariants";
@@ -45,6 +46,21 @@ describe("the defense", () => {
     const card = create({ ...request, coverageId: "cover-2" });
     const lineup = { ...request, coverageId: "cover-3-sky" };
     expect(change(card, lineup)).toEqual(create(lineup));
+  });
+
+  it("replaces the zones of a custom coverage on a flipped card", () => {
+    const request = {
+      side: "defense",
+      formationId: "trips",
+      frontId: "4-3-over",
+      direction: "left",
+    } as const;
+    const catalog = createCatalogOf(
+      createCustomDocument("coverage", create({ ...request, coverageId: "cover-2" })),
+    );
+    const card = createCard({ ...request, coverageId: "custom" }, catalog);
+    const lineup = { ...request, coverageId: "cover-4" };
+    expect(changeLineup(card, lineup, catalog)).toEqual(create(lineup));
   });
 
   it("keeps its pressure against a new formation", () => {

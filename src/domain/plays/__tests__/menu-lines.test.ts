@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createCard } from "@/src/domain/card/create-card";
 import { flipCard, mirrorDrawing } from "@/src/domain/card/flip-card";
