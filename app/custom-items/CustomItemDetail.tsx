@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { AlignmentGrid } from "@/app/custom-items/AlignmentGrid";
 import type { CustomItem } from "@/app/custom-items/custom-item.util";
+import { DeleteDialog } from "@/app/custom-items/DeleteDialog";
 import { FormationSummary } from "@/app/custom-items/FormationSummary";
 import {
   LineupStepsSheet,
@@ -14,7 +15,6 @@ import { useCustomItemActions } from "@/app/custom-items/use-custom-item-actions
 import { Button } from "@/component/Button";
 import { Header } from "@/component/Header";
 import { HeaderButton } from "@/component/HeaderButton";
-import { Dialog } from "@/component/modal/Dialog";
 import { NameSheet } from "@/component/modal/NameSheet";
 import { Screen } from "@/component/Screen";
 import { StickyFooter } from "@/component/StickyFooter";
@@ -50,9 +50,15 @@ export function CustomItemDetail({ item, onDeleteStart }: CustomItemDetailProps)
   }
 
   async function handleDelete(): Promise<void> {
-    closeModal();
     onDeleteStart();
-    if (await deleteItem()) navigation.goBack();
+    const isDeleted = await deleteItem();
+    // After a double tap, only the first call leaves the screen.
+    if (isDeleted && navigation.isFocused()) navigation.goBack();
+  }
+
+  function handleDeleteAnswered(isConfirmed: boolean): void {
+    closeModal();
+    if (isConfirmed) void handleDelete();
   }
 
   function handleAlignmentChosen(lineup: LineupIds | undefined): void {
@@ -121,18 +127,9 @@ export function CustomItemDetail({ item, onDeleteStart }: CustomItemDetailProps)
         onSubmit={renameItem}
         onClose={closeModal}
       />
-      <Dialog
-        isVisible={openModal === "confirmDelete"}
-        tone="danger"
-        icon="trash-outline"
-        title={`Delete “${name}”?`}
-        message={`You have more ${kind}s than your plan allows, so this cannot be undone. Cards made from it keep their drawing.`}
-        onClose={closeModal}
-        actions={[
-          { label: `Delete ${kind}`, variant: "danger", onPress: handleDelete },
-          { label: "Keep it", variant: "secondary", onPress: closeModal },
-        ]}
-      />
+      {openModal === "confirmDelete" && (
+        <DeleteDialog item={item} onHidden={handleDeleteAnswered} />
+      )}
     </Screen>
   );
 }

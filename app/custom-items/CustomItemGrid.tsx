@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import {
   listCustomItems,
@@ -11,6 +11,7 @@ import { UsagePanel } from "@/app/custom-items/UsagePanel";
 import { EmptyState } from "@/component/EmptyState";
 import { OFFENSE_ASPECT_RATIO } from "@/component/lineup/FormationGrid";
 import { LineupDiagram } from "@/component/lineup/LineupDiagram";
+import { Skeleton } from "@/component/Skeleton";
 import { ThumbnailTile } from "@/component/ThumbnailTile";
 import { TileGrid } from "@/component/TileGrid";
 import { describeItem } from "@/src/domain/catalog/item-descriptions";
@@ -18,12 +19,14 @@ import { getItemPreview } from "@/src/domain/catalog/item-preview";
 import type { CustomKind } from "@/src/domain/customs/custom.types";
 import { useCatalog } from "@/src/hooks/use-catalog";
 import { useEntitlement } from "@/src/hooks/use-entitlement";
+import { useIsFirstSyncLoading } from "@/src/hooks/use-first-sync";
 import { formatCount } from "@/src/utils/format.util";
 
 export function CustomItemGrid({ kind }: { kind: CustomKind }): ReactElement {
   const navigation = useNavigation();
   const catalog = useCatalog();
   const { customLimit } = useEntitlement();
+  const isFirstSyncLoading = useIsFirstSyncLoading();
   const items = listCustomItems(catalog, kind);
 
   function getDetail(item: CustomItem): string {
@@ -32,9 +35,10 @@ export function CustomItemGrid({ kind }: { kind: CustomKind }): ReactElement {
     return alignmentCount > 0 ? formatCount(alignmentCount, "alignment") : "Default alignment only";
   }
 
+  if (items.length === 0 && isFirstSyncLoading) return <Skeleton shape="tiles" />;
   if (items.length === 0) {
     return (
-      <>
+      <ScrollView contentContainerClassName="grow">
         <View className="px-4">
           <UsagePanel kind={kind} />
         </View>
@@ -47,7 +51,7 @@ export function CustomItemGrid({ kind }: { kind: CustomKind }): ReactElement {
               : `The State, National and World plans let you draw a ${kind} once and pick it for any card.`
           }
         />
-      </>
+      </ScrollView>
     );
   }
   return (

@@ -14,7 +14,8 @@ type ItemPreviewProps = { item: CustomItem; title: string };
 
 export function ItemPreview({ item: { kind, id, name }, title }: ItemPreviewProps): ReactElement {
   const catalog = useCatalog();
-  const { isLandscape } = useWindowLayout();
+  const { isLandscape, isShort } = useWindowLayout();
+  const landscapeAspectRatio = isShort ? 4 : 2.5;
   const card = useMemo(
     () => createCard(getItemPreview(catalog, kind, id), catalog),
     [catalog, kind, id],
@@ -27,7 +28,7 @@ export function ItemPreview({ item: { kind, id, name }, title }: ItemPreviewProp
       <Panel>
         <CardDiagram
           drawing={card}
-          aspectRatio={isLandscape ? 2.5 : undefined}
+          aspectRatio={isLandscape ? landscapeAspectRatio : undefined}
           accessibilityLabel={`Preview of ${name}`}
         />
       </Panel>

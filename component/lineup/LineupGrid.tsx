@@ -5,10 +5,13 @@ import { ChipBar } from "@/component/ChipBar";
 import { LineupDiagram } from "@/component/lineup/LineupDiagram";
 import { ThumbnailTile } from "@/component/ThumbnailTile";
 import { TileGrid } from "@/component/TileGrid";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import type { CardRequest } from "@/src/types/card.types";
 
 export const CUSTOM_GROUP = "Custom";
 const ALL_GROUPS = "All";
+/** Keeps a whole tile, with its name, in view on a phone in landscape. */
+const SHORT_WINDOW_ASPECT_RATIO = 2.4;
 
 export type LineupOption = {
   key: string;
@@ -47,6 +50,7 @@ function listGroups(options: LineupOption[]): string[] {
 /** A single-choice grid of card previews, with a filter chip for each group. */
 export function LineupGrid({ options, noneOption, aspectRatio }: LineupGridProps): ReactElement {
   const [chosenGroup, setChosenGroup] = useState(ALL_GROUPS);
+  const { isShort } = useWindowLayout();
   const groups = listGroups(options);
   const activeGroup = groups.includes(chosenGroup) ? chosenGroup : ALL_GROUPS;
   const allOptions = noneOption?.onSelect
@@ -78,7 +82,10 @@ export function LineupGrid({ options, noneOption, aspectRatio }: LineupGridProps
             isSelected={option.isSelected}
             onPress={option.onSelect}
           >
-            <LineupDiagram request={option.preview} aspectRatio={aspectRatio} />
+            <LineupDiagram
+              request={option.preview}
+              aspectRatio={isShort ? SHORT_WINDOW_ASPECT_RATIO : aspectRatio}
+            />
           </ThumbnailTile>
         )}
       />

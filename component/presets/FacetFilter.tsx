@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Chip } from "@/component/Chip";
@@ -42,7 +42,8 @@ function FacetOptions({ facet, filters, onChange }: FacetFilterProps): ReactElem
 /** A chip that shows one filter's value, and opens a sheet to change it. */
 export function FacetFilter({ facet, filters, onChange }: FacetFilterProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const options = listFacetOptions(facet, useCatalog());
+  const catalog = useCatalog();
+  const options = useMemo(() => listFacetOptions(facet, catalog), [facet, catalog]);
   const selectedOption = options.find((option) => option.value === filters[facet]);
 
   function handleChange(value: string | undefined): void {

@@ -88,7 +88,7 @@ describe("creating", () => {
 });
 
 describe("deleting", () => {
-  it("frees a place under the limit", async () => {
+  it("enables New again at the limit", async () => {
     await renderApp({ path, plan, documents: buildCustoms("formation", 10) });
     await pressControl("Custom 1");
     await pressControl("Delete");
@@ -102,6 +102,15 @@ describe("deleting", () => {
     await pressControl("Delete");
     await pressControl("Undo");
     expect(await screen.findByRole("button", { name: "Rhino" })).toBeOnTheScreen();
+  });
+
+  it("is cancelled by Keep it", async () => {
+    await renderApp({ path, plan, documents: buildCustoms("formation", 12) });
+    await pressControl("Custom 1");
+    await pressControl("Delete");
+    await pressControl("Keep it");
+    await pressControl("Back");
+    expect(await screen.findByText("12 of 10")).toBeOnTheScreen();
   });
 
   it("asks first above the limit, where the server would refuse an Undo", async () => {

@@ -37,7 +37,7 @@ const START_TILES: Record<CardStart, { detail: string; preview: CardRequest }> =
 
 export function StartStep({ onChoose }: StepProps): ReactElement {
   const navigation = useNavigation();
-  const { isShort } = useWindowLayout();
+  const { isShort, isWide } = useWindowLayout();
   return (
     <ScrollContent>
       <View className="-m-1 flex-row flex-wrap">
@@ -48,7 +48,7 @@ export function StartStep({ onChoose }: StepProps): ReactElement {
               detail={START_TILES[start].detail}
               onPress={() => onChoose({ start })}
             >
-              <LineupDiagram request={START_TILES[start].preview} aspectRatio={1.4} />
+              <LineupDiagram request={START_TILES[start].preview} aspectRatio={isWide ? 2 : 1.4} />
             </ThumbnailTile>
           </View>
         ))}
