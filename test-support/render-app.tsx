@@ -1,4 +1,11 @@
-import { act, cleanupAsync, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
 import { getLinkingURL } from "expo-linking";
 
 import { App } from "@/app/App";
