@@ -7,8 +7,16 @@ import { IconButton } from "@/component/IconButton";
 import { COLORS } from "@/src/constants/theme.constants";
 
 const SURFACE_STYLES = {
-  header: { container: "bg-headerMuted/20", text: "text-paper", hint: "headerMuted" },
-  paper: { container: "border border-borderStrong bg-paper", text: "text-ink", hint: "muted" },
+  header: {
+    container: "bg-headerMuted/20",
+    text: "text-paper web:placeholder:text-headerMuted",
+    hint: "headerMuted",
+  },
+  paper: {
+    container: "border border-borderStrong bg-paper",
+    text: "text-ink web:placeholder:text-muted",
+    hint: "muted",
+  },
 } as const;
 
 const MAX_QUERY_LENGTH = 200;
