@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement } from "react";
 
 import { HistoryButtons, SaveButton, ToolButton } from "@/app/editor/bars/EditorButtons";
-import { RailButton } from "@/app/editor/bars/RailButton";
 import { CardPaper } from "@/app/editor/CardPaper";
 import {
   useApplyEdit,
@@ -21,6 +20,7 @@ import { SaveAsCustomSheets } from "@/app/editor/sheets/SaveAsCustomSheets";
 import { useCardStorage } from "@/app/editor/use-card-storage";
 import { useDraftAutosave } from "@/app/editor/use-draft-autosave";
 import { useEditorShortcuts } from "@/app/editor/use-editor-shortcuts";
+import { RailButton } from "@/component/rail/RailButton";
 import { EDITOR_TOOLS } from "@/src/constants/editor.constants";
 import { getCardInfo } from "@/src/domain/card/card-info";
 import { flipCard } from "@/src/domain/card/flip-card";

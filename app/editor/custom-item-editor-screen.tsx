@@ -3,7 +3,6 @@ import { useRef, useState, type ReactElement } from "react";
 
 import { CUSTOM_KINDS } from "@/app/custom-items/custom-item.util";
 import { HistoryButtons, SaveButton, ToolButton } from "@/app/editor/bars/EditorButtons";
-import { RailButton } from "@/app/editor/bars/RailButton";
 import { CardPaper } from "@/app/editor/CardPaper";
 import {
   EditorContext,
@@ -18,6 +17,7 @@ import { NewCustomSheet } from "@/app/editor/sheets/NewCustomSheet";
 import { useEditorShortcuts } from "@/app/editor/use-editor-shortcuts";
 import { useUpdateCustom } from "@/app/editor/use-update-custom";
 import { NotFoundView } from "@/component/NotFoundView";
+import { RailButton } from "@/component/rail/RailButton";
 import { EDITOR_TOOLS } from "@/src/constants/editor.constants";
 import { getCustomUsage, LIMIT_REACHED_MESSAGE } from "@/src/domain/customs/custom-limits";
 import { createCustomItemCard, type CustomItemRequest } from "@/src/domain/editor/custom-item-card";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { RailButton } from "@/app/editor/bars/RailButton";
 import { useEditorState } from "@/app/editor/EditorContext";
 import { useSelectedPlayer } from "@/app/editor/use-selected-item";
+import { RailButton } from "@/component/rail/RailButton";
 import { getToolMenu } from "@/src/domain/editor/assignment-menu";
 import { useEntitlement } from "@/src/hooks/use-entitlement";
 import type { EditorTool } from "@/src/types/editor.types";

@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 
 import { TITLE_BAR_HEIGHT } from "@/app/editor/bars/TitleBar";
-import { ToolIcon } from "@/app/editor/bars/ToolIcon";
 import { useSelectionActions, type SelectionAction } from "@/app/editor/bars/use-selection-actions";
 import { useOpenMenu } from "@/app/editor/menu/ToolMenu";
 import { AppText } from "@/component/AppText";
+import { ToolIcon } from "@/component/rail/ToolIcon";
 
 function ActionButton({ label, icon, isIconOnly, onPress }: SelectionAction): ReactElement {
   return (

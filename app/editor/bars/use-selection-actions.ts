@@ -1,4 +1,3 @@
-import type { ToolIconName } from "@/app/editor/bars/ToolIcon";
 import {
   useApplyEdit,
   useEditorState,
@@ -10,6 +9,7 @@ import {
   useSelectedPlayer,
   useSelectedZone,
 } from "@/app/editor/use-selected-item";
+import type { ToolIconName } from "@/component/rail/ToolIcon";
 import {
   addLinePoint,
   MIN_LINE_POINT_COUNT,

@@ -107,5 +107,5 @@ export function cleanStroke(stroke: Point[], start: Point, tolerance: number): L
   const samples = resampleStroke(stroke.map(clampToField), tolerance);
   if (samples.length <= MIN_SAMPLE_COUNT) return [];
   const points = traceSamples(samples, start, tolerance);
-  return points.length > MAX_LINE_POINTS ? cleanStroke(stroke, start, tolerance * 1.25) : points;
+  return points.length > MAX_LINE_POINTS ? cleanStroke(stroke, start, tolerance * 1.5) : points;
 }

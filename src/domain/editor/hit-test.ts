@@ -1,8 +1,8 @@
 import { LINE_HIT_DISTANCE, PLAYER_HIT_RADIUS } from "@/src/constants/editor.constants";
 import { MARKER_RADIUS } from "@/src/constants/field.constants";
+import { getZoneCorner } from "@/src/domain/card/edit-zone";
 import { getDistance } from "@/src/domain/geometry/geometry.util";
 import { getDistanceToSegment } from "@/src/domain/plays/path-obstacles";
-import { getZoneCorner } from "@/src/domain/card/edit-zone";
 import { sampleLine } from "@/src/domain/scene/line-curve";
 import type { CardDrawing, Point } from "@/src/types/card.types";
 import type { ActionLine, Team, Zone } from "@/src/types/document.types";

@@ -1,5 +1,5 @@
-import { flipCard } from "@/src/domain/card/flip-card";
 import { removePlayer } from "@/src/domain/card/edit-player";
+import { flipCard } from "@/src/domain/card/flip-card";
 import { setMenuLine } from "@/src/domain/plays/menu-lines";
 import { createEditorStore, hasUnsavedChanges } from "@/src/stores/editor.store";
 import { createLineupCard } from "@/test-support/editor-cards";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 
-import { ToolIcon, type ToolIconName } from "@/app/editor/bars/ToolIcon";
 import { AppText } from "@/component/AppText";
+import { ToolIcon, type ToolIconName } from "@/component/rail/ToolIcon";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 const VARIANT_STYLES = {
