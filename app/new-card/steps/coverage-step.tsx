@@ -7,7 +7,6 @@ export function CoverageStep({ request, onChoose, onSkip }: StepProps): ReactEle
   return (
     <CoverageGrid
       request={request}
-
       onSelect={(coverageId) => onChoose({ coverageId })}
       onSelectNone={onSkip}
     />
