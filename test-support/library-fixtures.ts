@@ -1,9 +1,13 @@
 import type { Playbook, ScriptRow } from "@/src/types/document.types";
+import { FAKE_START_TIME } from "@/test-support/fakes/fake-clock";
 import { buildCard, buildScript, completeDocument } from "@/test-support/fakes/sample-documents";
 
-/** Cards whose id is their name in lower case. */
+/** Cards whose id is their name in lower case, the first being the most recently updated. */
 export function buildNamedCards(...names: string[]) {
-  return names.map((name) => buildCard({ id: name.toLowerCase(), name }));
+  return names.map((name, index) => {
+    const updatedAt = new Date(Date.parse(FAKE_START_TIME) - index).toISOString();
+    return buildCard({ id: name.toLowerCase(), name, updatedAt });
+  });
 }
 
 /** Rows with the ids "row-1", "row-2"… */

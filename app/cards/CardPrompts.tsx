@@ -58,7 +58,7 @@ export function CardPrompts({ actions, onAdded }: CardPromptsProps): ReactElemen
 function DeleteCardsDialog({ actions }: { actions: CardActions }): ReactElement {
   const { prompt, closePrompt, deleteCards } = actions;
   const { cards = [], collections = [] } = prompt?.type === "delete" ? prompt : {};
-  const unlistedCount = collections.length - MAX_LISTED_COLLECTIONS;
+  const otherNames = collections.slice(MAX_LISTED_COLLECTIONS).map(({ name }) => name);
 
   function handleDelete(): void {
     closePrompt();
@@ -91,8 +91,12 @@ function DeleteCardsDialog({ actions }: { actions: CardActions }): ReactElement 
             subtitle={COLLECTION_LABELS[kind].title}
           />
         ))}
-        {unlistedCount > 0 && (
-          <ListRow icon="ellipsis-horizontal" title={formatCount(unlistedCount, "other")} />
+        {otherNames.length > 0 && (
+          <ListRow
+            icon="ellipsis-horizontal"
+            title={formatCount(otherNames.length, "other")}
+            subtitle={otherNames.join(", ")}
+          />
         )}
       </ListSection>
     </Dialog>

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { AppText } from "@/component/AppText";
 import { EmptyState } from "@/component/EmptyState";
 import { ErrorState } from "@/component/ErrorState";
 import { Header } from "@/component/Header";
-import { IconButton } from "@/component/IconButton";
 import { COLLECTION_LABELS } from "@/component/library/collection-labels";
 import { PanelList } from "@/component/library/PanelList";
 import { RowThumbnail } from "@/component/library/RowThumbnail";
@@ -66,12 +66,16 @@ function DeletedList({ kind }: { kind: DeletedKind }): ReactElement {
         icon={kind === "card" ? undefined : COLLECTION_LABELS[kind].icon}
         leading={kind === "card" && <RowThumbnail cardId={document.id} />}
         trailing={
-          <IconButton
-            icon="arrow-undo-outline"
-            color="primary"
-            label={`Restore ${document.name}`}
+          <Pressable
+            role="button"
+            aria-label={`Restore ${document.name}`}
             onPress={() => restoreDocument(document)}
-          />
+            className="min-h-11 justify-center px-1 hover:opacity-80 active:opacity-60"
+          >
+            <AppText variant="labelSmall" tone="primary">
+              Restore
+            </AppText>
+          </Pressable>
         }
       />
     );

@@ -12,7 +12,7 @@ import type { PlaybookEntry } from "@/src/domain/playbooks/playbook-entries";
 import type { CardSummary } from "@/src/types/storage.types";
 import { formatCount } from "@/src/utils/format.util";
 
-export const PLAYBOOK_ROW_HEIGHT = 76;
+export const PLAYBOOK_ROW_HEIGHT = 80;
 
 type PlaybookEntryContentProps = {
   entry: PlaybookEntry;

@@ -14,6 +14,7 @@ import { NameSheet } from "@/component/modal/NameSheet";
 import { Screen } from "@/component/Screen";
 import { StickyFooter } from "@/component/StickyFooter";
 import { useServices } from "@/src/context/ServicesContext";
+import { moveItem } from "@/src/domain/library/list-order";
 import { DEFAULT_SECTION_TITLE, type SectionReference } from "@/src/domain/playbooks/edit-playbook";
 import {
   getEntryPosition,
@@ -60,11 +61,16 @@ function PlaybookDetail({ playbook }: { playbook: Playbook }): ReactElement {
     return actions.addSection(title);
   }
 
-  async function moveEntry(reorderedEntries: PlaybookEntry[], index: number): Promise<boolean> {
-    const entry = reorderedEntries[index];
-    const destination = getEntryPosition(reorderedEntries, index);
-    if (!entry?.card || !destination) return false;
-    return actions.moveCard(entry.section.id, entry.card.id, destination);
+  async function moveEntry(
+    shownEntries: readonly PlaybookEntry[],
+    fromIndex: number,
+    toIndex: number,
+  ): Promise<boolean> {
+    const card = shownEntries[fromIndex]?.card;
+    const source = getEntryPosition(shownEntries, fromIndex);
+    const destination = getEntryPosition(moveItem(shownEntries, fromIndex, toIndex), toIndex);
+    if (!card || !source || !destination) return false;
+    return actions.moveCard(source.sectionId, card.id, destination);
   }
 
   const sectionCount = playbook.sections.length;

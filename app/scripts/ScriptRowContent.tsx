@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
+import { clamp } from "react-native-reanimated";
 
 import { AppText } from "@/component/AppText";
 import { RowThumbnail } from "@/component/library/RowThumbnail";
@@ -8,10 +9,11 @@ import { HASH_LABELS } from "@/src/domain/scripts/hash-labels";
 import type { VisibleRow } from "@/src/domain/scripts/visible-rows";
 import type { CardSummary } from "@/src/types/storage.types";
 
-export const SCRIPT_ROW_HEIGHT = 88;
-/** The thumbnail takes this share of a phone's width, which leaves room for both pills. */
-const THUMBNAIL_WIDTH_SHARE = 0.24;
-const MAX_THUMBNAIL_WIDTH = 112;
+export const SCRIPT_ROW_HEIGHT = 100;
+/** The width of everything in a row but its thumbnail, with both pills uncut. */
+const RESERVED_WIDTH = 284;
+const MIN_THUMBNAIL_WIDTH = 72;
+const MAX_THUMBNAIL_WIDTH = 128;
 
 export type ScriptRowSummary = VisibleRow<CardSummary>;
 
@@ -25,9 +27,10 @@ export const ScriptRowContent = memo(function ScriptRowContent(props: ScriptRowC
   const { row, sequenceNumber, onPress } = props;
   const { card, hash, situation, ownCall, notes } = row;
   const { width, fontScale } = useWindowDimensions();
-  const thumbnailWidth = Math.min(
+  const thumbnailWidth = clamp(
+    width - RESERVED_WIDTH * fontScale,
+    MIN_THUMBNAIL_WIDTH,
     MAX_THUMBNAIL_WIDTH,
-    (width * THUMBNAIL_WIDTH_SHARE) / Math.max(1, fontScale),
   );
   const details = [HASH_LABELS[hash], situation, ownCall && `Our call ${ownCall}`, notes];
   return (
@@ -42,8 +45,8 @@ export const ScriptRowContent = memo(function ScriptRowContent(props: ScriptRowC
         {sequenceNumber}
       </AppText>
       <RowThumbnail cardId={card.id} hash={hash} width={thumbnailWidth} />
-      <View className="flex-1 gap-1 pl-2.5">
-        <AppText variant="labelSmall" numberOfLines={1}>
+      <View className="flex-1 gap-[3px] pl-2.5">
+        <AppText variant="labelSmall" numberOfLines={2}>
           {card.name}
         </AppText>
         <View className="flex-row gap-1">

@@ -38,12 +38,14 @@ const COMMON_SITUATIONS = [
 type ScriptRowFieldsProps = {
   cardId: string;
   control: Control<RowDetails>;
+  isReadOnly: boolean;
   onOpenCard: () => void;
 };
 
 export function ScriptRowFields({
   cardId,
   control,
+  isReadOnly,
   onOpenCard,
 }: ScriptRowFieldsProps): ReactElement {
   const hash = useController({ control, name: "hash" }).field;
@@ -71,6 +73,7 @@ export function ScriptRowFields({
           name="situation"
           label="Down and distance"
           placeholder="Type it, or pick one below"
+          readOnly={isReadOnly}
           maxLength={MAX_SITUATION_LENGTH}
           autoCorrect={false}
         />
@@ -87,6 +90,7 @@ export function ScriptRowFields({
         name="ownCall"
         label="Our call"
         placeholder="What your unit runs against this card"
+        readOnly={isReadOnly}
         maxLength={MAX_OWN_CALL_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
@@ -95,6 +99,7 @@ export function ScriptRowFields({
         control={control}
         name="notes"
         label="Notes"
+        readOnly={isReadOnly}
         maxLength={MAX_ROW_NOTES_LENGTH}
         multiline
       />

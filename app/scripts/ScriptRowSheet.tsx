@@ -15,6 +15,7 @@ import {
   rowDetailsSchema,
 } from "@/src/domain/scripts/row-details";
 import { useEditGuard } from "@/src/hooks/use-edit-guard";
+import { useEntitlement } from "@/src/hooks/use-entitlement";
 import { getSaveErrorMessage } from "@/src/hooks/use-save-change";
 
 type ScriptRowSheetProps = {
@@ -29,6 +30,7 @@ type ScriptRowSheetProps = {
 export function ScriptRowSheet(props: ScriptRowSheetProps): ReactElement {
   const { isVisible, row, actions, onClose, onHidden } = props;
   const guardEdit = useEditGuard();
+  const { canEdit } = useEntitlement();
   const initialDetails = getRowDetails(row);
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(rowDetailsSchema),
@@ -83,10 +85,14 @@ export function ScriptRowSheet(props: ScriptRowSheetProps): ReactElement {
       onClose={onClose}
       onHidden={handleHidden}
     >
+      {!canEdit && (
+        <Banner tone="warning" icon="lock-closed-outline" message="Changes need an active plan." />
+      )}
       {errorMessage !== undefined && <Banner tone="danger" message={errorMessage} />}
       <ScriptRowFields
         cardId={row.cardId}
         control={control}
+        isReadOnly={!canEdit}
         onOpenCard={() => saveAndClose(actions.openCard)}
       />
     </Sheet>

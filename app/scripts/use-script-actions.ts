@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useServices } from "@/src/context/ServicesContext";
+import { moveItem } from "@/src/domain/library/list-order";
 import {
   appendRows,
   insertRow,
@@ -20,7 +21,7 @@ export type ScriptActions = {
   addCards: (cardIds: string[]) => Promise<void>;
   removeCards: (cardIds: string[]) => Promise<void>;
   updateDetails: (rowId: string, details: Partial<RowDetails>) => Promise<void>;
-  move: (reorderedRows: ScriptRow[], index: number) => Promise<boolean>;
+  move: (rows: readonly ScriptRow[], fromIndex: number, toIndex: number) => Promise<boolean>;
   repeat: (row: ScriptRow) => void;
   remove: (row: ScriptRow) => void;
   openCard: (row: ScriptRow) => void;
@@ -38,8 +39,8 @@ export function useScriptActions(scriptId: string): ScriptActions {
     return store.updateDocument("script", scriptId, update);
   }
 
-  function move(reorderedRows: ScriptRow[], index: number): Promise<boolean> {
-    const [row, nextRow] = reorderedRows.slice(index);
+  function move(rows: readonly ScriptRow[], fromIndex: number, toIndex: number): Promise<boolean> {
+    const [row, nextRow] = moveItem(rows, fromIndex, toIndex).slice(toIndex);
     return saveChange(() =>
       updateScript((script) => (row ? moveRow(script, row.id, nextRow?.id) : script)),
     );

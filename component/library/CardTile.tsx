@@ -3,7 +3,7 @@ import { Pressable, View } from "react-native";
 
 import { AppText } from "@/component/AppText";
 import { Icon } from "@/component/Icon";
-import { CardThumbnail } from "@/component/library/CardThumbnail";
+import { CardThumbnail, THUMBNAIL_ASPECT_RATIO } from "@/component/library/CardThumbnail";
 import { NeedsDrawingPill } from "@/component/library/NeedsDrawingPill";
 import { SidePill } from "@/component/SidePill";
 import { ThumbnailTile } from "@/component/ThumbnailTile";
@@ -25,45 +25,52 @@ type CardTileProps = {
 export function CardTile(props: CardTileProps): ReactElement {
   const { card, now, onPress, onLongPress, onOpenMenu, isSelected } = props;
   return (
-    <ThumbnailTile
-      title={card.name}
-      role={isSelected === undefined ? "button" : "checkbox"}
-      isSelected={isSelected}
-      onPress={onPress}
-      onLongPress={onLongPress}
-      cornerAction={
-        onOpenMenu && <MenuButton label={`Actions for ${card.name}`} onPress={onOpenMenu} />
-      }
-      detail={
-        <View className="flex-row flex-wrap items-center justify-between gap-1">
-          <SidePill side={card.side} />
-          <AppText variant="caption" tone={isSelected ? "secondary" : "muted"}>
-            {capitalizeText(formatRelativeTime(card.updatedAt, now))}
-          </AppText>
-        </View>
-      }
-    >
-      <CardThumbnail cardId={card.id} />
-      {card.needsDrawing && (
-        <View className="absolute left-1.5 right-9 top-2 flex-row">
-          <NeedsDrawingPill />
-        </View>
-      )}
-    </ThumbnailTile>
+    <View className="grow">
+      <ThumbnailTile
+        title={card.name}
+        role={isSelected === undefined ? "button" : "checkbox"}
+        isSelected={isSelected}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        detail={
+          <View className="flex-row flex-wrap items-center justify-between gap-1">
+            <SidePill side={card.side} />
+            <AppText variant="caption" tone={isSelected ? "secondary" : "muted"}>
+              {capitalizeText(formatRelativeTime(card.updatedAt, now))}
+            </AppText>
+          </View>
+        }
+      >
+        <CardThumbnail cardId={card.id} />
+        {card.needsDrawing && (
+          <View className="absolute left-1.5 right-9 top-2 flex-row">
+            <NeedsDrawingPill />
+          </View>
+        )}
+      </ThumbnailTile>
+      {onOpenMenu && <MenuButton label={`Actions for ${card.name}`} onPress={onOpenMenu} />}
+    </View>
   );
 }
 
+/** Sits in the picture's bottom corner, beside the backfield, where it rarely covers a line. */
 function MenuButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={() => onPress()}
-      className="h-11 w-11 items-end p-1.5 hover:opacity-80 active:opacity-50"
+    <View
+      pointerEvents="box-none"
+      className="absolute top-0 w-full items-end justify-end"
+      style={{ aspectRatio: THUMBNAIL_ASPECT_RATIO }}
     >
-      <View className="h-6 w-6 items-center justify-center rounded-full bg-control/90">
-        <Icon name="ellipsis-horizontal" size={15} color="secondary" />
-      </View>
-    </Pressable>
+      <Pressable
+        role="button"
+        aria-label={label}
+        onPress={() => onPress()}
+        className="h-11 w-11 items-end justify-end pb-0.5 pr-1.5 hover:opacity-80 active:opacity-50"
+      >
+        <View className="h-4 w-7 items-center justify-center rounded-full bg-control/90">
+          <Icon name="ellipsis-horizontal" size={15} color="secondary" />
+        </View>
+      </Pressable>
+    </View>
   );
 }

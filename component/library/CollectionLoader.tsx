@@ -7,7 +7,8 @@ import { COLLECTION_LABELS } from "@/component/library/collection-labels";
 import { NotFoundView } from "@/component/NotFoundView";
 import { Screen } from "@/component/Screen";
 import { Skeleton } from "@/component/Skeleton";
-import type { CollectionKind } from "@/src/domain/library/collections";
+import { getCollectionCardIds, type CollectionKind } from "@/src/domain/library/collections";
+import { useCardSummariesById } from "@/src/hooks/use-card-summaries-by-id";
 import { useCardSummaries, useDocument } from "@/src/hooks/use-documents";
 import { useIsFirstSyncLoading } from "@/src/hooks/use-first-sync";
 import type { DocumentOfKind } from "@/src/types/document.types";
@@ -18,7 +19,7 @@ type CollectionLoaderProps<Kind extends CollectionKind> = {
   children: (collection: DocumentOfKind<Kind>) => ReactElement;
 };
 
-/** Shows the loading, error or not-found screen until the document and the card summaries exist. */
+/** Shows the loading, error or not-found screen until the document and its cards are here. */
 export function CollectionLoader<Kind extends CollectionKind>({
   kind,
   id,
@@ -28,8 +29,14 @@ export function CollectionLoader<Kind extends CollectionKind>({
   const collection = useDocument(kind, id);
   const summaries = useCardSummaries();
   const isFirstSyncLoading = useIsFirstSyncLoading();
+  const cardsById = useCardSummariesById();
 
-  if (collection.data && summaries.data) return children(collection.data);
+  if (collection.data && summaries.data) {
+    const isMissingCards = getCollectionCardIds(collection.data).some(
+      (cardId) => !cardsById.has(cardId),
+    );
+    if (!isMissingCards || !isFirstSyncLoading) return children(collection.data);
+  }
   if (collection.data === null && !isFirstSyncLoading) return <NotFoundView subject={kind} />;
   const failedQuery = [collection, summaries].find((query) => query.isError);
   return (

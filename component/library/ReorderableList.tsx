@@ -27,8 +27,8 @@ type ReorderableListProps<Item> = {
   renderItem: (item: Item, index: number) => ReactElement;
   /** The height of every row at the default font size. */
   baseRowHeight: number;
-  /** Saves the new order, in which the moved item is at `index`. Resolves false if it did not. */
-  onMove: (reorderedItems: Item[], index: number) => Promise<boolean>;
+  /** Saves a move within `shownItems`, the order on screen before it. Resolves false if it did not. */
+  onMove: (shownItems: readonly Item[], fromIndex: number, toIndex: number) => Promise<boolean>;
   ref?: Ref<ReorderableListHandle>;
 };
 
@@ -80,9 +80,8 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactE
   });
 
   async function moveRow(fromIndex: number, toIndex: number): Promise<void> {
-    const reorderedItems = moveItem(items, fromIndex, toIndex);
-    setPendingOrder({ source: props.items, items: reorderedItems });
-    if (await onMove(reorderedItems, toIndex)) {
+    setPendingOrder({ source: props.items, items: moveItem(items, fromIndex, toIndex) });
+    if (await onMove(items, fromIndex, toIndex)) {
       AccessibilityInfo.announceForAccessibility(toIndex < fromIndex ? "Moved up" : "Moved down");
     } else {
       setPendingOrder(undefined);

@@ -14,7 +14,7 @@ export function listPlaybookEntries(sections: readonly PlaybookSectionSummary[])
   ]);
 }
 
-/** Returns where the card that was moved to `index` now is: under the nearest heading above it. */
+/** Returns the position of the card at `index`. Its section is that of the nearest heading above. */
 export function getEntryPosition(
   entries: readonly PlaybookEntry[],
   index: number,
