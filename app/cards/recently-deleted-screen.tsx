@@ -18,7 +18,9 @@ import { useDeletedDocuments, useDocumentStore } from "@/src/hooks/use-documents
 import { useUndoableChange } from "@/src/hooks/use-save-change";
 import type { RootScreenProps } from "@/src/types/navigation.types";
 import type { DocumentReference } from "@/src/types/storage.types";
-import { formatRelativeTime } from "@/src/utils/format.util";
+import { capitalizeText, formatRelativeTime } from "@/src/utils/format.util";
+
+const THUMBNAIL_WIDTH = 68;
 
 const KIND_OPTIONS = [
   { value: "card", label: "Cards" },
@@ -62,9 +64,9 @@ function DeletedList({ kind }: { kind: DeletedKind }): ReactElement {
     return (
       <ListRow
         title={document.name ?? ""}
-        subtitle={`Deleted ${formatRelativeTime(document.updatedAt, now)}`}
+        subtitle={capitalizeText(formatRelativeTime(document.updatedAt, now))}
         icon={kind === "card" ? undefined : COLLECTION_LABELS[kind].icon}
-        leading={kind === "card" && <RowThumbnail cardId={document.id} />}
+        leading={kind === "card" && <RowThumbnail cardId={document.id} width={THUMBNAIL_WIDTH} />}
         trailing={
           <Pressable
             role="button"

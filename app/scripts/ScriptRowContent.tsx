@@ -19,6 +19,7 @@ export type ScriptRowSummary = VisibleRow<CardSummary>;
 
 type ScriptRowContentProps = {
   row: ScriptRowSummary;
+  /** Ahead of `row.seq` while a move is being saved. */
   sequenceNumber: number;
   onPress: (row: ScriptRowSummary) => void;
 };
@@ -38,7 +39,7 @@ export const ScriptRowContent = memo(function ScriptRowContent(props: ScriptRowC
       role="button"
       aria-label={`Play ${sequenceNumber}: ${card.name}`}
       accessibilityHint={details.filter(Boolean).join(", ")}
-      onPress={() => onPress(row)}
+      onPress={() => onPress({ ...row, seq: sequenceNumber })}
       className="flex-1 flex-row items-center hover:bg-background active:bg-primaryTint"
     >
       <AppText variant="cardTitle" tone="primary" className="min-w-9 px-0.5 text-center">

@@ -76,7 +76,7 @@ function ScriptDetail({ script }: { script: PlayScript }): ReactElement {
           items={rows}
           baseRowHeight={SCRIPT_ROW_HEIGHT}
           getKey={(row) => row.id}
-          getName={(row) => `play ${row.seq}: ${row.card.name}`}
+          getName={(row, index) => `play ${index + 1}: ${row.card.name}`}
           renderItem={(row, index) => (
             <ScriptRowContent row={row} sequenceNumber={index + 1} onPress={openRow} />
           )}

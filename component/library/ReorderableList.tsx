@@ -23,7 +23,7 @@ type ReorderableListProps<Item> = {
   items: readonly Item[];
   getKey: (item: Item) => string;
   /** Names a movable item. An item without a name, such as a heading, has no handle. */
-  getName: (item: Item) => string | undefined;
+  getName: (item: Item, index: number) => string | undefined;
   renderItem: (item: Item, index: number) => ReactElement;
   /** The height of every row at the default font size. */
   baseRowHeight: number;
@@ -49,7 +49,7 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactE
     lift?.items ?? (pendingOrder?.source === props.items ? pendingOrder.items : props.items);
   const { fontScale } = useWindowDimensions();
   const rowHeight = Math.round(baseRowHeight * clamp(fontScale, 1, MAX_FONT_SCALE));
-  const startsWithHeading = items[0] !== undefined && getName(items[0]) === undefined;
+  const startsWithHeading = items[0] !== undefined && getName(items[0], 0) === undefined;
   const bounds = { rowHeight, minIndex: startsWithHeading ? 1 : 0, maxIndex: items.length - 1 };
   const drag = useRowDrag(bounds);
 
@@ -105,7 +105,7 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactE
   }
 
   function renderHandle(item: Item, index: number): ReactElement | null {
-    const name = getName(item);
+    const name = getName(item, index);
     if (name === undefined) return null;
     const moveActions = getRowMoveActions(index);
     return (
@@ -150,7 +150,7 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactE
           </ShiftingRow>
         )}
         // Recycling a handle as a heading would unmount it and end its gesture.
-        getItemType={(item) => (getName(item) === undefined ? "heading" : "row")}
+        getItemType={(item, index) => (getName(item, index) === undefined ? "heading" : "row")}
         onScroll={({ nativeEvent }) => drag.scrollOffset.set(nativeEvent.contentOffset.y)}
         onContentSizeChange={revealPendingRow}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -163,7 +163,7 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactE
       )}
       <ActionSheet
         isVisible={menuItem !== undefined}
-        title={`Move ${menuItem === undefined ? "" : getName(menuItem)}`}
+        title={`Move ${menuItem === undefined ? "" : getName(menuItem, menuIndex)}`}
         actions={getRowMoveActions(menuIndex)}
         onClose={() => setMenuKey(undefined)}
       />

@@ -81,7 +81,7 @@ describe("reordering", () => {
     const services = await renderApp({ path, documents });
     await findPlays();
     fireMoveAction("Move play 3: Mesh", "Move to top");
-    fireMoveAction("Move play 1: Power", "Move to bottom");
+    fireMoveAction("Move play 2: Power", "Move to bottom");
     await flushUpdates();
     expect(listStoredCardIds(services)).toEqual(["mesh", "flood", "power"]);
   });
