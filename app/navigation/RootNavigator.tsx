@@ -7,6 +7,7 @@ import { CustomItemsScreen } from "@/app/custom-items/custom-items-screen";
 import { CustomItemEditorScreen } from "@/app/editor/custom-item-editor-screen";
 import { EditorScreen } from "@/app/editor/editor-screen";
 import { ImportScreen } from "@/app/import/import-screen";
+import { renderScreenFrame, STACK_PRESENTATION } from "@/app/navigation/covered-screens";
 import { NotFoundScreen } from "@/app/navigation/not-found-screen";
 import { TabNavigator } from "@/app/navigation/TabNavigator";
 import { NewCardScreen } from "@/app/new-card/new-card-screen";
@@ -25,7 +26,10 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenLayout={renderScreenFrame}
+      screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Paywall" component={PaywallScreen} options={{ title: "Plans" }} />
       <Stack.Screen name="NewCard" component={NewCardScreen} options={{ title: "New Card" }} />

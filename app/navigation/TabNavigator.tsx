@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
 import { CardsScreen } from "@/app/cards/cards-screen";
+import { DETACHES_INACTIVE_TABS, renderScreenFrame } from "@/app/navigation/covered-screens";
 import { TabBar } from "@/app/navigation/TabBar";
 import { PlaybooksScreen } from "@/app/playbooks/playbooks-screen";
 import { ScriptsScreen } from "@/app/scripts/scripts-screen";
@@ -17,6 +18,8 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
       backBehavior="history"
+      screenLayout={renderScreenFrame}
+      detachInactiveScreens={DETACHES_INACTIVE_TABS}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? "left" : "bottom" }}
     >
       <Tab.Screen name="Cards" component={CardsScreen} />
