@@ -3,16 +3,15 @@ import { useCallback, useMemo, useRef, useState, type ReactElement } from "react
 import { PLAYBOOK_ROW_HEIGHT, PlaybookEntryContent } from "@/app/playbooks/PlaybookEntryContent";
 import { PlaybookEntryMenu } from "@/app/playbooks/PlaybookEntryMenu";
 import { usePlaybookActions } from "@/app/playbooks/use-playbook-actions";
-import { Button } from "@/component/Button";
 import { EmptyState } from "@/component/EmptyState";
 import { AddCardsSheet } from "@/component/library/AddCardsSheet";
+import { CollectionFooter } from "@/component/library/CollectionFooter";
 import { CollectionHeader } from "@/component/library/CollectionHeader";
 import { CollectionLoader } from "@/component/library/CollectionLoader";
 import { DeletedCardsNotice } from "@/component/library/DeletedCardsNotice";
 import { ReorderableList, type ReorderableListHandle } from "@/component/library/ReorderableList";
 import { NameSheet } from "@/component/modal/NameSheet";
 import { Screen } from "@/component/Screen";
-import { StickyFooter } from "@/component/StickyFooter";
 import { useServices } from "@/src/context/ServicesContext";
 import { moveItem } from "@/src/domain/library/list-order";
 import { DEFAULT_SECTION_TITLE, type SectionReference } from "@/src/domain/playbooks/edit-playbook";
@@ -74,20 +73,18 @@ function PlaybookDetail({ playbook }: { playbook: Playbook }): ReactElement {
   }
 
   const sectionCount = playbook.sections.length;
-  const subtitle = `${formatCount(entries.length - sectionCount, "card")} · ${formatCount(sectionCount, "section")}`;
+  const cardCount = entries.length - sectionCount;
+  const subtitle = `${formatCount(cardCount, "card")} · ${formatCount(sectionCount, "section")}`;
   return (
     <Screen
       header={<CollectionHeader collection={playbook} subtitle={subtitle} />}
       footer={
-        <StickyFooter>
-          <Button
-            variant="secondary"
-            icon="add"
-            label="Add section"
-            onPress={() => guardEdit(() => setIsAddingSection(true))}
-            className="flex-1"
-          />
-        </StickyFooter>
+        <CollectionFooter
+          collection={playbook}
+          hasCards={cardCount > 0}
+          addLabel="Add section"
+          onAdd={() => setIsAddingSection(true)}
+        />
       }
     >
       <DeletedCardsNotice collection={playbook} onRemove={actions.removeCards} />

@@ -7,18 +7,16 @@ import {
 } from "@/app/scripts/ScriptRowContent";
 import { ScriptRowSheet } from "@/app/scripts/ScriptRowSheet";
 import { useScriptActions } from "@/app/scripts/use-script-actions";
-import { Button } from "@/component/Button";
 import { EmptyState } from "@/component/EmptyState";
 import { AddCardsSheet } from "@/component/library/AddCardsSheet";
+import { CollectionFooter } from "@/component/library/CollectionFooter";
 import { CollectionHeader } from "@/component/library/CollectionHeader";
 import { CollectionLoader } from "@/component/library/CollectionLoader";
 import { DeletedCardsNotice } from "@/component/library/DeletedCardsNotice";
 import { ReorderableList, type ReorderableListHandle } from "@/component/library/ReorderableList";
 import { Screen } from "@/component/Screen";
-import { StickyFooter } from "@/component/StickyFooter";
 import { getVisibleRows } from "@/src/domain/scripts/visible-rows";
 import { useCardSummariesById } from "@/src/hooks/use-card-summaries-by-id";
-import { useEditGuard } from "@/src/hooks/use-edit-guard";
 import type { PlayScript } from "@/src/types/document.types";
 import type { RootScreenProps } from "@/src/types/navigation.types";
 import { formatCount } from "@/src/utils/format.util";
@@ -32,7 +30,6 @@ export function ScriptScreen({ route }: RootScreenProps<"Script">): ReactElement
 }
 
 function ScriptDetail({ script }: { script: PlayScript }): ReactElement {
-  const guardEdit = useEditGuard();
   const actions = useScriptActions(script.id);
   const cardsById = useCardSummariesById();
   const rows = useMemo(() => getVisibleRows(script, cardsById), [script, cardsById]);
@@ -53,14 +50,12 @@ function ScriptDetail({ script }: { script: PlayScript }): ReactElement {
     <Screen
       header={<CollectionHeader collection={script} subtitle={formatCount(rows.length, "play")} />}
       footer={
-        <StickyFooter>
-          <Button
-            icon="add"
-            label="Add cards"
-            onPress={() => guardEdit(() => setIsAdding(true))}
-            className="flex-1"
-          />
-        </StickyFooter>
+        <CollectionFooter
+          collection={script}
+          hasCards={rows.length > 0}
+          addLabel="Add cards"
+          onAdd={() => setIsAdding(true)}
+        />
       }
     >
       <DeletedCardsNotice collection={script} onRemove={actions.removeCards} />

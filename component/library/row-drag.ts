@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import {
   clamp,
@@ -38,38 +37,20 @@ export type RowDrag = {
 };
 
 export function useRowDrag({ rowHeight, minIndex, maxIndex }: ListBounds): RowDrag {
-  const gestureTag = useSharedValue(NO_GESTURE);
-  const fromIndex = useSharedValue(0);
-  const startTop = useSharedValue(0);
   const rowTop = useSharedValue(0);
-  const scrollIntensity = useSharedValue(0);
   const scrollOffset = useSharedValue(0);
-  const viewportHeight = useSharedValue(0);
-  const toIndex = useDerivedValue(() =>
-    getDropIndex(rowTop.get() + scrollOffset.get(), rowHeight, minIndex, maxIndex),
-  );
-  return useMemo(
-    () => ({
-      gestureTag,
-      fromIndex,
-      toIndex,
-      startTop,
-      rowTop,
-      scrollIntensity,
-      scrollOffset,
-      viewportHeight,
-    }),
-    [
-      gestureTag,
-      fromIndex,
-      toIndex,
-      startTop,
-      rowTop,
-      scrollIntensity,
-      scrollOffset,
-      viewportHeight,
-    ],
-  );
+  return {
+    rowTop,
+    scrollOffset,
+    gestureTag: useSharedValue(NO_GESTURE),
+    fromIndex: useSharedValue(0),
+    startTop: useSharedValue(0),
+    scrollIntensity: useSharedValue(0),
+    viewportHeight: useSharedValue(0),
+    toIndex: useDerivedValue(() =>
+      getDropIndex(rowTop.get() + scrollOffset.get(), rowHeight, minIndex, maxIndex),
+    ),
+  };
 }
 
 export type DragCallbacks = {
