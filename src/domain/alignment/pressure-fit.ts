@@ -23,23 +23,34 @@ function isCallPlayable(formation: FormationAnalysis, { defender, path }: Pressu
 }
 
 /**
- * Whether `front` has a player within reach of every call of `pressure`. The answer depends on
- * the strengths of `offense`, which defaults to a standard pro formation.
+ * The `pressures` for which `front` has a player within reach of every call. The answer depends
+ * on the strengths of `offense`, which defaults to a standard pro formation.
  */
-export function canRunPressure(
-  pressure: Pressure,
+export function listPlayablePressures(
+  pressures: readonly Pressure[],
   front: Front,
   offense: readonly PlayerSlot[] = [],
   formationId?: string,
-): boolean {
+): Pressure[] {
   const formation = analyzeOpponent(offense);
   const { defenders, isGoalLine } = alignFront(formation, front, formationId);
   const safety = findUnit(defenders, "strongSafety");
-  const needsSafety = pressure.blitzers.safety ?? pressure.blitzers.weakCorner;
-  if (isGoalLine || (needsSafety && !(safety && isDefensiveBack(safety)))) return false;
-  const calls = listPressureCalls(formation, defenders, pressure);
-  return (
-    calls.length === pressure.rushers.length + Object.keys(pressure.blitzers).length &&
-    calls.every((call) => isCallPlayable(formation, call))
-  );
+  return pressures.filter((pressure) => {
+    const needsSafety = pressure.blitzers.safety ?? pressure.blitzers.weakCorner;
+    if (isGoalLine || (needsSafety && !(safety && isDefensiveBack(safety)))) return false;
+    const calls = listPressureCalls(formation, defenders, pressure);
+    return (
+      calls.length === pressure.rushers.length + Object.keys(pressure.blitzers).length &&
+      calls.every((call) => isCallPlayable(formation, call))
+    );
+  });
+}
+
+export function canRunPressure(
+  pressure: Pressure,
+  front: Front,
+  offense?: readonly PlayerSlot[],
+  formationId?: string,
+): boolean {
+  return listPlayablePressures([pressure], front, offense, formationId).length > 0;
 }

@@ -1,4 +1,4 @@
-import { canRunPressure } from "@/src/domain/alignment/pressure-fit";
+import { listPlayablePressures } from "@/src/domain/alignment/pressure-fit";
 import { listTeamPlayers } from "@/src/domain/card/card-player";
 import { getUnflippedPlayers, placeOffense } from "@/src/domain/card/place-lineup";
 import type { Catalog } from "@/src/domain/catalog/catalog";
@@ -87,9 +87,10 @@ function listPressures(
 ): AvailableConcept[] {
   const front = catalog.getFront(request.frontId);
   const offense = listTeamPlayers(getUnflippedPlayers(alignment), "offense");
-  return PRESSURES.filter(
-    (pressure) => front && canRunPressure(pressure, front, offense, request.formationId),
-  ).map(({ id }) => toAvailableConcept(id));
+  const pressures = front
+    ? listPlayablePressures(PRESSURES, front, offense, request.formationId)
+    : [];
+  return pressures.map(({ id }) => toAvailableConcept(id));
 }
 
 /** The concepts of `request.side` that fit its formation and front. */

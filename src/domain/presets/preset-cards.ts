@@ -34,12 +34,7 @@ function getPresetId({ side, formationId, frontId, coverageId, conceptId }: Card
 
 function createPreset(request: CardRequest): PresetCard {
   const playType = getConcept(request.conceptId)?.playType ?? "coverage";
-  const coverageId = getPressure(request.conceptId)?.coverageId;
-  return {
-    id: getPresetId(request),
-    request: { ...request, ...(coverageId && { coverageId }) },
-    playType,
-  };
+  return { id: getPresetId(request), request, playType };
 }
 
 function getInTurn(items: string[] | undefined, index: number): string | undefined {
@@ -51,10 +46,9 @@ function listFormationPresets(formation: Formation): PresetCard[] {
   const concepts = listConcepts({ side: "offense", formationId }, PRESET_CATALOG).filter(
     ({ id }) => !OMITTED_CONCEPT_IDS[formationId]?.includes(id),
   );
+  const featuredCalls = FEATURED_CALLS.filter((call) => call.formationId === formationId);
   return concepts.map(({ id: conceptId, playType, playDirections }, index) => {
-    const featuredCall = FEATURED_CALLS.find(
-      (call) => call.formationId === formationId && call.conceptId === conceptId,
-    );
+    const featuredCall = featuredCalls.find((call) => call.conceptId === conceptId);
     const frontId =
       featuredCall?.frontId ?? getInTurn(FRONTS_BY_PERSONNEL[formation.personnelId], index);
     return createPreset({
@@ -76,7 +70,7 @@ function listFrontPresets(front: PresetFront): PresetCard[] {
   );
   const request = { ...base, formationId: getInTurn(formationIds, 0) };
   const pressures = listConcepts(request, PRESET_CATALOG).map(({ id }) =>
-    createPreset({ ...request, conceptId: id }),
+    createPreset({ ...request, conceptId: id, coverageId: getPressure(id)?.coverageId }),
   );
   return [...coverages, ...pressures];
 }
@@ -102,9 +96,9 @@ function createPresetCards(): PresetCard[] {
     ...interleaveGroups(PRESET_FRONTS.map(listFrontPresets)),
     ...specialTeams,
   ];
-  const featuredIds = FEATURED_CALLS.map(getPresetId);
-  const featured = featuredIds.flatMap((id) => presets.find((preset) => preset.id === id) ?? []);
-  return [...featured, ...presets.filter((preset) => !featured.includes(preset))];
+  const presetsById = new Map(presets.map((preset) => [preset.id, preset]));
+  const featured = FEATURED_CALLS.flatMap((call) => presetsById.get(getPresetId(call)) ?? []);
+  return [...new Set([...featured, ...presets])];
 }
 
 /** Every preset card in browsing order. The list is made at the first call. */
