@@ -38,13 +38,14 @@ function OptionSwitches({
   options,
   changeOptions,
   sourceKind,
-}: PrintOptionsFormProps): ReactElement {
+}: PrintOptionsFormProps): ReactElement | null {
   const { format, hasSheetDiagrams, wristband } = options;
   const hasDiagrams = {
     cards: true,
     sheet: hasSheetDiagrams,
     wristband: wristband.content === "diagrams",
   }[format];
+  if (format === "wristband" && !hasDiagrams) return null;
   return (
     <ListSection>
       {format === "cards" && sourceKind === "playbook" && (
@@ -69,11 +70,13 @@ function OptionSwitches({
           onChange={(isScoutDefense) => changeOptions({ isScoutDefense })}
         />
       )}
-      <SwitchRow
-        title="Black and white"
-        isOn={options.isBlackAndWhite}
-        onChange={(isBlackAndWhite) => changeOptions({ isBlackAndWhite })}
-      />
+      {hasDiagrams && (
+        <SwitchRow
+          title="Black and white"
+          isOn={options.isBlackAndWhite}
+          onChange={(isBlackAndWhite) => changeOptions({ isBlackAndWhite })}
+        />
+      )}
     </ListSection>
   );
 }

@@ -3,6 +3,7 @@ import { formatPath, INK_STROKE } from "@/src/domain/print/page-elements";
 import { addFooters, getContentBox, getPageSize } from "@/src/domain/print/page-frame";
 import type {
   Box,
+  Page,
   PageElement,
   PrintDocument,
   PrintOptions,
@@ -63,6 +64,23 @@ function createPanels(title: string, calls: BandCall[], { wristband }: PrintOpti
   }));
 }
 
+/** Fills pages with copies of `band`. Pages that start with the same panel share their layout. */
+function repeatBand(band: Panel[], panelBoxes: Box[], options: PrintOptions): Page[] {
+  const panels = Array.from({ length: options.wristband.copyCount }, () => band).flat();
+  const fullPages = new Map<Panel | undefined, Page>();
+  return chunkArray(panels, panelBoxes.length).map((pagePanels) => {
+    const isFull = pagePanels.length === panelBoxes.length;
+    const cachedPage = isFull ? fullPages.get(pagePanels[0]) : undefined;
+    if (cachedPage) return cachedPage;
+    const page = panelBoxes.flatMap((box, index) => {
+      const panel = pagePanels[index];
+      return panel ? [...layoutPanel(panel, box, options), createCutMarks(box)] : [];
+    });
+    if (isFull) fullPages.set(pagePanels[0], page);
+    return page;
+  });
+}
+
 /**
  * Lays out inserts at true size, in the orientation that holds more of them. Returns no pages when
  * `calls` do not fit at a readable size, because a band must not leave out or cut short a call.
@@ -78,13 +96,7 @@ export function layoutWristbands(
   const { pageSize, panelBoxes } =
     landscape.panelBoxes.length > portrait.panelBoxes.length ? landscape : portrait;
   const band = createPanels(title, calls, options);
-  const panels = Array.from({ length: wristband.copyCount }, () => band).flat();
-  const pages = chunkArray(panels, panelBoxes.length).map((pagePanels) =>
-    panelBoxes.flatMap((box, index) => {
-      const panel = pagePanels[index];
-      return panel ? [...layoutPanel(panel, box, options), createCutMarks(box)] : [];
-    }),
-  );
+  const pages = repeatBand(band, panelBoxes, options);
   const size = `${wristband.widthInches} x ${wristband.heightInches} in`;
   const caption = `Each insert measures ${size}. Print at 100%, not "fit to page".`;
   return { title, pageSize, pages: addFooters(pages, pageSize, caption) };

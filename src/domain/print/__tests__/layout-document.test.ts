@@ -178,6 +178,17 @@ describe("wristbands", () => {
     expect(pages.map((page) => listDiagrams(page).length)).toEqual([4, 1]);
   });
 
+  it("prints each panel once for every band, across pages", () => {
+    const { pages } = layoutBands(createScript(3), { panelCount: 3, copyCount: 6 });
+    const calls = pages.map((page) =>
+      listTexts(page)
+        .join()
+        .match(/(?<=Play )\d/g)
+        .join(""),
+    );
+    expect(calls).toEqual(["0120", "1201", "2012", "0120", "12"]);
+  });
+
   it.each(["letter", "a4"])("fits the largest insert on %s paper", (paper) => {
     const { pages } = layoutBands(createScript(1), { widthInches: 7, heightInches: 5 }, { paper });
     expect(pages).toHaveLength(1);
