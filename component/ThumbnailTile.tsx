@@ -42,7 +42,7 @@ export function ThumbnailTile({
         className={`grow overflow-hidden rounded-xl border active:opacity-70 ${container}`}
       >
         <View className="border-b border-border bg-paper">{children}</View>
-        <View className="gap-1 px-2.5 py-2">
+        <View className="grow justify-between gap-1 px-2.5 py-2">
           <AppText variant="labelSmall" numberOfLines={2}>
             {title}
           </AppText>
