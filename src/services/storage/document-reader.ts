@@ -1,4 +1,4 @@
-import { readDocument } from "@/src/services/storage/document-record";
+import { type DocumentRecord, readDocument } from "@/src/services/storage/document-record";
 import { type RecordStore, selectRecords } from "@/src/services/storage/record-store";
 import type { DocumentKind, DocumentOfKind, StoredDocument } from "@/src/types/document.types";
 import type { CardSummary, DocumentReference } from "@/src/types/storage.types";
@@ -19,7 +19,28 @@ export type DocumentReader = {
   listDocumentBodies(): Promise<string[]>;
 };
 
+/** The tiles of a grid each ask for one card while they mount, so calls of one tick share a query. */
+function createBatchedSelect(
+  read: RecordStore["read"],
+): (ids: string[]) => Promise<DocumentRecord[]> {
+  let batch: { idLists: string[][]; records: Promise<DocumentRecord[]> } | undefined;
+
+  async function selectBatch(): Promise<DocumentRecord[]> {
+    const ids = batch?.idLists.flat() ?? [];
+    batch = undefined;
+    return read((sql) => selectRecords(sql, ids));
+  }
+
+  return async (ids) => {
+    batch ??= { idLists: [], records: Promise.resolve().then(selectBatch) };
+    batch.idLists.push(ids);
+    const idSet = new Set(ids);
+    return (await batch.records).filter((record) => idSet.has(record.id));
+  };
+}
+
 export function createDocumentReader({ read }: RecordStore): DocumentReader {
+  const selectRecordsById = createBatchedSelect(read);
   return {
     async listCardSummaries() {
       // One string crosses from native code much faster than one object per row.
@@ -34,7 +55,7 @@ export function createDocumentReader({ read }: RecordStore): DocumentReader {
     },
 
     async getDocuments(ids) {
-      const records = await read((sql) => selectRecords(sql, ids));
+      const records = await selectRecordsById(ids);
       return records.filter((record) => record.isReadable).map(readDocument);
     },
 

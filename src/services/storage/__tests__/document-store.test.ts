@@ -159,3 +159,12 @@ describe("deleting", () => {
     ]);
   });
 });
+
+it("gives each of several simultaneous reads only its own documents", async () => {
+  const { store } = await startOfflineDevice(buildCards(3));
+  const results = await Promise.all([
+    store.getDocuments(["card-1"]),
+    store.getDocuments(["card-3"]),
+  ]);
+  expect(results).toMatchObject([[{ id: "card-1" }], [{ id: "card-3" }]]);
+});
