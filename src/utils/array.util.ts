@@ -4,3 +4,18 @@ export function chunkArray<Item>(items: readonly Item[], chunkSize: number): Ite
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+/** Groups keep the order of their first items. */
+export function groupByKey<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}

@@ -38,3 +38,11 @@ export function formatRelativeTime(time: string | number, now: number): string {
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Cuts `text` to `maxLength` UTF-16 units, never between the halves of a surrogate pair. */
+export function limitTextLength(text: string, maxLength: number): string {
+  return text
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, "")
+    .trim();
+}

@@ -121,6 +121,8 @@ export type CallFindings = { issues: string[]; assumptions: string[] };
 
 export type ParsedCall = CallFindings & {
   words: CallWord[];
+  /** The `issues` that come from the words themselves, and not from their fit to the formation. */
+  readingIssues: string[];
   parts: CallParts;
   layout: CallLayout;
   name: string;

@@ -36,7 +36,7 @@ function createSlot(
   return { slotId: letter, role, x, y, letter, color };
 }
 
-const OFFENSIVE_LINE: PlayerSlot[] = [
+export const OFFENSIVE_LINE: PlayerSlot[] = [
   createSlot("LT", "tackle", [-4, LINE_OF_SCRIMMAGE_PLAYER_Y]),
   createSlot("LG", "guard", [-2, LINE_OF_SCRIMMAGE_PLAYER_Y]),
   createSlot("C", "center", [0, LINE_OF_SCRIMMAGE_PLAYER_Y]),

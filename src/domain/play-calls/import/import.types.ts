@@ -1,5 +1,11 @@
 import type { CallWord, Meaning, ParsedCall } from "@/src/domain/play-calls/call.types";
-import type { AliasColumnKind, Direction, Hash, PlayScript, Team } from "@/src/types/document.types";
+import type {
+  AliasColumnKind,
+  Direction,
+  Hash,
+  PlayScript,
+  Team,
+} from "@/src/types/document.types";
 import type { DocumentInput } from "@/src/types/storage.types";
 
 /** `rowNumber` starts at 1 and counts blank rows, as a spreadsheet does. */
@@ -53,10 +59,11 @@ export type RowOptions = {
   scoutedSide?: Team;
 };
 
-/** Directions and `hash` are the offense's, and `null` where the row does not state them. */
+/** Directions and `hash` are the offense's. A direction that the row does not state is `null`. */
 export type ImportRow = {
   rowNumber: number;
   odk: string | null;
+  /** The middle for a blank cell, and `null` for one that cannot be read. */
   hash: Hash | null;
   situation: string;
   notes: string;

@@ -1,0 +1,110 @@
+import { setCardCall } from "@/src/domain/card/card-call";
+import { toCardContent } from "@/src/domain/card/card-content";
+import { listTeamPlayers, toCardPlayer } from "@/src/domain/card/card-player";
+import { changeLineup } from "@/src/domain/card/change-lineup";
+import { createCard } from "@/src/domain/card/create-card";
+import { findOffensiveCall, getUnflippedPlayers } from "@/src/domain/card/place-lineup";
+import type { Catalog } from "@/src/domain/catalog/catalog";
+import type { CallContext, ParsedCall } from "@/src/domain/play-calls/call.types";
+import { getBaseFormation, getWholeCard } from "@/src/domain/play-calls/drawing/base-formation";
+import { alignBackForConcept, drawConcept } from "@/src/domain/plays/draw-concept";
+import { setMenuLine } from "@/src/domain/plays/menu-lines";
+import { getOffensiveConcept } from "@/src/domain/presets/concepts/offensive-concepts";
+import { OFFENSIVE_LINE } from "@/src/domain/presets/formations";
+import type { CardContent, CardRequest } from "@/src/types/card.types";
+import type { PlayCard } from "@/src/types/document.types";
+
+function drawWholeCard(
+  card: PlayCard,
+  { parts, layout }: ParsedCall,
+  catalog: Catalog,
+): CardContent {
+  const { frontId, coverageId } = card;
+  const formationId = parts.formationId ?? card.formationId;
+  const lineup = { formationId, frontId, coverageId, direction: layout.direction };
+  return changeLineup(toCardContent(card), lineup, catalog);
+}
+
+/** Draws the offense and defense of `call`, with its play if `createCard` can draw that too. */
+function drawLineup(call: ParsedCall, context: CallContext): CardContent {
+  const { parts, layout } = call;
+  const { direction, frontId, pressureId, play } = layout;
+  const request: CardRequest = {
+    side: parts.side,
+    direction,
+    frontId,
+    coverageId: parts.coverageId,
+  };
+  const formation = getBaseFormation(parts, context);
+  if (!formation) return createCard({ ...request, conceptId: pressureId }, context.catalog);
+
+  const flipped = direction !== formation.listedDirection;
+  const concept = getOffensiveConcept(play?.conceptId);
+  const offense =
+    play && concept ? alignBackForConcept(layout.offense, concept, play.playSide) : layout.offense;
+  const players = getUnflippedPlayers({ players: offense, flipped });
+  const catalog = { ...context.catalog, getFormation: () => ({ ...formation, players }) };
+  const usualCall = findOffensiveCall({ players: offense, flipped }, concept?.id, play?.playSide);
+  const isUsualSide = usualCall?.playSide === play?.playSide;
+  const conceptId = pressureId ?? (isUsualSide ? concept?.id : undefined);
+  return createCard(
+    { ...request, formationId: formation.id, conceptId, playDirection: play?.playSide },
+    catalog,
+  );
+}
+
+/** Adds a play that faces a pressure, or a pass that goes away from the passing strength. */
+function addPlay(card: CardContent, { layout: { play, pressureId } }: ParsedCall): CardContent {
+  const concept = getOffensiveConcept(play?.conceptId);
+  if (!play || !concept || card.conceptId === concept.id) return card;
+  const lines = drawConcept(card, concept, play.playSide);
+  const showsDefense = card.side === "defense" || pressureId !== undefined;
+  return {
+    ...card,
+    conceptId: card.side === "defense" ? (pressureId ?? concept.id) : concept.id,
+    lines: showsDefense ? [...lines, ...card.lines] : lines,
+    zones: showsDefense ? card.zones : [],
+  };
+}
+
+/** Without a formation, the five linemen are all that is known of a called offense. */
+function addOffensiveLine(card: CardContent, { parts }: ParsedCall): CardContent {
+  if (parts.side !== "offense" || listTeamPlayers(card.players, "offense").length > 0) return card;
+  const linemen = OFFENSIVE_LINE.map((slot) => toCardPlayer(slot, "offense"));
+  return { ...card, players: [...linemen, ...card.players] };
+}
+
+function setPlayerRoute(card: CardContent, slotId: string, presetKey: string): CardContent {
+  const lines = card.lines.filter((line) => line.playerSlotId !== slotId || line.kind !== "block");
+  return setMenuLine({ ...card, lines }, slotId, presetKey);
+}
+
+function drawScrimmageCall(call: ParsedCall, context: CallContext): CardContent {
+  const { parts, layout } = call;
+  let card = addOffensiveLine(addPlay(drawLineup(call, context), call), call);
+  if (layout.motion) card = setMenuLine(card, layout.motion.slotId, layout.motion.presetKey);
+  for (const { slotId, presetKey } of layout.routes) card = setPlayerRoute(card, slotId, presetKey);
+  if (layout.frontId !== parts.frontId) {
+    card = {
+      ...card,
+      notes: `Front assumed: ${context.catalog.getDisplayName("front", layout.frontId)}`,
+    };
+  }
+  return setCardCall(card, { ...card, formationId: parts.formationId });
+}
+
+/** Draws what `call.layout` holds, and nothing for the call's issues. */
+export function drawCall(call: ParsedCall, context: CallContext): CardContent {
+  const { parts, layout, name, callKey, needsDrawing } = call;
+  const wholeCard = getWholeCard(parts, context);
+  let card: CardContent;
+  if (wholeCard) {
+    card = drawWholeCard(wholeCard, call, context.catalog);
+  } else if (parts.side === "special") {
+    const conceptId = parts.concepts[0]?.conceptId;
+    card = createCard({ side: "special", conceptId, direction: layout.direction }, context.catalog);
+  } else {
+    card = drawScrimmageCall(call, context);
+  }
+  return { ...card, name, callKey, needsDrawing };
+}

@@ -1,0 +1,162 @@
+import { getConcept } from "@/src/domain/card/concepts";
+import type {
+  CallContext,
+  CalledSide,
+  CallFindings,
+  CallParts,
+  CallWord,
+  Meaning,
+  NameSection,
+} from "@/src/domain/play-calls/call.types";
+import { getMeaningName } from "@/src/domain/play-calls/meaning-names";
+import { getPressure } from "@/src/domain/presets/pressures";
+import type { Direction } from "@/src/types/document.types";
+
+/** The words of one cell. `conceptSide` is the side that its column gives to its concept. */
+export type CallCell = { words: CallWord[]; conceptSide?: Direction };
+
+export type CollectedCall = CallFindings & { words: CallWord[]; parts: CallParts };
+
+/** What a direction at this point of a cell belongs to. */
+type DirectionTarget = "formation" | "motion" | "concept" | "play";
+
+type Cursor = { target: DirectionTarget; letter?: string; conceptSide?: Direction };
+
+/** Returns false if `target[field]` already has another value. */
+function setOnce<Target, Field extends keyof Target>(
+  target: Target,
+  field: Field,
+  value: Target[Field],
+): boolean {
+  target[field] ??= value;
+  return target[field] === value;
+}
+
+function addDirection(parts: CallParts, side: CalledSide, { target }: Cursor): boolean {
+  const concept = parts.concepts[parts.concepts.length - 1];
+  if (target === "motion" && parts.motion) return setOnce(parts.motion, "side", side);
+  if (target === "concept" && concept) return setOnce(concept, "side", side);
+  if (target !== "formation") return setOnce(parts, "playSide", side);
+  return (side === "left" || side === "right") && setOnce(parts, "direction", side);
+}
+
+function isPass(conceptId: string): boolean {
+  return getConcept(conceptId)?.playType === "pass";
+}
+
+function addConcept(parts: CallParts, conceptId: string, cursor: Cursor): boolean {
+  if (getPressure(conceptId)) return setOnce(parts, "pressureId", conceptId);
+  const [first, second] = parts.concepts;
+  const side = cursor.conceptSide;
+  cursor.target = "concept";
+  if (parts.concepts.some((concept) => concept.conceptId === conceptId && concept.side === side)) {
+    return true;
+  }
+  if (second || (first && !(isPass(first.conceptId) && isPass(conceptId)))) return false;
+  parts.concepts.push({ conceptId, ...(side && { side }) });
+  return true;
+}
+
+function addMotion(parts: CallParts, motionId: string, cursor: Cursor): boolean {
+  cursor.target = "motion";
+  parts.motion ??= { motionId };
+  if (parts.motion.motionId !== motionId) return false;
+  return cursor.letter === undefined || setOnce(parts.motion, "letter", cursor.letter);
+}
+
+function addRoute(parts: CallParts, routeId: string, letter: string): boolean {
+  const route = parts.routes.find((other) => other.letter === letter);
+  if (!route) parts.routes.push({ routeId, letter });
+  return !route || route.routeId === routeId;
+}
+
+/** Returns false if `meaning` contradicts `parts`. */
+function addMeaning(parts: CallParts, { kind, id }: Meaning, cursor: Cursor): boolean {
+  switch (kind) {
+    case "personnel":
+    case "formation":
+    case "front":
+    case "coverage":
+    case "card":
+      return setOnce(parts, `${kind}Id`, id);
+    case "modifier":
+      if (!parts.modifierIds.includes(id)) parts.modifierIds.push(id);
+      return true;
+    case "direction":
+      return addDirection(parts, id as CalledSide, cursor);
+    case "concept":
+      return addConcept(parts, id, cursor);
+    case "motion":
+      return addMotion(parts, id, cursor);
+    case "route":
+      return addRoute(parts, id, cursor.letter ?? "");
+    case "drop":
+      parts.dropName ??= id;
+      return true;
+    default:
+      return true;
+  }
+}
+
+function getNameSection(word: CallWord, parts: CallParts): NameSection {
+  if (word.team === "defense") return "defense";
+  if (word.columnKind === "formation") return "formation";
+  const isAfterFormation = parts.formationId ?? parts.direction ?? parts.concepts[0];
+  return word.columnKind === "call" && !isAfterFormation ? "formation" : "play";
+}
+
+function addUndrawnWord(call: CollectedCall, word: CallWord, cursor: Cursor): void {
+  const section = getNameSection(word, call.parts);
+  call.parts.undrawnWords.push({ text: word.text, token: word.token, section });
+  call.words.push(word.entry ? { ...word, isConflicting: true } : word);
+  call.issues.push(
+    word.entry
+      ? `“${word.text}” conflicts with an earlier part of the call.`
+      : `“${word.text}” isn't a known word.`,
+  );
+  // In "Trips Rt Zebra Lt", the second direction is the unknown play's.
+  if (!word.entry && section === "play" && cursor.target === "formation" && call.parts.direction) {
+    cursor.target = "play";
+  }
+}
+
+function addCell(call: CollectedCall, cell: CallCell, context: CallContext): void {
+  const columnKind = cell.words[0]?.columnKind;
+  const target = columnKind === "play" || columnKind === "motion" ? columnKind : "formation";
+  const cursor: Cursor = { target, conceptSide: cell.conceptSide };
+  for (const word of cell.words) {
+    const meaning = word.entry?.meaning;
+    // A motion column that gives only a direction says nothing about the play's.
+    const isStray = meaning?.kind === "direction" && columnKind === "motion" && !call.parts.motion;
+    if (isStray) {
+      call.words.push(word);
+      call.issues.push(`The motion “${word.text}” has a direction but no kind, such as Jet.`);
+    } else if (meaning && addMeaning(call.parts, meaning, cursor)) {
+      call.words.push(word);
+      if (word.entry?.isAssumed) {
+        call.assumptions.push(`“${word.text}” is taken as ${getMeaningName(meaning, context)}.`);
+      }
+    } else {
+      addUndrawnWord(call, word, cursor);
+    }
+    if (meaning?.kind === "formation") cursor.target = "formation";
+    if (meaning?.kind !== "motion")
+      cursor.letter = meaning?.kind === "player" ? meaning.id : undefined;
+  }
+}
+
+/** Puts the words of `cells` together. The first of two contradictory words is the one drawn. */
+export function collectParts(cells: CallCell[], context: CallContext): CollectedCall {
+  const firstWord = cells.flatMap((cell) => cell.words)[0];
+  const isOpenedByVersus = firstWord?.entry?.meaning.kind === "versus";
+  const parts: CallParts = {
+    side: firstWord && !isOpenedByVersus ? firstWord.team : "offense",
+    modifierIds: [],
+    concepts: [],
+    routes: [],
+    undrawnWords: [],
+  };
+  const call: CollectedCall = { words: [], parts, issues: [], assumptions: [] };
+  for (const cell of cells) addCell(call, cell, context);
+  return call;
+}
