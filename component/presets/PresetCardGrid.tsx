@@ -9,6 +9,7 @@ import { TileGrid } from "@/component/TileGrid";
 import type { PresetCard } from "@/src/domain/presets/preset-cards";
 import { searchPresetCards, type PresetFilters } from "@/src/domain/presets/preset-search";
 import { useCatalog } from "@/src/hooks/use-catalog";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import { formatCount } from "@/src/utils/format.util";
 
 export type PresetCardGridProps = {
@@ -24,6 +25,7 @@ export type PresetCardGridProps = {
 export const PresetCardGrid = memo(function PresetCardGrid(props: PresetCardGridProps) {
   const { query, onChangeQuery, selectedIds, onPressPreset } = props;
   const catalog = useCatalog();
+  const { isShort } = useWindowLayout();
   const [filters, setFilters] = useState<PresetFilters>({});
   const presets = useMemo(
     () => searchPresetCards({ ...filters, query }, catalog),
@@ -35,9 +37,13 @@ export const PresetCardGrid = memo(function PresetCardGrid(props: PresetCardGrid
     onChangeQuery("");
   }
 
+  const filterBar = <PresetFilterBar query={query} filters={filters} onChange={setFilters} />;
+  // On a phone in landscape the filters scroll away, to leave room for the cards.
+  const isFilterBarInList = isShort && presets.length > 0;
+
   return (
     <View className="flex-1">
-      <PresetFilterBar query={query} filters={filters} onChange={setFilters} />
+      {!isFilterBarInList && filterBar}
       {presets.length === 0 ? (
         <EmptyState
           icon="search"
@@ -51,9 +57,12 @@ export const PresetCardGrid = memo(function PresetCardGrid(props: PresetCardGrid
           resetKey={JSON.stringify([query, filters])}
           getKey={(preset) => preset.id}
           header={
-            <AppText aria-live="polite" variant="caption" tone="secondary" className="px-1 pb-1">
-              {formatCount(presets.length, "card")}
-            </AppText>
+            <>
+              {isFilterBarInList && <View className="-mx-3">{filterBar}</View>}
+              <AppText aria-live="polite" variant="caption" tone="secondary" className="px-1 pb-1">
+                {formatCount(presets.length, "card")}
+              </AppText>
+            </>
           }
           renderTile={(preset) => (
             <PresetTile
