@@ -9,6 +9,7 @@ import {
   useShowEditSheet,
 } from "@/app/editor/EditorContext";
 import { EditorLayout } from "@/app/editor/EditorLayout";
+import { PlayButton } from "@/app/editor/EditorPlayback";
 import { LeaveDialog } from "@/app/editor/LeaveDialog";
 import { DetailsSheet } from "@/app/editor/sheets/DetailsSheet";
 import { DrawingSheets } from "@/app/editor/sheets/DrawingSheets";
@@ -76,6 +77,7 @@ export function CardEditor({ cardId }: { cardId: string }): ReactElement {
           <>
             <HistoryButtons />
             <RailButton label="Flip" icon="flip" onPress={() => applyEdit(flipCard)} />
+            <PlayButton />
             <RailButton
               label="Field"
               icon="options-outline"

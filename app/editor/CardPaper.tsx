@@ -8,6 +8,7 @@ import { TITLE_BAR_HEIGHT, TitleBar, type TitleBarProps } from "@/app/editor/bar
 import { CardCanvas } from "@/app/editor/canvas/CardCanvas";
 import { useCanvasCamera, type CanvasCamera } from "@/app/editor/canvas/use-canvas-camera";
 import { useEditorState } from "@/app/editor/EditorContext";
+import { EditorPlayback } from "@/app/editor/EditorPlayback";
 import { ToolMenu } from "@/app/editor/menu/ToolMenu";
 import { Icon } from "@/component/Icon";
 import { isDrawingClipped } from "@/src/domain/editor/camera";
@@ -33,6 +34,8 @@ function FitButton({ camera, limits, isFitted, fitCard }: CanvasCamera): ReactEl
 function PaperContent({ width, height }: Size): ReactElement {
   const canvasSize = useMemo(() => ({ width, height: height - TITLE_BAR_HEIGHT }), [width, height]);
   const canvasCamera = useCanvasCamera(canvasSize);
+  const playbackTimeline = useEditorState((state) => state.playbackTimeline);
+  if (playbackTimeline) return <EditorPlayback timeline={playbackTimeline} size={canvasSize} />;
   return (
     <>
       <CardCanvas canvasCamera={canvasCamera} />

@@ -1,14 +1,8 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { StatusBar } from "expo-status-bar";
-import { useEffect, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { ReactElement, ReactNode } from "react";
 
 import { BackButton } from "@/app/editor/bars/EditorButtons";
-import { useLandscapeLock } from "@/src/hooks/use-landscape-lock";
+import { RailLayout } from "@/component/rail/RailLayout";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
-
-const EDGE_MARGIN = 6;
 
 type EditorLayoutProps = {
   tools?: ReactNode;
@@ -17,41 +11,31 @@ type EditorLayoutProps = {
   children: ReactNode;
 };
 
-/** Puts the card between two rails: left and right in landscape, above and below in portrait. */
+/** The tools are on the left in landscape, and at the bottom, under the thumb, in portrait. */
 export function EditorLayout({
   tools,
   actions,
   saveButton,
   children,
 }: EditorLayoutProps): ReactElement {
-  const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
-  const { isLandscape, isShort } = useWindowLayout();
-  const isFocused = useIsFocused();
-  useLandscapeLock();
-  // From iOS 26 a swipe anywhere goes back by default, which would compete with drawing.
-  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
-
-  const padding = {
-    paddingTop: Math.max(insets.top, EDGE_MARGIN),
-    paddingBottom: Math.max(insets.bottom, EDGE_MARGIN),
-    paddingLeft: Math.max(insets.left, EDGE_MARGIN),
-    paddingRight: Math.max(insets.right, EDGE_MARGIN),
-  };
-  const railClasses = isLandscape ? "w-14 gap-0.5" : "flex-row gap-0.5";
+  const { isLandscape } = useWindowLayout();
   return (
-    <View className={`flex-1 gap-1.5 bg-night ${isLandscape ? "flex-row" : ""}`} style={padding}>
-      {isFocused && <StatusBar style="light" hidden={isShort} />}
-      <View className={`${railClasses} ${isLandscape ? "" : "justify-between"}`}>
-        <BackButton />
-        {isLandscape ? tools : actions}
-        {!isLandscape && saveButton}
-      </View>
+    <RailLayout
+      startRail={
+        <>
+          <BackButton />
+          {isLandscape ? tools : actions}
+          {!isLandscape && saveButton}
+        </>
+      }
+      endRail={
+        <>
+          {isLandscape && saveButton}
+          {isLandscape ? actions : tools}
+        </>
+      }
+    >
       {children}
-      <View className={`${railClasses} ${isLandscape ? "" : "justify-center"}`}>
-        {isLandscape && saveButton}
-        {isLandscape ? actions : tools}
-      </View>
-    </View>
+    </RailLayout>
   );
 }

@@ -1,11 +1,8 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent } from "react";
-
 import { useRemoveSelection } from "@/app/editor/bars/use-selection-actions";
 import { useApplyEdit, useEditorStore } from "@/app/editor/EditorContext";
 import { GRID_STEP } from "@/src/constants/field.constants";
-import { useServices } from "@/src/context/ServicesContext";
 import { nudgeTarget } from "@/src/domain/editor/commit-drag";
+import { useKeyCommands } from "@/src/hooks/use-key-commands";
 import type { Point } from "@/src/types/card.types";
 import type { KeyPress } from "@/src/types/services.types";
 
@@ -21,11 +18,9 @@ const SHIFT_NUDGE_DISTANCE = 2;
 
 /** Handles the keys for undo, redo, save, delete and nudge while no sheet is open. */
 export function useEditorShortcuts(onSave: () => void): void {
-  const { keyboardShortcuts } = useServices();
   const store = useEditorStore();
   const applyEdit = useApplyEdit();
   const removeSelection = useRemoveSelection();
-  const isFocused = useIsFocused();
 
   function findCommand({ key, hasCommandKey, hasShiftKey }: KeyPress): (() => void) | undefined {
     const { undo, redo, selection, selectTarget } = store.getState();
@@ -40,16 +35,8 @@ export function useEditorShortcuts(onSave: () => void): void {
     return () => applyEdit((card) => nudgeTarget(card, selection, offset));
   }
 
-  const handleKeyPress = useEffectEvent((keyPress: KeyPress) => {
+  useKeyCommands((keyPress) => {
     const { openSheet, dragTarget } = store.getState();
-    const command = openSheet || dragTarget ? undefined : findCommand(keyPress);
-    command?.();
-    return command !== undefined;
+    return openSheet || dragTarget ? undefined : findCommand(keyPress);
   });
-
-  useEffect(
-    () =>
-      isFocused ? keyboardShortcuts.subscribe((keyPress) => handleKeyPress(keyPress)) : undefined,
-    [keyboardShortcuts, isFocused],
-  );
 }

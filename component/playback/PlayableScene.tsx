@@ -8,7 +8,10 @@ import { flattenScene } from "@/src/domain/scene/flatten-scene";
 type PlayableSceneProps = ComponentProps<typeof PlaybackLayer> & { isPlaybackShown: boolean };
 
 /** Covers its parent with a scene. During playback the players leave it for a layer of their own. */
-export function PlayableScene({ isPlaybackShown, ...layerProps }: PlayableSceneProps): ReactElement {
+export function PlayableScene({
+  isPlaybackShown,
+  ...layerProps
+}: PlayableSceneProps): ReactElement {
   const { scene } = layerProps;
   const primitives = useMemo(
     () => flattenScene(isPlaybackShown ? { ...scene, players: [] } : scene),

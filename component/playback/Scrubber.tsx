@@ -80,7 +80,7 @@ export function Scrubber({ timeline, elapsedSeconds, playback }: ScrubberProps):
       <View
         accessible
         collapsable={false}
-        // Android's `role` has no slider that TalkBack can adjust.
+        // On iOS, `role="slider"` does not set the trait with which VoiceOver adjusts a value.
         accessibilityRole="adjustable"
         aria-label="Time in the play"
         aria-valuemin={0}

@@ -11,6 +11,11 @@ const VARIANT_STYLES = {
   primary: { container: "bg-nightAction", tone: "paper" },
 } as const;
 
+const SIZE_CLASSES = {
+  regular: { landscape: "max-h-[60px]", portrait: "h-[52px] max-w-20" },
+  large: { landscape: "", portrait: "h-16" },
+};
+
 export type RailButtonProps = {
   label: string;
   icon: ToolIconName;
@@ -19,17 +24,28 @@ export type RailButtonProps = {
   isDisabled?: boolean;
   /** Makes the button one of the mutually exclusive tools. */
   isSelected?: boolean;
+  /** Makes the button a switch. */
+  isOn?: boolean;
+  /** Lets the button fill its share of the rail, so that it can be hit without looking. */
+  isLarge?: boolean;
 };
 
+function getRole({ isSelected, isOn }: RailButtonProps): "radio" | "switch" | "button" {
+  if (isSelected !== undefined) return "radio";
+  return isOn === undefined ? "button" : "switch";
+}
+
 export function RailButton(props: RailButtonProps): ReactElement {
-  const { label, icon, onPress, isDisabled = false, isSelected } = props;
-  const { container, tone } = VARIANT_STYLES[isSelected ? "active" : (props.variant ?? "plain")];
-  const size = useWindowLayout().isLandscape ? "max-h-[60px]" : "h-[52px] max-w-20";
+  const { label, icon, onPress, isDisabled = false, isLarge = false } = props;
+  const isChecked = props.isSelected ?? props.isOn;
+  const { container, tone } = VARIANT_STYLES[isChecked ? "active" : (props.variant ?? "plain")];
+  const sizes = SIZE_CLASSES[isLarge ? "large" : "regular"];
+  const size = useWindowLayout().isLandscape ? sizes.landscape : sizes.portrait;
   return (
     <Pressable
-      role={isSelected === undefined ? "button" : "radio"}
+      role={getRole(props)}
       aria-label={label}
-      aria-checked={isSelected}
+      aria-checked={isChecked}
       disabled={isDisabled}
       onPress={() => onPress()}
       className={`flex-1 items-center justify-center gap-px rounded-xl ${size} ${container} ${isDisabled ? "opacity-40" : "active:opacity-60"}`}

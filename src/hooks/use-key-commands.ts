@@ -5,7 +5,9 @@ import { useServices } from "@/src/context/ServicesContext";
 import type { KeyPress } from "@/src/types/services.types";
 
 /** While the screen is focused, runs the command that `findCommand` returns for a key press. */
-export function useKeyCommands(findCommand: (keyPress: KeyPress) => (() => void) | undefined): void {
+export function useKeyCommands(
+  findCommand: (keyPress: KeyPress) => (() => void) | undefined,
+): void {
   const { keyboardShortcuts } = useServices();
   const isFocused = useIsFocused();
 

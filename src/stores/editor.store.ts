@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand";
 
 import { MAX_UNDO_STEP_COUNT } from "@/src/constants/editor.constants";
+import type { AnimationTimeline } from "@/src/domain/animation/animation.types";
 import { getTargetPosition } from "@/src/domain/editor/drag-target";
 import { updateNeedsDrawing } from "@/src/domain/editor/needs-drawing";
 import type { CardContent } from "@/src/types/card.types";
@@ -49,6 +50,8 @@ type EditorData = EditorSource & {
   /** True from picking a tool until it is first used. */
   isToolHintShown: boolean;
   openSheet: EditorSheet | null;
+  /** Set while `card` is played in place of the canvas. An edit, a tool or a sheet ends that. */
+  playbackTimeline: AnimationTimeline | null;
 };
 
 export type EditorState = EditorData & {
@@ -64,6 +67,8 @@ export type EditorState = EditorData & {
   selectTarget(target: EditTarget | null): void;
   showSheet(sheet: EditorSheet): void;
   closeSheet(): void;
+  showPlayback(timeline: AnimationTimeline): void;
+  closePlayback(): void;
 };
 
 export type EditorStore = StoreApi<EditorState>;
@@ -79,7 +84,12 @@ function isMenuTool(tool: EditorTool): boolean {
 /** Shows `card`, and drops a selection that it no longer holds. */
 function showCard(card: CardContent, { selection }: EditorData): Partial<EditorData> {
   const isSelectionValid = selection !== null && getTargetPosition(card, selection) !== undefined;
-  return { card, dragTarget: null, ...(!isSelectionValid && { selection: null }) };
+  return {
+    card,
+    dragTarget: null,
+    playbackTimeline: null,
+    ...(!isSelectionValid && { selection: null }),
+  };
 }
 
 /** Opens `card`. If it differs from `savedCard`, as a draft does, one undo returns to that. */
@@ -96,6 +106,7 @@ export function createEditorStore(source: EditorSource): EditorStore {
     isMenuOpen: false,
     isToolHintShown: false,
     openSheet: null,
+    playbackTimeline: null,
 
     commitEdit: (editedCard) =>
       set((state) => {
@@ -144,10 +155,14 @@ export function createEditorStore(source: EditorSource): EditorStore {
         selection: tool === "draw" ? null : selection,
         isMenuOpen: isMenuTool(tool),
         isToolHintShown: true,
+        playbackTimeline: null,
       })),
 
     selectTarget: (selection) => set(({ tool }) => ({ selection, isMenuOpen: isMenuTool(tool) })),
-    showSheet: (openSheet) => set({ openSheet }),
+    showSheet: (openSheet) => set({ openSheet, playbackTimeline: null }),
     closeSheet: () => set({ openSheet: null }),
+    showPlayback: (playbackTimeline) =>
+      set({ playbackTimeline, selection: null, dragTarget: null }),
+    closePlayback: () => set({ playbackTimeline: null }),
   }));
 }

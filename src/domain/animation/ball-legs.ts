@@ -45,5 +45,7 @@ function followHolder(possession: Possession, track: Track): Track {
 }
 
 export function buildBallTrack(legs: BallLeg[], tracks: TracksBySlotId): Track {
-  return legs.flatMap((leg) => ("slotId" in leg ? followHolder(leg, tracks.get(leg.slotId)!) : leg));
+  return legs.flatMap((leg) =>
+    "slotId" in leg ? followHolder(leg, tracks.get(leg.slotId)!) : leg,
+  );
 }

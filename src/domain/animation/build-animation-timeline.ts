@@ -31,7 +31,8 @@ export function buildAnimationTimeline(card: CardDrawing): AnimationTimeline {
   const ballTrack = buildBallTrack(ballLegs, tracks);
 
   const allTracks = [...tracks.values(), ...(ballTrack.length > 0 ? [ballTrack] : [])];
-  const startSeconds = Math.min(0, ...allTracks.map((track) => track[0]!.seconds)) - LEAD_IN_SECONDS;
+  const startSeconds =
+    Math.min(0, ...allTracks.map((track) => track[0]!.seconds)) - LEAD_IN_SECONDS;
   const endSeconds = Math.max(0, ...allTracks.map((track) => getLastKeyframe(track).seconds));
   const timeScale = Math.min(1, MAX_DURATION_SECONDS / (endSeconds - startSeconds));
   const toPlaybackSeconds = (seconds: number): number => (seconds - startSeconds) * timeScale;

@@ -31,6 +31,9 @@ export function followBlockers(runners: PlayerAssignments[], tracks: TracksBySlo
     .map(({ player }) => findNearestKeyframe(tracks.get(player.slotId)!, hole, 0))
     .filter((keyframe) => getDistance(keyframe, hole) <= HOLE_RADIUS)
     .map(({ seconds }) => seconds + TRAIL_SECONDS);
-  const waitSeconds = Math.min(MAX_WAIT_SECONDS, Math.max(hole.seconds, ...leadTimes) - hole.seconds);
+  const waitSeconds = Math.min(
+    MAX_WAIT_SECONDS,
+    Math.max(hole.seconds, ...leadTimes) - hole.seconds,
+  );
   tracks.set(carrier.slotId, stretchTrack(carrierTrack, hole.seconds, waitSeconds));
 }

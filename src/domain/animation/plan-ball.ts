@@ -51,7 +51,11 @@ function delayPlayer({ tracks }: BallPlan, slotId: string, delaySeconds: number)
 }
 
 /** Takes a quarterback to the back at `mesh`, and from there into the second half of his fake. */
-function meetBack(plan: BallPlan, { player, assignments }: PlayerAssignments, mesh: Keyframe): void {
+function meetBack(
+  plan: BallPlan,
+  { player, assignments }: PlayerAssignments,
+  mesh: Keyframe,
+): void {
   const track = truncateTrack(plan.tracks.get(player.slotId)!, 0);
   const start = getLastKeyframe(track);
   const speeds = { topSpeed: getTopSpeed(player) };

@@ -34,7 +34,10 @@ export function listPracticeEntries(
 }
 
 /** Follows the entry of `position` through a reorder. Without a position it is the first. */
-export function findEntryIndex(entries: PracticeEntry[], position: PracticePosition | null): number {
+export function findEntryIndex(
+  entries: PracticeEntry[],
+  position: PracticePosition | null,
+): number {
   if (!position) return 0;
   const index = entries.findIndex(({ id }) => id === position.entryId);
   return index >= 0 ? index : Math.min(position.index, entries.length - 1);
