@@ -13,6 +13,7 @@ import type { Collection } from "@/src/domain/library/collections";
 import { findEntryIndex, listPracticeEntries } from "@/src/domain/practice/practice-entries";
 import { useCardSummariesById } from "@/src/hooks/use-card-summaries-by-id";
 import { useIsFirstSyncLoading } from "@/src/hooks/use-first-sync";
+import { useLandscapeLock } from "@/src/hooks/use-landscape-lock";
 import type { RootScreenProps } from "@/src/types/navigation.types";
 
 function NoPlaysState({ collection: { kind, id } }: { collection: Collection }): ReactElement {
@@ -63,6 +64,7 @@ function CollectionPractice({ collection }: { collection: Collection }): ReactEl
 }
 
 export function PracticeScreen({ route }: RootScreenProps<"Practice">): ReactElement {
+  useLandscapeLock();
   // A link can arrive without parameters.
   const scriptId = route.params?.scriptId;
   const id = scriptId ?? route.params?.playbookId;

@@ -4,7 +4,6 @@ import { useEffect, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useLandscapeLock } from "@/src/hooks/use-landscape-lock";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 const EDGE_MARGIN = 6;
@@ -17,7 +16,6 @@ export function RailLayout({ startRail, endRail, children }: RailLayoutProps): R
   const insets = useSafeAreaInsets();
   const { isLandscape, isShort } = useWindowLayout();
   const isFocused = useIsFocused();
-  useLandscapeLock();
   // From iOS 26 a swipe anywhere goes back by default, which would compete with the card's gestures.
   useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 

@@ -1,3 +1,4 @@
+import { getPlayerPositions } from "@/src/domain/animation/get-player-positions";
 import { buildLinePaths } from "@/src/domain/scene/line-paths";
 import { buildZonePath } from "@/src/domain/scene/zone-primitives";
 
@@ -12,6 +13,7 @@ function listUnusableCaptures(worklet) {
 it.each([
   ["buildLinePaths", buildLinePaths],
   ["buildZonePath", buildZonePath],
+  ["getPlayerPositions", getPlayerPositions],
 ])("%s captures only worklets and defined values", (_name, worklet) => {
   expect(listUnusableCaptures(worklet)).toEqual([]);
 });

@@ -28,10 +28,11 @@ export function getFlightSeconds(path: Point[], type: FlightType): number {
 
 /** Returns a keyframe for each point of `path`, at constant speed. */
 export function flyPath(path: Point[], startSeconds: number, type: FlightType): Track {
-  const secondsPerYard = getFlightSeconds(path, type) / (getPathLength(path) || 1);
+  const flightSeconds = getFlightSeconds(path, type);
+  const pathLength = getPathLength(path) || 1;
   let seconds = startSeconds;
   return path.map((point, index) => {
-    seconds += getDistance(path[index - 1] ?? point, point) * secondsPerYard;
+    seconds += flightSeconds * (getDistance(path[index - 1] ?? point, point) / pathLength);
     return createKeyframe(point, seconds);
   });
 }
