@@ -5,6 +5,7 @@ import { getSpecialTeamsPlay } from "@/src/domain/presets/special-teams/special-
 import { MAX_NAME_LENGTH } from "@/src/generated/limits.gen";
 import type { CardContent, CardRequest } from "@/src/types/card.types";
 import type { Direction } from "@/src/types/document.types";
+import { limitTextLength } from "@/src/utils/format.util";
 
 export const DIRECTION_WORDS: Record<Direction, string> = { left: "Lt", right: "Rt" };
 const UNTITLED_NAME = "New Card";
@@ -52,9 +53,7 @@ function listNames(request: CardRequest, catalog: Catalog): string[] {
 export function getCardName(request: CardRequest, catalog: Catalog): string {
   const names = listNames(request, catalog);
   const name = names.find(({ length }) => length <= MAX_NAME_LENGTH) ?? names[names.length - 1]!;
-  // Cutting between the halves of a surrogate pair would leave invalid text.
-  const limitedName = name.slice(0, MAX_NAME_LENGTH).replace(/[\ud800-\udbff]$/, "");
-  return limitedName.trim() || UNTITLED_NAME;
+  return limitTextLength(name, MAX_NAME_LENGTH) || UNTITLED_NAME;
 }
 
 /** The request that draws the lineup and concept of `card`. */

@@ -2,47 +2,56 @@ import type {
   CallContext,
   CalledSide,
   CallLayout,
-  CallParts,
   ParsedCall,
 } from "@/src/domain/play-calls/call.types";
 import { MAX_KEY_LENGTH } from "@/src/generated/limits.gen";
 import { limitTextLength } from "@/src/utils/format.util";
 
+type KeySource = Pick<ParsedCall, "parts" | "layout" | "sourceIssues">;
+
+function toRelativeSide(side: CalledSide | undefined, { direction }: CallLayout): string {
+  if (side !== "left" && side !== "right") return side ?? "";
+  return side === direction ? "same" : "opposite";
+}
+
+function getMotionKey({ parts: { motion }, layout }: KeySource): string {
+  if (layout.motion) return `${layout.motion.slotId}:${layout.motion.presetKey}`;
+  if (!motion || layout.isMotionInPlay) return "";
+  return [motion.letter, motion.motionId, toRelativeSide(motion.side, layout)].join(":");
+}
+
+function getPlayKey({ parts, layout }: KeySource): string {
+  const concepts = parts.concepts.map(({ conceptId, side }, index) => {
+    const drawnSide = index === 0 ? layout.play?.playSide : undefined;
+    // The side of a kicking play is the card's direction.
+    return parts.side === "special"
+      ? conceptId
+      : `${conceptId}:${toRelativeSide(drawnSide ?? side, layout)}`;
+  });
+  return concepts.join(",") || [parts.dropName, toRelativeSide(parts.playSide, layout)].join("");
+}
+
 /**
  * Identifies a call by ids, so that synonyms, renames and word order do not change it. Sides are
  * relative to the formation's direction, so that a card's key stays true when the card is flipped.
+ * Cards store the key: a change to its format stops them from being reused.
  */
-export function getCallKey(parts: CallParts, layout: CallLayout, { catalog }: CallContext): string {
-  const toRelativeSide = (side: CalledSide | undefined): string | undefined => {
-    if (side !== "left" && side !== "right") return side;
-    return side === layout.direction ? "same" : "opposite";
-  };
-  const { motion } = parts;
-  const isSweepMotion = layout.play?.conceptId === "jet-sweep" && motion?.motionId === "jet";
-  const concepts = parts.concepts.map(({ conceptId, side }, index) => {
-    const drawnSide = index === 0 ? layout.play?.playSide : undefined;
-    return [conceptId, parts.side === "special" ? "" : toRelativeSide(drawnSide ?? side)].join(":");
-  });
+export function getCallKey(source: KeySource, { catalog }: CallContext): string {
+  const { parts, layout, sourceIssues } = source;
+  const usualPersonnelId = catalog.getFormation(parts.formationId)?.personnelId;
   const key = [
     parts.side,
-    parts.personnelId === catalog.getFormation(parts.formationId)?.personnelId
-      ? ""
-      : parts.personnelId,
+    parts.personnelId === usualPersonnelId ? "" : parts.personnelId,
     parts.formationId,
     parts.cardId,
     layout.modifierIds,
-    layout.motion
-      ? [layout.motion.slotId, layout.motion.presetKey]
-      : motion &&
-        [motion.letter, isSweepMotion ? "" : motion.motionId, toRelativeSide(motion.side)].filter(
-          Boolean,
-        ),
-    concepts.length > 0 ? concepts : parts.dropName,
-    toRelativeSide(parts.playSide),
+    getMotionKey(source),
+    getPlayKey(source),
     parts.routes.map(({ letter, routeId }) => `${letter}:${routeId}`).sort(),
     parts.frontId,
     layout.pressureId ? "" : parts.coverageId,
     parts.pressureId,
+    sourceIssues.length > 0 ? "ambiguous" : "",
     parts.undrawnWords.map(({ section, token }) => `${section}:${token}`).sort(),
   ].join("|");
   return limitTextLength(key, MAX_KEY_LENGTH);

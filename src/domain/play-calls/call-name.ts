@@ -3,6 +3,7 @@ import { getConcept } from "@/src/domain/card/concepts";
 import { flipName } from "@/src/domain/card/flip-card";
 import type {
   CallContext,
+  CalledConcept,
   CalledSide,
   CallLayout,
   CallParts,
@@ -48,6 +49,9 @@ function getAliasCardName({ parts, layout, context }: NameSource): string {
 
 function getFormationText(source: NameSource): string {
   const { parts, layout, context } = source;
+  const isInCardName =
+    context.aliasCards.get(parts.cardId ?? "")?.formationId === parts.formationId;
+  const formationId = isInCardName ? undefined : parts.formationId;
   const listModifiers = (isBackfield: boolean): string[] =>
     layout.modifierIds
       .filter((id) => BACKFIELD_MODIFIER_IDS.includes(id) === isBackfield)
@@ -56,37 +60,46 @@ function getFormationText(source: NameSource): string {
   const text = joinParts([
     isOtherPersonnel && getName(source, "personnel", parts.personnelId).replace(/ Personnel$/, ""),
     ...listModifiers(true),
-    getName(source, "formation", parts.formationId),
+    getName(source, "formation", formationId),
     ...listUndrawnWords(source, "formation"),
     ...listModifiers(false),
   ]);
-  const hasDirection = text !== "" && (parts.formationId ?? parts.direction) !== undefined;
+  const hasDirection = text !== "" && (formationId ?? parts.direction) !== undefined;
   return joinParts([text, hasDirection && DIRECTION_WORDS[layout.direction]]);
 }
 
+function getMotionText(source: NameSource): string {
+  const { motion } = source.parts;
+  if (!motion || source.layout.isMotionInPlay) return "";
+  const name = getName(source, "motion", motion.motionId);
+  // "H Out" would read as a route.
+  const isClearAlone = motion.letter !== undefined && motion.motionId !== "out";
+  return joinParts([
+    motion.letter,
+    name,
+    !isClearAlone && "Motion",
+    motion.side && SIDE_WORDS[motion.side],
+  ]);
+}
+
+/** A run always names its side, and a lone pass only when it goes away from the passing strength. */
+function getConceptText({ parts, layout: { play } }: NameSource, called: CalledConcept): string {
+  const concept = getConcept(called.conceptId);
+  let { side } = called;
+  if (play && parts.concepts.length === 1) {
+    side = concept?.playType === "run" || play.isReversedPass ? play.playSide : undefined;
+  }
+  return joinParts([concept?.name, side && SIDE_WORDS[side]]);
+}
+
 function getPlayText(source: NameSource): string {
-  const { parts, layout } = source;
-  const { motion } = parts;
-  const concepts = parts.concepts.map(({ conceptId, side }) => {
-    const concept = getConcept(conceptId);
-    const shownSide = concept?.playType === "run" ? (layout.play?.playSide ?? side) : side;
-    return joinParts([concept?.name, shownSide && SIDE_WORDS[shownSide]]);
-  });
-  const motionName = getName(source, "motion", motion?.motionId);
-  const isSweepMotion = layout.play?.conceptId === "jet-sweep" && motion?.motionId === "jet";
+  const { parts } = source;
   const play = joinParts([
-    concepts.length === 0 && parts.dropName,
-    joinParts(concepts, " / "),
+    parts.concepts.map((concept) => getConceptText(source, concept)).join(" / ") || parts.dropName,
     ...listUndrawnWords(source, "play"),
   ]);
   return joinParts([
-    motion &&
-      !isSweepMotion &&
-      joinParts([
-        motion.letter,
-        motion.letter && motion.motionId !== "out" ? motionName : `${motionName} Motion`,
-        motion.side && SIDE_WORDS[motion.side],
-      ]),
+    getMotionText(source),
     play,
     play !== "" && parts.playSide && SIDE_WORDS[parts.playSide],
     ...parts.routes.map(({ letter, routeId }) => `${letter} ${getName(source, "route", routeId)}`),

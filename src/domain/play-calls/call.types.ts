@@ -109,8 +109,11 @@ export type CallLayout = {
   offense: CardPlayer[];
   /** The modifiers that change the formation or do not fit it, in the order of application. */
   modifierIds: string[];
-  play?: { conceptId: string; playSide: Direction };
+  /** `isReversedPass` marks a pass that goes away from the passing strength. */
+  play?: { conceptId: string; playSide: Direction; isReversedPass: boolean };
   motion?: { slotId: string; presetKey: string };
+  /** The called motion is the one that the play already has, as in a jet sweep. */
+  isMotionInPlay?: boolean;
   routes: { slotId: string; presetKey: string }[];
   frontId?: string;
   pressureId?: string;
@@ -121,8 +124,8 @@ export type CallFindings = { issues: string[]; assumptions: string[] };
 
 export type ParsedCall = CallFindings & {
   words: CallWord[];
-  /** The `issues` that come from the words themselves, and not from their fit to the formation. */
-  readingIssues: string[];
+  /** The `issues` that no single word causes, such as two columns that disagree. */
+  sourceIssues: string[];
   parts: CallParts;
   layout: CallLayout;
   name: string;

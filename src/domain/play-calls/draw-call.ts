@@ -3,7 +3,7 @@ import { toCardContent } from "@/src/domain/card/card-content";
 import { listTeamPlayers, toCardPlayer } from "@/src/domain/card/card-player";
 import { changeLineup } from "@/src/domain/card/change-lineup";
 import { createCard } from "@/src/domain/card/create-card";
-import { findOffensiveCall, getUnflippedPlayers } from "@/src/domain/card/place-lineup";
+import { getUnflippedPlayers } from "@/src/domain/card/place-lineup";
 import type { Catalog } from "@/src/domain/catalog/catalog";
 import type { CallContext, ParsedCall } from "@/src/domain/play-calls/call.types";
 import { getBaseFormation, getWholeCard } from "@/src/domain/play-calls/drawing/base-formation";
@@ -19,7 +19,7 @@ function drawWholeCard(
   { parts, layout }: ParsedCall,
   catalog: Catalog,
 ): CardContent {
-  const { frontId, coverageId } = card;
+  const { frontId, coverageId } = parts.frontId === undefined ? card : parts;
   const formationId = parts.formationId ?? card.formationId;
   const lineup = { formationId, frontId, coverageId, direction: layout.direction };
   return changeLineup(toCardContent(card), lineup, catalog);
@@ -44,9 +44,7 @@ function drawLineup(call: ParsedCall, context: CallContext): CardContent {
     play && concept ? alignBackForConcept(layout.offense, concept, play.playSide) : layout.offense;
   const players = getUnflippedPlayers({ players: offense, flipped });
   const catalog = { ...context.catalog, getFormation: () => ({ ...formation, players }) };
-  const usualCall = findOffensiveCall({ players: offense, flipped }, concept?.id, play?.playSide);
-  const isUsualSide = usualCall?.playSide === play?.playSide;
-  const conceptId = pressureId ?? (isUsualSide ? concept?.id : undefined);
+  const conceptId = pressureId ?? (play?.isReversedPass ? undefined : play?.conceptId);
   return createCard(
     { ...request, formationId: formation.id, conceptId, playDirection: play?.playSide },
     catalog,

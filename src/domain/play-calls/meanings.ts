@@ -80,7 +80,7 @@ export function drawMeaning(meaning: Meaning, context: CallContext): CardContent
   if (kind === "personnel" || kind === "formation" || kind === "front" || kind === "coverage") {
     return createCard(getItemPreview(context.catalog, kind, id), context.catalog);
   }
-  const emptyCall = collectParts([], context);
+  const emptyCall = collectParts([]);
   for (const parts of listSampleParts(meaning)) {
     const call = resolveCall({ ...emptyCall, parts: { ...emptyCall.parts, ...parts } }, context);
     const isVisible = kind !== "modifier" || call.layout.modifierIds.length > 0;

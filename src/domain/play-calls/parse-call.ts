@@ -8,14 +8,16 @@ import type {
   MeaningKind,
   ParsedCall,
 } from "@/src/domain/play-calls/call.types";
+import { getWholeCard } from "@/src/domain/play-calls/drawing/base-formation";
 import { fitCall } from "@/src/domain/play-calls/drawing/fit-call";
+import { getMeaningName } from "@/src/domain/play-calls/meaning-names";
 import { collectParts, type CollectedCall } from "@/src/domain/play-calls/parser/collect-parts";
 import { matchWords } from "@/src/domain/play-calls/parser/match-words";
 import { rereadWords } from "@/src/domain/play-calls/parser/reread-words";
 import type { AliasColumnKind } from "@/src/types/document.types";
 
-/** Bounds the work for one call, and keeps every word within the length of an alias id. */
-export const MAX_CALL_LENGTH = 160;
+/** Bounds the work for one call. */
+const MAX_CALL_LENGTH = 160;
 
 const LINEUP_KINDS: MeaningKind[] = ["formation", "front", "coverage", "card"];
 
@@ -34,8 +36,14 @@ export function readWords(
   return [...words, { ...rest, columnKind, team: "offense" }];
 }
 
-/** Gives a direction that came before its play to that play, and a kicking play its side. */
-function normalizeParts(parts: CallParts): CallParts {
+/**
+ * Gives a direction that came before its play to that play, and a kicking play its side. A coach's
+ * own offensive card keeps the defense that he drew on it.
+ */
+function normalizeParts(parts: CallParts, context: CallContext): CallParts {
+  if (parts.side === "offense" && getWholeCard(parts, context)) {
+    return { ...parts, frontId: undefined, coverageId: undefined, pressureId: undefined };
+  }
   const [first, ...otherConcepts] = parts.concepts;
   if (!first) return parts;
   const side = first.side ?? parts.playSide;
@@ -47,26 +55,45 @@ function normalizeParts(parts: CallParts): CallParts {
   };
 }
 
+function listWordIssues({ text, entry, isConflicting }: CallWord): string[] {
+  if (!entry) return [`“${text}” isn't a known word.`];
+  return isConflicting ? [`“${text}” conflicts with an earlier part of the call.`] : [];
+}
+
+function listWordAssumptions(
+  { text, entry, isConflicting }: CallWord,
+  context: CallContext,
+): string[] {
+  if (!entry?.isAssumed || isConflicting) return [];
+  return [`“${text}” is taken as ${getMeaningName(entry.meaning, context)}.`];
+}
+
 /** Checks the collected parts of a call against its formation, and names it. Draws nothing. */
 export function resolveCall(call: CollectedCall, context: CallContext): ParsedCall {
-  const parts = normalizeParts(call.parts);
+  const { words, sourceIssues } = call;
+  const parts = normalizeParts(call.parts, context);
   const { layout, ...findings } = fitCall(parts, context);
-  const issues = [...new Set([...call.issues, ...findings.issues])];
+  const issues = [...words.flatMap(listWordIssues), ...sourceIssues, ...findings.issues];
+  const assumptions = words.flatMap((word) => listWordAssumptions(word, context));
   return {
-    words: call.words,
-    readingIssues: call.issues,
+    words,
+    sourceIssues,
     parts,
     layout,
-    issues,
-    assumptions: [...new Set([...call.assumptions, ...findings.assumptions])],
+    issues: [...new Set(issues)],
+    assumptions: [...new Set([...assumptions, ...findings.assumptions])],
     name: getCallName(parts, layout, context),
-    callKey: getCallKey(parts, layout, context),
+    callKey: getCallKey({ parts, layout, sourceIssues }, context),
     needsDrawing: issues.length > 0,
   };
 }
 
 export function parseCall(text: string, context: CallContext): ParsedCall {
-  return resolveCall(collectParts([{ words: readWords(text, "call", context) }], context), context);
+  return resolveCall(collectParts([{ words: readWords(text, "call", context) }]), context);
+}
+
+export function isEmptyCall({ words }: ParsedCall): boolean {
+  return words.every(({ entry }) => entry?.meaning.kind === "ignored");
 }
 
 /** Tells a call from a search: it names a lineup or a kicking play, and most words are known. */

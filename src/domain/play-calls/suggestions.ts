@@ -27,10 +27,20 @@ const SUGGESTED_KINDS: MeaningKind[] = [
   "direction",
 ];
 
+function sortLetters(text: string): string {
+  return [...text].sort().join("");
+}
+
+/** Two swapped letters count as one edit. */
+function countEdits(token: string, phrase: string): number {
+  const editCount = distance(token, phrase);
+  return editCount === 2 && sortLetters(token) === sortLetters(phrase) ? 1 : editCount;
+}
+
 function getMatchCost(token: string, phrase: string): number {
   const maxEditCount = token.length >= LONG_TOKEN_LENGTH ? 2 : 1;
   const isComparable = Math.abs(token.length - phrase.length) <= maxEditCount;
-  const editCount = isComparable ? distance(token, phrase) : Infinity;
+  const editCount = isComparable ? countEdits(token, phrase) : Infinity;
   const isPartialMatch = phrase.startsWith(token) || phrase.endsWith(` ${token}`);
   return Math.min(
     editCount <= maxEditCount ? editCount : Infinity,

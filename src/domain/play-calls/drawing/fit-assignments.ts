@@ -51,14 +51,15 @@ function findPlayer({ layout }: Fitting, letter: string): CardPlayer | undefined
 
 function fitPlay(fitting: Fitting, concept: OffensiveConcept, calledSide?: Direction): void {
   const { layout, flipped, formationName } = fitting;
-  const playSide =
-    calledSide ?? createPlaySideFinder({ players: layout.offense, flipped })(concept)[0];
+  const [usualSide] = createPlaySideFinder({ players: layout.offense, flipped })(concept);
+  const playSide = calledSide ?? usualSide;
   if (!playSide || (calledSide && !meetsNeeds(analyzeToward(fitting, playSide), concept.needs))) {
     const sideText = calledSide ? ` to the ${calledSide}` : "";
     fitting.issues.push(`${concept.name} can't be run${sideText} from ${formationName}.`);
     return;
   }
-  layout.play = { conceptId: concept.id, playSide };
+  const isReversedPass = concept.playType !== "run" && playSide !== usualSide;
+  layout.play = { conceptId: concept.id, playSide, isReversedPass };
   if (!calledSide && (concept.playType === "run" || concept.playType === "screen")) {
     fitting.assumptions.push(
       `No play direction given. ${concept.name} is drawn to the ${playSide}.`,
@@ -169,11 +170,12 @@ export function fitMotion(
       : findPlayer(fitting, letter);
   if (layout.play?.conceptId === "jet-sweep") {
     const runner = findJetRunner(analyzeToward(fitting, layout.play.playSide));
-    const isSameMotion =
+    layout.isMotionInPlay =
       motionId === "jet" &&
       (letter === undefined || player?.slotId === runner?.slotId) &&
       (side ?? layout.play.playSide) === layout.play.playSide;
-    if (!isSameMotion) fitting.issues.push(`Jet Sweep already has ${runner?.letter} in motion.`);
+    if (!layout.isMotionInPlay)
+      fitting.issues.push(`Jet Sweep already has ${runner?.letter} in motion.`);
     return;
   }
   if (!player || !canRunMotion(player, motionId) || !canMoveToward(player, motionId, side)) {

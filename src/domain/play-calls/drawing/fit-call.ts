@@ -158,6 +158,7 @@ function fitWholeCard(card: PlayCard, parts: CallParts, { catalog }: CallContext
   fitting.assumptions.push(`Your card “${card.name}” is used${isMirrored ? ", flipped" : ""}.`);
   const hasOtherPart =
     (parts.formationId !== undefined && parts.formationId !== card.formationId) ||
+    (parts.frontId !== undefined && parts.frontId !== card.frontId) ||
     parts.concepts.some(({ conceptId }) => conceptId !== card.conceptId) ||
     (playDirection !== undefined && isPlayMirrored !== isMirrored) ||
     hasPlayerAssignments(parts);

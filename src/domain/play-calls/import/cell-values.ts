@@ -57,11 +57,11 @@ export function readOdk(cell: string): string | null {
 
 /** Down 0 and "P" (possession) both mark the first play of a drive. */
 const DOWN_NAMES = ["1st", "1st", "2nd", "3rd", "4th"];
-const DOWN_PATTERN = /^(?:0?([0-4])(?:[.,]0+|st|nd|rd|th)?|p)$/i;
+const DOWN_PATTERN = /^(?:0?([0-4])(?:st|nd|rd|th)?|p)$/i;
 const SITUATION_PATTERN = /^([0-4](?:st|nd|rd|th)?|p)\s*(?:&|and|-|\/|\+)\s*(\w+)$/i;
 
 function formatDistance(cell: string): string {
-  return /^(g|gl|goal)$/i.test(cell) ? "Goal" : cell.replace(/^0*(\d+)([.,]0+)?$/, "$1");
+  return /^(g|gl|goal)$/i.test(cell) ? "Goal" : cell.replace(/^0+(?=\d)/, "");
 }
 
 /** Writes "1st & 10". A down or distance that is not a usual one stays as it was typed. */

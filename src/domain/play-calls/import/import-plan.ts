@@ -31,7 +31,7 @@ export function planImport(
   const newCards: PlannedCard[] = [];
   const reusedCardIds = new Set<string>();
   for (const [key, equalItems] of groupByKey(items, ({ call }) => getDirectedKey(call))) {
-    const { call } = equalItems.find((item) => item.call.needsDrawing) ?? equalItems[0]!;
+    const { call } = equalItems[0]!;
     const existingId = findCardId(call);
     const id = existingId ?? createId();
     if (existingId) reusedCardIds.add(id);

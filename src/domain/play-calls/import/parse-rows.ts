@@ -28,7 +28,7 @@ import {
   resolveCellSide,
   toDirection,
 } from "@/src/domain/play-calls/import/row-directions";
-import { readWords, resolveCall } from "@/src/domain/play-calls/parse-call";
+import { isEmptyCall, readWords, resolveCall } from "@/src/domain/play-calls/parse-call";
 import { collectParts, type CallCell } from "@/src/domain/play-calls/parser/collect-parts";
 import type { AliasColumnKind, Direction, Hash } from "@/src/types/document.types";
 import { memoizeByKey } from "@/src/utils/memoize.util";
@@ -81,11 +81,13 @@ function createCallParser(
     }),
   );
   return memoizeByKey((source: CallSource) => {
-    const call = collectParts(source.cells.map(readCell), context);
+    const call = collectParts(source.cells.map(readCell));
     for (const direction of source.formationDirections) addFormationDirection(call, direction);
     if (source.playSide) addPlayDirection(call, source.playSide);
     if (source.hasExtraCells) {
-      call.issues.push("The row has more cells than the header, so its columns may be shifted.");
+      call.sourceIssues.push(
+        "The row has more cells than the header, so its columns may be shifted.",
+      );
     }
     const parts = options.perspective === "defense" ? mirrorParts(call.parts) : call.parts;
     const side = options.scoutedSide ?? parts.side;
@@ -151,7 +153,7 @@ export function parseRows(
       playLabel: getLabel(playCells, words, "concept"),
       formationDirection: parts.direction ?? null,
       playDirection: toDirection(labelPlaySide ?? parts.playSide ?? columnPlaySide),
-      isEmpty: words.every(({ entry }) => entry?.meaning.kind === "ignored"),
+      isEmpty: isEmptyCall(call),
       warnings,
       call,
     };

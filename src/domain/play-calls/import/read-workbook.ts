@@ -1,4 +1,4 @@
-import { strFromU8, unzipSync, zipSync, type Unzipped } from "fflate";
+import { strFromU8, zipSync, type Unzipped } from "fflate";
 import readXlsxFile from "read-excel-file/universal";
 
 import {
@@ -6,34 +6,15 @@ import {
   ImportError,
   MAX_HEADER_ROW_COUNT,
   MAX_ROW_COUNT,
-  MAX_UNPACKED_BYTES,
-  MAX_UNPACKED_MEGABYTES,
 } from "@/src/domain/play-calls/import/import-limits";
 import type { Sheet, SheetRow } from "@/src/domain/play-calls/import/import.types";
 import { appendSheetRow } from "@/src/domain/play-calls/import/sheet-rows";
+import { unpackParts } from "@/src/domain/play-calls/import/unpack-parts";
 
-const PART_NAME_PATTERN = /\.(xml|rels)$/;
 /** A filled cell in row 10,000 or column AAA, or beyond. The reader allocates every cell up to it. */
 const DISTANT_CELL_PATTERN = /<(?:\w+:)?c r="([A-Z]{3}\d+|[A-Z]+\d{5,})"(?:[^>]*[^/>])?>/;
 /** Matches once in each row that has a value. */
 const FILLED_ROW_PATTERN = /<\/(?:\w+:)?c>(?:\s*<[^>]*\/>)*\s*<\/(?:\w+:)?row>/g;
-
-/** Refuses an archive by the sizes in its directory, before it inflates anything. */
-function unpackParts(bytes: Uint8Array): Unzipped {
-  let unpackedBytes = 0;
-  unzipSync(bytes, {
-    filter: ({ name, originalSize }) => {
-      if (PART_NAME_PATTERN.test(name)) unpackedBytes += originalSize;
-      return false;
-    },
-  });
-  if (unpackedBytes > MAX_UNPACKED_BYTES) {
-    throw new ImportError(
-      `This workbook unpacks to more than ${MAX_UNPACKED_MEGABYTES} MB. Save the one sheet as CSV and try again.`,
-    );
-  }
-  return unzipSync(bytes, { filter: ({ name }) => PART_NAME_PATTERN.test(name) });
-}
 
 /** Scanning the text of a sheet takes a fraction of the time that parsing it does. */
 function assertSheetSizes(parts: Unzipped): void {

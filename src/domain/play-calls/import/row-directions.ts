@@ -39,18 +39,19 @@ export function resolveCellSide(side: CellSide, hash: Hash | null): CalledSide |
 
 /** The direction in the formation's label is the one drawn, and a column that disagrees is an issue. */
 export function addFormationDirection(
-  { parts, issues }: CollectedCall,
+  { parts, sourceIssues }: CollectedCall,
   direction: Direction,
 ): void {
   parts.direction ??= direction;
-  if (parts.direction !== direction) issues.push("The row gives the formation both directions.");
+  if (parts.direction !== direction)
+    sourceIssues.push("The row gives the formation both directions.");
 }
 
 /**
  * A play direction column says where the ball went. That is the side of a run or a screen, but not
  * of a pass concept, whose picture is the same whoever catches it.
  */
-export function addPlayDirection({ parts, issues }: CollectedCall, side: CalledSide): void {
+export function addPlayDirection({ parts, sourceIssues }: CollectedCall, side: CalledSide): void {
   const [concept] = parts.concepts;
   const playType = getConcept(concept?.conceptId)?.playType;
   const hasUnknownPlay = parts.undrawnWords.some(({ section }) => section === "play");
@@ -61,6 +62,6 @@ export function addPlayDirection({ parts, issues }: CollectedCall, side: CalledS
   const labelSide = concept?.side ?? parts.playSide;
   if (!labelSide) parts.playSide = side;
   else if (toDirection(labelSide) && labelSide === mirrorSide(side)) {
-    issues.push("The row gives the play both directions.");
+    sourceIssues.push("The row gives the play both directions.");
   }
 }

@@ -5,8 +5,8 @@ import type {
   ItemOptions,
   ScriptItem,
 } from "@/src/domain/play-calls/import/import.types";
-import { resolveCall } from "@/src/domain/play-calls/parse-call";
-import { collectParts } from "@/src/domain/play-calls/parser/collect-parts";
+import { isEmptyCall, resolveCall } from "@/src/domain/play-calls/parse-call";
+
 import { groupByKey } from "@/src/utils/array.util";
 
 export const TOP_ITEM_COUNT = 40;
@@ -21,17 +21,15 @@ function getScoutedParts(parts: CallParts): CallParts {
   return { ...noOffense, side, frontId, coverageId, pressureId, cardId, undrawnWords };
 }
 
-/** The call without the other side's words and their findings. */
-function getScoutedCall(call: ParsedCall, context: CallContext): ParsedCall {
-  const isDefense = call.parts.side === "defense";
-  const words = call.words.filter(({ team }) => (team === "defense") === isDefense);
-  const { assumptions } = collectParts([{ words }], context);
-  const parts = getScoutedParts(call.parts);
-  const otherTexts = call.parts.undrawnWords.filter((word) => !parts.undrawnWords.includes(word));
-  const issues = call.readingIssues.filter((issue) =>
-    otherTexts.every(({ text }) => !issue.startsWith(`“${text}”`)),
+/** The call without the other side's words. */
+function getScoutedCall(
+  { words, parts, sourceIssues }: ParsedCall,
+  context: CallContext,
+): ParsedCall {
+  const scoutedWords = words.filter(
+    ({ team }) => (team === "defense") === (parts.side === "defense"),
   );
-  return resolveCall({ words, parts, issues, assumptions }, context);
+  return resolveCall({ words: scoutedWords, parts: getScoutedParts(parts), sourceIssues }, context);
 }
 
 /** The first of the largest group. */
@@ -62,7 +60,7 @@ function createGroupItem(group: { row: ImportRow; scoutedCall: ParsedCall }[]): 
   const item = createItem(isLookUsable ? row.call : scoutedCall, rows, row);
   return {
     ...item,
-    isEmpty: scoutedCall.words.every(({ entry }) => entry?.meaning.kind === "ignored"),
+    isEmpty: isEmptyCall(scoutedCall),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { CallWord, MeaningKind } from "@/src/domain/play-calls/call.types";
 import type { ImportRow, VocabularyEntry } from "@/src/domain/play-calls/import/import.types";
 import { getAliasId } from "@/src/domain/play-calls/term-aliases";
+import { MAX_ID_LENGTH } from "@/src/generated/limits.gen";
 import { groupByKey } from "@/src/utils/array.util";
 
 /** Built-in words of these kinds are grammar, with no picture to confirm. */
@@ -13,8 +14,9 @@ const GRAMMAR_KINDS: MeaningKind[] = [
   "route",
 ];
 
-function isReviewable({ token, entry }: CallWord): boolean {
-  if (!entry) return token !== "";
+function isReviewable(word: CallWord): boolean {
+  const { token, entry } = word;
+  if (!entry) return token !== "" && getAliasId(word).length <= MAX_ID_LENGTH;
   return entry.aliasColumnKind !== undefined || !GRAMMAR_KINDS.includes(entry.meaning.kind);
 }
 

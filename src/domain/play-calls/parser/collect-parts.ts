@@ -1,21 +1,20 @@
 import { getConcept } from "@/src/domain/card/concepts";
 import type {
-  CallContext,
   CalledSide,
-  CallFindings,
   CallParts,
   CallWord,
   Meaning,
   NameSection,
+  ParsedCall,
 } from "@/src/domain/play-calls/call.types";
-import { getMeaningName } from "@/src/domain/play-calls/meaning-names";
+
 import { getPressure } from "@/src/domain/presets/pressures";
 import type { Direction } from "@/src/types/document.types";
 
 /** The words of one cell. `conceptSide` is the side that its column gives to its concept. */
 export type CallCell = { words: CallWord[]; conceptSide?: Direction };
 
-export type CollectedCall = CallFindings & { words: CallWord[]; parts: CallParts };
+export type CollectedCall = Pick<ParsedCall, "words" | "parts" | "sourceIssues">;
 
 /** What a direction at this point of a cell belongs to. */
 type DirectionTarget = "formation" | "motion" | "concept" | "play";
@@ -109,18 +108,13 @@ function addUndrawnWord(call: CollectedCall, word: CallWord, cursor: Cursor): vo
   const section = getNameSection(word, call.parts);
   call.parts.undrawnWords.push({ text: word.text, token: word.token, section });
   call.words.push(word.entry ? { ...word, isConflicting: true } : word);
-  call.issues.push(
-    word.entry
-      ? `“${word.text}” conflicts with an earlier part of the call.`
-      : `“${word.text}” isn't a known word.`,
-  );
   // In "Trips Rt Zebra Lt", the second direction is the unknown play's.
   if (!word.entry && section === "play" && cursor.target === "formation" && call.parts.direction) {
     cursor.target = "play";
   }
 }
 
-function addCell(call: CollectedCall, cell: CallCell, context: CallContext): void {
+function addCell(call: CollectedCall, cell: CallCell): void {
   const columnKind = cell.words[0]?.columnKind;
   const target = columnKind === "play" || columnKind === "motion" ? columnKind : "formation";
   const cursor: Cursor = { target, conceptSide: cell.conceptSide };
@@ -130,12 +124,9 @@ function addCell(call: CollectedCall, cell: CallCell, context: CallContext): voi
     const isStray = meaning?.kind === "direction" && columnKind === "motion" && !call.parts.motion;
     if (isStray) {
       call.words.push(word);
-      call.issues.push(`The motion “${word.text}” has a direction but no kind, such as Jet.`);
+      call.sourceIssues.push(`The motion “${word.text}” has a direction but no kind, such as Jet.`);
     } else if (meaning && addMeaning(call.parts, meaning, cursor)) {
       call.words.push(word);
-      if (word.entry?.isAssumed) {
-        call.assumptions.push(`“${word.text}” is taken as ${getMeaningName(meaning, context)}.`);
-      }
     } else {
       addUndrawnWord(call, word, cursor);
     }
@@ -146,7 +137,7 @@ function addCell(call: CollectedCall, cell: CallCell, context: CallContext): voi
 }
 
 /** Puts the words of `cells` together. The first of two contradictory words is the one drawn. */
-export function collectParts(cells: CallCell[], context: CallContext): CollectedCall {
+export function collectParts(cells: CallCell[]): CollectedCall {
   const firstWord = cells.flatMap((cell) => cell.words)[0];
   const isOpenedByVersus = firstWord?.entry?.meaning.kind === "versus";
   const parts: CallParts = {
@@ -156,7 +147,7 @@ export function collectParts(cells: CallCell[], context: CallContext): Collected
     routes: [],
     undrawnWords: [],
   };
-  const call: CollectedCall = { words: [], parts, issues: [], assumptions: [] };
-  for (const cell of cells) addCell(call, cell, context);
+  const call: CollectedCall = { words: [], parts, sourceIssues: [] };
+  for (const cell of cells) addCell(call, cell);
   return call;
 }

@@ -93,7 +93,11 @@ function isInContext({ entry, endIndex }: Candidate, state: MatchState): boolean
           hasCandidate(nextCandidates, "formation", "modifier"))
       );
     case "concept":
-      return !entry.needsContext || columnKind === "play";
+      // "Jet" is the sweep in a play column, and "Sweep" is the jet sweep in "H Jet Sweep".
+      if (!entry.needsContext) return true;
+      return entry.text === "Sweep"
+        ? previousWord?.entry?.meaning.id === "jet"
+        : columnKind === "play";
     default:
       // A bare number is a front or coverage only among a defense's words.
       if (entry.team === "defense" && columnKind === "call" && /^\d+$/.test(entry.text)) {
@@ -112,16 +116,21 @@ function isPlayerPreferred({ endIndex }: Candidate, state: MatchState): boolean 
   );
 }
 
+/** Without "vs", a front follows the play or precedes the coverage: "Trips Flood Under". */
+function isDefenseExpected(candidate: Candidate | undefined, state: MatchState): boolean {
+  if (!candidate || state.columnKind !== "call" || state.hasVersus) return false;
+  const nextEntry = state.candidates[candidate.endIndex]?.[0]?.entry;
+  return (
+    state.words.some((word) => isWordOfKind(word, "concept")) ||
+    (nextEntry?.meaning.kind === "coverage" && !nextEntry.needsContext)
+  );
+}
+
 function chooseCandidate(startIndex: number, state: MatchState): Candidate | undefined {
   const allowed = state.candidates[startIndex]!.filter((match) => isInContext(match, state));
   const longest = allowed.filter(({ endIndex }) => endIndex === allowed[0]!.endIndex);
   const player = longest.find(({ entry }) => entry.meaning.kind === "player");
-  // Without "vs", the words after the play are the defense's: "Trips Flood Under".
-  const isAfterPlay =
-    state.columnKind === "call" &&
-    !state.hasVersus &&
-    state.words.some((word) => isWordOfKind(word, "concept"));
-  const preferredTeam = isAfterPlay ? "defense" : state.team;
+  const preferredTeam = isDefenseExpected(longest[0], state) ? "defense" : state.team;
   return (
     longest.find(({ entry }) => entry.aliasColumnKind === state.columnKind) ??
     (player && isPlayerPreferred(player, state) ? player : undefined) ??

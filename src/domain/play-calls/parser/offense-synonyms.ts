@@ -101,7 +101,7 @@ export const PLAY_SYNONYMS: SynonymTable = {
     hitches: ["Hitch"],
     comebacks: ["Comeback"],
   },
-  contextual: { "jet-sweep": ["Jet"] },
+  contextual: { "jet-sweep": ["Jet", "Sweep"] },
 };
 
 export const ROUTE_SYNONYMS: SynonymTable = {

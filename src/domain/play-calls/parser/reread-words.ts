@@ -1,8 +1,26 @@
-import type { CallWord, Lexicon, MeaningKind } from "@/src/domain/play-calls/call.types";
+import type {
+  CallWord,
+  Lexicon,
+  LexiconEntry,
+  MeaningKind,
+} from "@/src/domain/play-calls/call.types";
+
+/** A word that the coach gave a meaning of his own has no second one. */
+function findSecondEntry(
+  word: CallWord,
+  kind: MeaningKind,
+  lexicon: Lexicon,
+): LexiconEntry | undefined {
+  const entries = (lexicon.entriesByPhrase.get(word.token) ?? []).filter(
+    (entry) => !entry.aliasColumnKind,
+  );
+  const isBuiltIn = entries.some(({ meaning }) => meaning.id === word.entry?.meaning.id);
+  return isBuiltIn ? entries.find(({ meaning }) => meaning.kind === kind) : undefined;
+}
 
 /**
  * Where several words have `kind`, reads all but one as `secondKind` if they have that meaning too.
- * The word that keeps `kind` is one without a second meaning, or else the last.
+ * The word that keeps `kind` is one without a second meaning, or else the last that places receivers.
  */
 function rereadSurplusWords(
   words: CallWord[],
@@ -12,21 +30,35 @@ function rereadSurplusWords(
 ): CallWord[] {
   const rivals = words.filter((word) => word.entry?.meaning.kind === kind);
   if (rivals.length < 2) return words;
-  const findSecondEntry = (word: CallWord): CallWord["entry"] =>
-    lexicon.entriesByPhrase
-      .get(word.token)
-      ?.find((entry) => entry.meaning.kind === secondKind && !entry.aliasColumnKind);
   const keptWord =
-    rivals.find((word) => word.entry?.aliasColumnKind || !findSecondEntry(word)) ??
+    rivals.find((word) => !findSecondEntry(word, secondKind, lexicon)) ??
     rivals.filter((word) => word.token !== "pistol").pop();
   return words.map((word) => {
-    const entry = rivals.includes(word) && word !== keptWord && findSecondEntry(word);
+    const entry =
+      rivals.includes(word) && word !== keptWord && findSecondEntry(word, secondKind, lexicon);
     return entry ? { ...word, entry } : word;
   });
+}
+
+/** Gives both halves of a formation's name that a direction splits, as in "I Rt Twins", its meaning. */
+function joinSplitFormation(words: CallWord[], lexicon: Lexicon): CallWord[] {
+  const index = words.findIndex((word) => word.entry?.meaning.kind === "direction");
+  const halves = [words[index - 1], words[index + 1]];
+  if (!halves.every((word) => word?.team === "offense" && !word.entry?.aliasColumnKind))
+    return words;
+  const entry = lexicon.entriesByPhrase
+    .get(halves.map((word) => word?.token).join(" "))
+    ?.find(({ meaning, aliasColumnKind }) => meaning.kind === "formation" && !aliasColumnKind);
+  const hasFormation = halves[0]?.columnKind === "call" || halves[0]?.columnKind === "formation";
+  if (!entry || !hasFormation) return words;
+  return words.map((word) => (halves.includes(word) ? { ...word, entry } : word));
 }
 
 /** "Bunch" is a formation alone and a modifier in "Trips Bunch". "Jet" is a motion in "Jet Power". */
 export function rereadWords(words: CallWord[], lexicon: Lexicon): CallWord[] {
   const formationWords = rereadSurplusWords(words, "formation", "modifier", lexicon);
-  return rereadSurplusWords(formationWords, "concept", "motion", lexicon);
+  return joinSplitFormation(
+    rereadSurplusWords(formationWords, "concept", "motion", lexicon),
+    lexicon,
+  );
 }
