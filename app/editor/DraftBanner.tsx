@@ -1,39 +1,31 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import { Banner } from "@/component/Banner";
-import { useDrafts, useDraftService } from "@/src/hooks/use-drafts";
-import type { CardDraft } from "@/src/services/drafts/draft.service";
-import { showToast } from "@/src/stores/toast.store";
+import { useDrafts } from "@/src/hooks/use-drafts";
 
-/** Offers back the most recent card that was left unsaved by a crash or a closed tab. */
+/**
+ * Offers back the most recent card that a crash or a closed tab left unsaved. Dismissing hides the
+ * offer until the next launch; only the editor, where the coach sees the card, discards a draft.
+ */
 export function DraftBanner(): ReactElement | null {
   const navigation = useNavigation();
-  const draftService = useDraftService();
-  const [draft, ...olderDrafts] = useDrafts().data ?? [];
+  const drafts = useDrafts().data ?? [];
+  const [dismissedIds, setDismissedIds] = useState<string[]>([]);
+  const [draft, ...olderDrafts] = drafts.filter(({ cardId }) => !dismissedIds.includes(cardId));
   // While the editor is open on top of this screen, its own draft is no leftover.
   const isFocused = useIsFocused();
   if (!draft || !isFocused) return null;
 
-  async function handleDiscard(discardedDraft: CardDraft): Promise<void> {
-    await draftService.discardDraft(discardedDraft.cardId);
-    showToast({
-      message: `Discarded the unsaved work on “${discardedDraft.content.name}”.`,
-      action: { label: "Undo", onPress: () => void draftService.saveDraft(discardedDraft) },
-    });
-  }
-
+  const { cardId, content } = draft;
   const others = olderDrafts.length > 0 ? ` and ${olderDrafts.length} more` : "";
   return (
     <Banner
       tone="warning"
       icon="create-outline"
-      message={`You have unsaved work on “${draft.content.name}”${others}.`}
-      action={{
-        label: "Resume",
-        onPress: () => navigation.navigate("Editor", { cardId: draft.cardId }),
-      }}
-      onDismiss={() => void handleDiscard(draft)}
+      message={`You have unsaved work on “${content.name}”${others}.`}
+      action={{ label: "Resume", onPress: () => navigation.navigate("Editor", { cardId }) }}
+      onDismiss={() => setDismissedIds([...dismissedIds, cardId])}
     />
   );
 }

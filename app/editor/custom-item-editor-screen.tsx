@@ -24,6 +24,7 @@ import { createCustomItemCard, type CustomItemRequest } from "@/src/domain/edito
 import { useCatalog } from "@/src/hooks/use-catalog";
 import { useEditGuard } from "@/src/hooks/use-edit-guard";
 import { useEntitlement } from "@/src/hooks/use-entitlement";
+import { useLandscapeLock } from "@/src/hooks/use-landscape-lock";
 import { createEditorStore } from "@/src/stores/editor.store";
 import { showToast } from "@/src/stores/toast.store";
 import type { EditorTool } from "@/src/types/editor.types";
@@ -117,6 +118,7 @@ export function CustomItemEditorScreen({
   route,
 }: RootScreenProps<"CustomItemEditor">): ReactElement {
   const catalog = useCatalog();
+  useLandscapeLock();
   const [store] = useState(() => {
     // A link can hold any text as its `kind`.
     if (!CUSTOM_KINDS.includes(route.params.kind)) return undefined;

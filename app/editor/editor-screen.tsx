@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { replaceEqualDeep, useQuery } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
@@ -11,6 +11,7 @@ import { Skeleton } from "@/component/Skeleton";
 import { toCardContent } from "@/src/domain/card/card-content";
 import { useDocument } from "@/src/hooks/use-documents";
 import { useDraftService } from "@/src/hooks/use-drafts";
+import { useLandscapeLock } from "@/src/hooks/use-landscape-lock";
 import { useSyncStatus } from "@/src/hooks/use-sync-status";
 import type { CardDraft } from "@/src/services/drafts/draft.service";
 import { createEditorStore, type EditorStore } from "@/src/stores/editor.store";
@@ -20,7 +21,8 @@ import type { RootScreenProps } from "@/src/types/navigation.types";
 /** A draft opens in place of the stored card. Undefined when there is neither. */
 function openCard(storedCard: PlayCard | null, draft: CardDraft | null): EditorStore | undefined {
   const savedCard = storedCard && toCardContent(storedCard);
-  const card = draft?.content ?? savedCard;
+  // A draft that equals the stored card keeps its identity, and so counts as saved.
+  const card = draft ? replaceEqualDeep(savedCard, draft.content) : savedCard;
   const baseUpdatedAt = draft?.baseUpdatedAt ?? storedCard?.updatedAt;
   return card ? createEditorStore({ card, savedCard, baseUpdatedAt }) : undefined;
 }
@@ -72,5 +74,6 @@ function CardLoader({ cardId }: { cardId: string }): ReactElement {
 
 export function EditorScreen({ route }: RootScreenProps<"Editor">): ReactElement {
   const { cardId } = route.params;
+  useLandscapeLock();
   return <CardLoader key={cardId} cardId={cardId} />;
 }

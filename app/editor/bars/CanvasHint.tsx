@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { TITLE_BAR_HEIGHT } from "@/app/editor/bars/TitleBar";
 import { useEditorState } from "@/app/editor/EditorContext";
 import { useSelectedPlayer } from "@/app/editor/use-selected-item";
 import { AppText } from "@/component/AppText";
@@ -22,7 +23,7 @@ function Hint({ message, icon, isWarning = false }: HintProps): ReactElement {
   const tone = isWarning ? "warning" : "secondary";
   return (
     <View
-      className={`flex-row items-center gap-1.5 rounded-lg px-2 py-1 ${isWarning ? "bg-warningTint" : "bg-control"}`}
+      className={`max-w-full flex-row items-center gap-1.5 rounded-lg px-2 py-1 ${isWarning ? "bg-warningTint" : "bg-control"}`}
     >
       <Icon name={icon} size={14} color={tone} />
       <AppText
@@ -54,12 +55,15 @@ function useHint(): HintProps | undefined {
   return problem && { icon: "flag", message: problem.message, isWarning: problem.isIllegal };
 }
 
-/** One quiet note in the corner of the field. It takes no touches and blocks nothing. */
-export function CanvasHint({ maxWidth }: { maxWidth: number }): ReactElement | null {
+/** One quiet note under the title, where no player aligns. It takes no touches and blocks nothing. */
+export function CanvasHint(): ReactElement | null {
   const hint = useHint();
   if (!hint) return null;
   return (
-    <View className="pointer-events-none absolute bottom-1.5 left-1.5" style={{ maxWidth }}>
+    <View
+      className="pointer-events-none absolute inset-x-1.5 items-start"
+      style={{ top: TITLE_BAR_HEIGHT + 6 }}
+    >
       <Hint {...hint} />
     </View>
   );

@@ -1,5 +1,5 @@
 import { memo, useMemo, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
@@ -11,18 +11,14 @@ import { LivePath } from "@/app/editor/canvas/LivePath";
 import { useEditorState } from "@/app/editor/EditorContext";
 import { ScenePrimitives } from "@/component/card/ScenePrimitives";
 import { SceneSvg } from "@/component/card/SceneSvg";
+import { COLORS } from "@/src/constants/theme.constants";
 import { getDraggedItems, moveTarget } from "@/src/domain/editor/drag-target";
-import {
-  buildHaloPrimitive,
-  buildHandlePrimitive,
-  getOutlineStyle,
-} from "@/src/domain/editor/selection-primitives";
+import { buildHaloPrimitive, buildHandlePrimitive } from "@/src/domain/editor/selection-primitives";
 import { buildLinePaths } from "@/src/domain/scene/line-paths";
 import { getLineAppearance } from "@/src/domain/scene/line-primitives";
 import { buildMarkerPrimitives } from "@/src/domain/scene/marker-primitives";
 import { toViewBox } from "@/src/domain/scene/scene-units";
 import type { ScenePrimitive, SceneTheme, Viewport } from "@/src/domain/scene/scene.types";
-import { buildPolylinePath } from "@/src/domain/scene/shape-paths";
 import { buildZonePath, getZoneStyle } from "@/src/domain/scene/zone-primitives";
 import type { CardDrawing, Point } from "@/src/types/card.types";
 import type { ActionLine, Zone } from "@/src/types/document.types";
@@ -38,8 +34,13 @@ const MARKER_VIEW_BOX = toViewBox({
   maxY: MARKER_EXTENT,
 });
 const ORIGIN: Point = { x: 0, y: 0 };
+/** In screen points. */
+const GUIDE_WIDTH = 1.5;
 
-const styles = StyleSheet.create({ marker: { position: "absolute", left: 0, top: 0 } });
+const styles = StyleSheet.create({
+  marker: { position: "absolute", left: 0, top: 0, alignItems: "center", justifyContent: "center" },
+  guide: { position: "absolute", backgroundColor: COLORS.accent, opacity: 0.5 },
+});
 
 type PreviewProps = { preview: DerivedValue<CardDrawing>; index: number };
 
@@ -64,22 +65,15 @@ function LiveZone({ preview, index, zone }: PreviewProps & { zone: Zone }): Reac
 type PositionedProps = { position: SharedValue<Point>; region: Viewport; scale: number };
 
 /** Lines across the field through the dragged point, which the finger itself hides. */
-function AlignmentGuides({ position, region, scale }: PositionedProps): ReactElement {
-  const data = useDerivedValue(() => {
-    const { x, y } = position.get();
-    const across = buildPolylinePath([
-      { x: region.minX, y },
-      { x: region.maxX, y },
-    ]);
-    return (
-      across +
-      buildPolylinePath([
-        { x, y: region.minY },
-        { x, y: region.maxY },
-      ])
-    );
-  });
-  return <LivePath data={data} style={{ ...getOutlineStyle(scale), strokeOpacity: 0.55 }} />;
+function AlignmentGuides({ region, scale }: Omit<PositionedProps, "position">): ReactElement {
+  const width = 2 * (region.maxX - region.minX) * scale;
+  const height = 2 * (region.maxY - region.minY) * scale;
+  return (
+    <>
+      <View style={[styles.guide, { width, height: GUIDE_WIDTH }]} />
+      <View style={[styles.guide, { width: GUIDE_WIDTH, height }]} />
+    </>
+  );
 }
 
 /** Carries `primitives`, drawn around the origin, by a transform that redraws nothing. */
@@ -94,6 +88,7 @@ function LiveMarker(props: PositionedProps & { primitives: ScenePrimitive[] }): 
   const side = 2 * MARKER_EXTENT * scale;
   return (
     <Animated.View style={[styles.marker, { width: side, height: side }, positionStyle]}>
+      <AlignmentGuides region={region} scale={scale} />
       <SceneSvg viewBox={MARKER_VIEW_BOX}>
         <ScenePrimitives primitives={primitives} />
       </SceneSvg>
@@ -127,7 +122,6 @@ export const DragOverlay = memo(function DragOverlay(
   return (
     <>
       <SceneSvg viewBox={toViewBox(region)}>
-        <AlignmentGuides {...props} />
         {dragged.zones.map((zone, index) => (
           <LiveZone key={zone.id} preview={preview} index={index} zone={zone} />
         ))}

@@ -7,13 +7,10 @@ import type { PathStyle } from "@/src/domain/scene/scene.types";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-/** Draws nothing. The native renderers keep their previous path when `d` becomes empty. */
-const EMPTY_PATH = "M0 0";
-
 type LivePathProps = { data: DerivedValue<string>; style: PathStyle };
 
 /** A path whose data changes on the UI thread, without a React commit. */
 export function LivePath({ data, style }: LivePathProps): ReactElement {
-  const animatedProps = useAnimatedProps(() => ({ d: data.get() || EMPTY_PATH }));
+  const animatedProps = useAnimatedProps(() => ({ d: data.get() }));
   return <AnimatedPath animatedProps={animatedProps} {...getPathProps(style)} />;
 }

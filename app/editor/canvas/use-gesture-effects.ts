@@ -1,5 +1,6 @@
 import { selectionAsync } from "expo-haptics";
 import { useMemo } from "react";
+import { Platform } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
 
 import type { CanvasCamera } from "@/app/editor/canvas/use-canvas-camera";
@@ -21,6 +22,13 @@ export type GestureEffects = {
   handlePhaseChange: (previous: GestureState, next: GestureState, isReleased: boolean) => void;
   handleSnap: () => void;
 };
+
+function playSnapHaptic(): void {
+  // A browser offers only a 50 ms buzz, which runs together at the pace of a drag.
+  if (Platform.OS === "web") return;
+  // A device without a haptic engine rejects the call, which is no reason to stop a drag.
+  selectionAsync().catch(() => undefined);
+}
 
 export function useGestureEffects(
   { liveCamera, startMoving, stopMoving }: CanvasCamera,
@@ -80,8 +88,7 @@ export function useGestureEffects(
         if (next.phase === "panning") startMoving();
       },
       handleSnap() {
-        // A device without a haptic engine rejects the call, which is no reason to stop a drag.
-        if (store.getState().dragTarget) selectionAsync().catch(() => undefined);
+        if (store.getState().dragTarget) playSnapHaptic();
       },
     };
   }, [store, applyEdit, guardEdit, createId, liveCamera, stroke, startMoving, stopMoving]);

@@ -1,5 +1,6 @@
-import { useMemo, useState, type ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useMemo, useState, type ReactElement } from "react";
+import { BackHandler, Platform, ScrollView, View } from "react-native";
 
 import { useApplyEdit, useEditorState, useEditorStore } from "@/app/editor/EditorContext";
 import { MenuTile } from "@/app/editor/menu/MenuTile";
@@ -18,6 +19,19 @@ import { capitalizeText } from "@/src/utils/format.util";
 
 type MenuPanelProps = { menu: AssignmentMenu; player: CardPlayer; columnCount: number };
 
+function useAndroidBack(onBack: () => void): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== "android") return undefined;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
+}
+
 /** The pictures of one menu for one player. A chip brings its group to the top of the list. */
 export function MenuPanel({ menu, player, columnCount }: MenuPanelProps): ReactElement {
   const store = useEditorStore();
@@ -31,9 +45,8 @@ export function MenuPanel({ menu, player, columnCount }: MenuPanelProps): ReactE
   const [isReversed, setIsReversed] = useState(false);
   const orderedGroups = [firstGroup, ...groups.filter((group) => group !== firstGroup)];
 
-  function handleClose(): void {
-    store.setState({ isMenuOpen: false });
-  }
+  const handleClose = useCallback(() => store.setState({ isMenuOpen: false }), [store]);
+  useAndroidBack(handleClose);
 
   function renderTile(item: MenuItem): ReactElement {
     const presetKey = isReversed ? reversePresetKey(item.presetKey) : item.presetKey;

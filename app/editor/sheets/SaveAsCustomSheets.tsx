@@ -55,7 +55,7 @@ export function SaveAsCustomSheets(): ReactElement {
     const problem = isAtLimit ? LIMIT_REACHED_MESSAGE : findSaveProblem(newKind, card);
     return {
       title: `Save ${newKind} as custom`,
-      subtitle: problem ?? `${label} used`,
+      subtitle: problem ?? (Number.isFinite(customLimit) ? `${label} used` : undefined),
       icon: "add-circle-outline",
       isDisabled: problem !== undefined,
       onPress: () => handleChooseKind(newKind, "newCustom"),

@@ -17,7 +17,7 @@ import type { EditTarget } from "@/src/types/editor.types";
 const HALO_MARGIN = 9;
 const LINE_GLOW_WIDTH = 12;
 
-export function getOutlineStyle(scale: number): PathStyle {
+function getOutlineStyle(scale: number): PathStyle {
   return { stroke: COLORS.accent, strokeWidth: toSceneLength(1.5 / scale) };
 }
 
