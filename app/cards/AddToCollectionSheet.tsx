@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 
-import { describeCards } from "@/app/cards/use-card-actions";
+import { describeCards, type CardsWithCollections } from "@/app/cards/use-card-actions";
 import { COLLECTION_LABELS } from "@/component/library/collection-labels";
 import { NewCollectionSheet } from "@/component/library/NewCollectionSheet";
 import { useCollectionNavigation } from "@/component/library/use-collection-navigation";
@@ -13,7 +13,7 @@ import {
   type CollectionKind,
 } from "@/src/domain/library/collections";
 import type { SectionReference } from "@/src/domain/playbooks/edit-playbook";
-import { useDocuments, useDocumentStore } from "@/src/hooks/use-documents";
+import { useDocumentStore } from "@/src/hooks/use-documents";
 import { useSaveChange } from "@/src/hooks/use-save-change";
 import { showToast } from "@/src/stores/toast.store";
 import type { Playbook } from "@/src/types/document.types";
@@ -22,7 +22,7 @@ import type { CardSummary } from "@/src/types/storage.types";
 type AddToCollectionSheetProps = {
   kind: CollectionKind;
   /** The sheet is open while this is set. */
-  cards: CardSummary[] | undefined;
+  request: CardsWithCollections | undefined;
   onAdded: () => void;
   onClose: () => void;
 };
@@ -33,12 +33,11 @@ type NextStep = { cards: CardSummary[] } & (
 
 /** Asks for the script, or the playbook and its section, that receives the cards. */
 export function AddToCollectionSheet(props: AddToCollectionSheetProps): ReactElement {
-  const { kind, onAdded, onClose } = props;
+  const { kind, request, onAdded, onClose } = props;
   const { createId } = useServices();
   const { openCollection } = useCollectionNavigation(kind);
   const store = useDocumentStore();
   const saveChange = useSaveChange();
-  const collections = useDocuments(kind).data ?? [];
   const [step, setStep] = useState<NextStep>();
 
   function reportAdded(cards: CardSummary[], { id, name }: Collection): void {
@@ -76,7 +75,7 @@ export function AddToCollectionSheet(props: AddToCollectionSheetProps): ReactEle
     }
   }
 
-  function getCollectionActions(cards: CardSummary[]): SheetAction[] {
+  function getCollectionActions({ cards, collections }: CardsWithCollections): SheetAction[] {
     return [
       { title: `New ${kind}`, icon: "add", onPress: () => setStep({ type: "name", cards }) },
       ...collections.map((target) => ({
@@ -98,9 +97,9 @@ export function AddToCollectionSheet(props: AddToCollectionSheetProps): ReactEle
   return (
     <>
       <ActionSheet
-        isVisible={props.cards !== undefined}
-        title={`Add ${describeCards(props.cards ?? [])} to a ${kind}`}
-        actions={props.cards ? getCollectionActions(props.cards) : []}
+        isVisible={request !== undefined}
+        title={`Add ${describeCards(request?.cards ?? [])} to a ${kind}`}
+        actions={request ? getCollectionActions(request) : []}
         onClose={onClose}
       />
       <ActionSheet

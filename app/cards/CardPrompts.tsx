@@ -45,7 +45,7 @@ export function CardPrompts({ actions, onAdded }: CardPromptsProps): ReactElemen
         <AddToCollectionSheet
           key={kind}
           kind={kind}
-          cards={prompt?.type === "add" && prompt.kind === kind ? prompt.cards : undefined}
+          request={prompt?.type === "add" && prompt.kind === kind ? prompt : undefined}
           onAdded={onAdded}
           onClose={closePrompt}
         />

@@ -16,11 +16,13 @@ import { showToast } from "@/src/stores/toast.store";
 import type { CardSummary } from "@/src/types/storage.types";
 import { formatCount } from "@/src/utils/format.util";
 
+export type CardsWithCollections = { cards: CardSummary[]; collections: Collection[] };
+
 /** The sheet or dialog that an action has opened. */
 export type CardPrompt =
   | { type: "menu" | "rename"; card: CardSummary }
-  | { type: "add"; kind: CollectionKind; cards: CardSummary[] }
-  | { type: "delete"; cards: CardSummary[]; collections: Collection[] };
+  | ({ type: "add"; kind: CollectionKind } & CardsWithCollections)
+  | ({ type: "delete" } & CardsWithCollections);
 
 export type CardActions = {
   prompt: CardPrompt | undefined;
@@ -47,8 +49,9 @@ export function useCardActions(onDeleted: () => void): CardActions {
   const saveUndoableChange = useUndoableChange();
   const [prompt, setPrompt] = useState<CardPrompt>();
 
-  function openEditPrompt(editPrompt: CardPrompt): void {
-    guardEdit(() => setPrompt(editPrompt));
+  async function requestAddition(kind: CollectionKind, cards: CardSummary[]): Promise<void> {
+    const collections = (await store.listDocuments(kind)).filter(({ deleted }) => !deleted);
+    setPrompt({ type: "add", kind, cards, collections });
   }
 
   async function saveCopy(cardId: string, createCopy: typeof duplicateCard): Promise<void> {
@@ -91,12 +94,12 @@ export function useCardActions(onDeleted: () => void): CardActions {
       {
         title: "Add to script",
         icon: "list-outline",
-        onPress: () => openEditPrompt({ type: "add", kind: "script", cards }),
+        onPress: () => void saveChange(() => requestAddition("script", cards)),
       },
       {
         title: "Add to playbook",
         icon: "book-outline",
-        onPress: () => openEditPrompt({ type: "add", kind: "playbook", cards }),
+        onPress: () => void saveChange(() => requestAddition("playbook", cards)),
       },
       {
         title: "Print",
@@ -116,7 +119,7 @@ export function useCardActions(onDeleted: () => void): CardActions {
       {
         title: "Rename",
         icon: "pencil-outline",
-        onPress: () => openEditPrompt({ type: "rename", card }),
+        onPress: () => guardEdit(() => setPrompt({ type: "rename", card })),
       },
       {
         title: "Duplicate",
