@@ -9,12 +9,12 @@ import { COLORS } from "@/src/constants/theme.constants";
 const SURFACE_STYLES = {
   header: {
     container: "bg-headerMuted/20",
-    text: "text-paper web:placeholder:text-headerMuted",
+    text: "text-paper",
     hint: "headerMuted",
   },
   paper: {
     container: "border border-borderStrong bg-paper",
-    text: "text-ink web:placeholder:text-muted",
+    text: "text-ink",
     hint: "muted",
   },
 } as const;

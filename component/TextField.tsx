@@ -7,7 +7,7 @@ import { COLORS } from "@/src/constants/theme.constants";
 
 const SURFACE_STYLES = {
   paper: {
-    input: "bg-paper text-ink web:placeholder:text-muted",
+    input: "bg-paper text-ink",
     border: "border-borderStrong",
     invalidBorder: "border-danger",
     label: "secondary",
@@ -15,7 +15,7 @@ const SURFACE_STYLES = {
     error: "danger",
   },
   night: {
-    input: "bg-nightRaised text-paper web:placeholder:text-nightMuted",
+    input: "bg-nightRaised text-paper",
     border: "border-nightBorder",
     invalidBorder: "border-nightDanger",
     label: "headerMuted",

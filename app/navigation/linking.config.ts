@@ -19,7 +19,18 @@ const LINKING_PATHS: NonNullable<LinkingOptions<RootStackParamList>["config"]> =
     RecentlyDeleted: "recently-deleted",
     Script: "scripts/:scriptId",
     Playbook: "playbooks/:playbookId",
-    Import: "import",
+    Import: {
+      path: "import",
+      initialRouteName: "Source",
+      screens: {
+        Source: "",
+        Columns: "columns",
+        Filters: "filters",
+        Words: "words",
+        Plays: "plays",
+        Save: "save",
+      },
+    },
     Practice: "practice",
     Print: {
       path: "print",

@@ -38,12 +38,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
   return (
     <Sheet layout="menu" onHidden={handleHidden} {...sheetProps}>
       {actions.map((action, index) => (
-        <ListRow
-          key={index}
-          {...action}
-          trailing={null}
-          onPress={() => handleChoose(action)}
-        />
+        <ListRow key={index} {...action} trailing={null} onPress={() => handleChoose(action)} />
       ))}
     </Sheet>
   );

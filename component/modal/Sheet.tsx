@@ -6,6 +6,7 @@ import { AppText } from "@/component/AppText";
 import { IconButton } from "@/component/IconButton";
 import { Dialog } from "@/component/modal/Dialog";
 import { ModalLayer, type ModalPlacement } from "@/component/modal/ModalLayer";
+import { useIsKeyboardVisible } from "@/src/hooks/use-is-keyboard-visible";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 const PANEL_CLASSES: Record<ModalPlacement, { fitted: string; large: string }> = {
@@ -59,6 +60,8 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const placement = useSheetPlacement();
   const insets = useSafeAreaInsets();
+  // On a phone in landscape, the keyboard leaves no room for both a field and the footer.
+  const isFooterHidden = useIsKeyboardVisible() && placement === "side";
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [isDiscardConfirmed, setIsDiscardConfirmed] = useState(false);
   const handleClose = hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose;
@@ -101,7 +104,7 @@ export function Sheet({
             {children}
           </ScrollView>
         )}
-        {footer ? (
+        {footer && !isFooterHidden ? (
           <View className="flex-row items-center gap-2 border-t border-border px-4 py-3">
             {footer}
           </View>

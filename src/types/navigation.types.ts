@@ -12,6 +12,11 @@ export type TabParamList = {
   Settings: undefined;
 };
 
+export type ImportParamList = Record<
+  "Source" | "Columns" | "Filters" | "Words" | "Plays" | "Save",
+  undefined
+>;
+
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Paywall: undefined;
@@ -23,7 +28,7 @@ export type RootStackParamList = {
   RecentlyDeleted: { kind?: "card" | "script" | "playbook" } | undefined;
   Script: { scriptId: string };
   Playbook: { playbookId: string };
-  Import: undefined;
+  Import: NavigatorScreenParams<ImportParamList> | undefined;
   Practice: { scriptId?: string; playbookId?: string };
   Print: { cardIds?: string[]; scriptId?: string; playbookId?: string } | undefined;
   Terminology: undefined;
