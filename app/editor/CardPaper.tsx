@@ -2,9 +2,8 @@ import { useMemo, useState, type ReactElement } from "react";
 import { Pressable, View, type LayoutChangeEvent } from "react-native";
 
 import { CanvasHint } from "@/app/editor/bars/CanvasHint";
-import { SelectionBar } from "@/app/editor/bars/SelectionBar";
-import { StrokeKindBar } from "@/app/editor/bars/StrokeKindBar";
-import { TITLE_BAR_HEIGHT, TitleBar, type TitleBarProps } from "@/app/editor/bars/TitleBar";
+import { CardHeader } from "@/app/editor/bars/CardHeader";
+import { TITLE_BAR_HEIGHT, type TitleBarProps } from "@/app/editor/bars/TitleBar";
 import { CardCanvas } from "@/app/editor/canvas/CardCanvas";
 import { useCanvasCamera, type CanvasCamera } from "@/app/editor/canvas/use-canvas-camera";
 import { useEditorState } from "@/app/editor/EditorContext";
@@ -39,18 +38,15 @@ function PaperContent({ width, height }: Size): ReactElement {
   return (
     <>
       <CardCanvas canvasCamera={canvasCamera} />
-      <CanvasHint maxWidth={width > height ? width * 0.4 : width - 68} />
+      <CanvasHint />
       <FitButton {...canvasCamera} />
-      <SelectionBar />
-      <StrokeKindBar />
       <ToolMenu camera={canvasCamera.camera} canvasSize={canvasSize} />
     </>
   );
 }
 
 /** The card itself: title bar and field, and everything that floats over them. */
-export function CardPaper({ info, ...titleProps }: TitleBarProps): ReactElement {
-  const hasSelection = useEditorState((state) => state.selection !== null);
+export function CardPaper(titleBarProps: TitleBarProps): ReactElement {
   const [size, setSize] = useState<Size>();
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -64,7 +60,7 @@ export function CardPaper({ info, ...titleProps }: TitleBarProps): ReactElement 
       onLayout={handleLayout}
       className="flex-1 overflow-hidden rounded-xl bg-paper"
     >
-      <TitleBar {...titleProps} info={hasSelection ? "" : info} />
+      <CardHeader {...titleBarProps} />
       {size && <PaperContent key={`${size.width}x${size.height}`} {...size} />}
     </View>
   );

@@ -60,7 +60,7 @@ test("editor on offense", async ({ page }) => {
   ]);
   await captureScreen(page, "editor-draw");
 
-  const { x, y } = await locatePlayer(page, "C");
+  const { x, y } = await locatePlayer(page, "LT");
   await press(page, "Select", "radio");
   await page.mouse.move(x, y);
   await page.mouse.wheel(0, -500);

@@ -4,6 +4,7 @@ import { CARD_PAPER_ID } from "@/app/editor/CardPaper";
 import * as cardInfo from "@/src/domain/card/card-info";
 import { createLineupCard } from "@/test-support/editor-cards";
 import { renderEditor, saveCard, waitForEditor } from "@/test-support/editor-driver";
+import { TEST_CODE, TEST_EMAIL } from "@/test-support/fakes/fake-server";
 import {
   createFakeServices,
   startSession,
@@ -199,4 +200,16 @@ it("saves the card before it opens the version history", async () => {
 it("shows a not-found screen for an unknown card", async () => {
   await renderApp({ path: "/cards/unknown" });
   expect(await screen.findByText("We could not find that card")).toBeOnTheScreen();
+});
+
+it("waits for the first sync before it calls a card unknown", async () => {
+  const services = await createFakeServices({ isSignedIn: false });
+  jest.spyOn(services.api, "pullDocuments").mockReturnValue(new Promise(() => undefined));
+  await launchApp(services, "/cards/card-1");
+  await enterText("Email", TEST_EMAIL);
+  await pressControl("Email me a code");
+  await enterText("Six-digit code", TEST_CODE);
+  expect(await screen.findByRole("button", { name: "Back" })).toBeOnTheScreen();
+  expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
+  expect(screen.queryByText("We could not find that card")).toBeNull();
 });

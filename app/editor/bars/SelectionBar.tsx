@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 
-import { TITLE_BAR_HEIGHT } from "@/app/editor/bars/TitleBar";
-import { useSelectionActions, type SelectionAction } from "@/app/editor/bars/use-selection-actions";
-import { useOpenMenu } from "@/app/editor/menu/ToolMenu";
+import type { SelectionAction } from "@/app/editor/bars/use-selection-actions";
 import { AppText } from "@/component/AppText";
 import { ToolIcon } from "@/component/rail/ToolIcon";
 
@@ -25,21 +23,15 @@ function ActionButton({ label, icon, isIconOnly, onPress }: SelectionAction): Re
   );
 }
 
-/** What can be done to the selection. It lies on the title bar, so it never covers a player. */
-export function SelectionBar(): ReactElement | null {
-  const actions = useSelectionActions();
-  const isMenuOpen = useOpenMenu() !== undefined;
-  if (actions.length === 0 || isMenuOpen) return null;
+type SelectionBarProps = { actions: SelectionAction[]; isFullWidth: boolean };
+
+export function SelectionBar({ actions, isFullWidth }: SelectionBarProps): ReactElement {
   return (
-    <View
-      role="toolbar"
-      className="absolute right-0 top-0 max-w-full overflow-hidden rounded-bl-xl bg-header"
-      style={{ height: TITLE_BAR_HEIGHT }}
-    >
+    <View role="toolbar" className={`shrink bg-header ${isFullWidth ? "grow" : ""}`}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="pl-1.5"
+        contentContainerClassName="grow justify-around pl-1.5"
       >
         {actions.map((action) => (
           <ActionButton key={action.label} {...action} />

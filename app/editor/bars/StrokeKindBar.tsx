@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 
-import { TITLE_BAR_HEIGHT } from "@/app/editor/bars/TitleBar";
 import { useEditorState, useEditorStore } from "@/app/editor/EditorContext";
 import { AppText } from "@/component/AppText";
 import { ScenePrimitives } from "@/component/card/ScenePrimitives";
@@ -54,21 +53,14 @@ function StrokeKindButton({ kind }: { kind: StrokeKind }): ReactElement {
   );
 }
 
-/** Takes the title bar's position while Draw is active. The card's own side comes first. */
-export function StrokeKindBar(): ReactElement | null {
-  const isDrawToolActive = useEditorState((state) => state.tool === "draw");
+/** The kinds of freehand line. Those of the card's own side come first. */
+export function StrokeKindBar(): ReactElement {
   const isDefense = useEditorState((state) => state.card.side === "defense");
-  if (!isDrawToolActive) return null;
   const kinds = isDefense
     ? [...DEFENSIVE_KINDS, ...OFFENSIVE_KINDS]
     : [...OFFENSIVE_KINDS, ...DEFENSIVE_KINDS];
   return (
-    <View
-      role="radiogroup"
-      aria-label="Kind of line"
-      className="absolute inset-x-0 top-0 bg-header"
-      style={{ height: TITLE_BAR_HEIGHT }}
-    >
+    <View role="radiogroup" aria-label="Kind of line" className="flex-1 bg-header">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

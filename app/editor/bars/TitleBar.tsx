@@ -27,10 +27,7 @@ export function TitleBar({ title, info, onPressTitle }: TitleBarProps): ReactEle
   );
   const titleClasses = "shrink flex-row items-center gap-2 self-stretch";
   return (
-    <View
-      className="flex-row items-center gap-3 border-b border-secondary px-3"
-      style={{ height: TITLE_BAR_HEIGHT }}
-    >
+    <View className="flex-1 flex-row items-center gap-3 border-b border-secondary px-3">
       {onPressTitle ? (
         <Pressable
           role="button"
