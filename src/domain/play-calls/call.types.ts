@@ -102,6 +102,8 @@ export type CallParts = {
   undrawnWords: { text: string; token: string; section: NameSection }[];
 };
 
+export type PlayerAssignment = { slotId: string; presetKey: string };
+
 /** What can be drawn of a call, with every default filled in. */
 export type CallLayout = {
   direction: Direction;
@@ -111,10 +113,10 @@ export type CallLayout = {
   modifierIds: string[];
   /** `isReversedPass` marks a pass that goes away from the passing strength. */
   play?: { conceptId: string; playSide: Direction; isReversedPass: boolean };
-  motion?: { slotId: string; presetKey: string };
+  motion?: PlayerAssignment;
   /** The called motion is the one that the play already has, as in a jet sweep. */
   isMotionInPlay?: boolean;
-  routes: { slotId: string; presetKey: string }[];
+  routes: PlayerAssignment[];
   frontId?: string;
   pressureId?: string;
 };

@@ -5,14 +5,17 @@ import { changeLineup } from "@/src/domain/card/change-lineup";
 import { createCard } from "@/src/domain/card/create-card";
 import { getUnflippedPlayers } from "@/src/domain/card/place-lineup";
 import type { Catalog } from "@/src/domain/catalog/catalog";
-import type { CallContext, ParsedCall } from "@/src/domain/play-calls/call.types";
+import type { CallContext, ParsedCall, PlayerAssignment } from "@/src/domain/play-calls/call.types";
 import { getBaseFormation, getWholeCard } from "@/src/domain/play-calls/drawing/base-formation";
+import { createLine } from "@/src/domain/plays/create-line";
 import { alignBackForConcept, drawConcept } from "@/src/domain/plays/draw-concept";
-import { setMenuLine } from "@/src/domain/plays/menu-lines";
+import { getSnapPosition, setMenuLine } from "@/src/domain/plays/menu-lines";
 import { getOffensiveConcept } from "@/src/domain/presets/concepts/offensive-concepts";
 import { OFFENSIVE_LINE } from "@/src/domain/presets/formations";
 import type { CardContent, CardRequest } from "@/src/types/card.types";
 import type { PlayCard } from "@/src/types/document.types";
+
+const FAKE_END_X = 11;
 
 function drawWholeCard(
   card: PlayCard,
@@ -51,18 +54,46 @@ function drawLineup(call: ParsedCall, context: CallContext): CardContent {
   );
 }
 
+/** A coverage's drops would cross the offense's play, also one that the coach has yet to draw. */
+function hideDefensiveAssignments(card: CardContent, call: ParsedCall): CardContent {
+  const isHidden =
+    card.side === "offense" &&
+    call.layout.pressureId === undefined &&
+    (call.needsDrawing || call.parts.concepts.length + call.parts.routes.length > 0);
+  if (!isHidden) return card;
+  const offenseSlotIds = listTeamPlayers(card.players, "offense").map(({ slotId }) => slotId);
+  const lines = card.lines.filter(({ playerSlotId = "" }) => offenseSlotIds.includes(playerSlotId));
+  return { ...card, lines, zones: [] };
+}
+
 /** Adds a play that faces a pressure, or a pass that goes away from the passing strength. */
 function addPlay(card: CardContent, { layout: { play, pressureId } }: ParsedCall): CardContent {
   const concept = getOffensiveConcept(play?.conceptId);
   if (!play || !concept || card.conceptId === concept.id) return card;
-  const lines = drawConcept(card, concept, play.playSide);
-  const showsDefense = card.side === "defense" || pressureId !== undefined;
   return {
     ...card,
     conceptId: card.side === "defense" ? (pressureId ?? concept.id) : concept.id,
-    lines: showsDefense ? [...lines, ...card.lines] : lines,
-    zones: showsDefense ? card.zones : [],
+    lines: [...drawConcept(card, concept, play.playSide), ...card.lines],
   };
+}
+
+/** A receiver whose motion ends behind the center has left his block, so he carries out a fake. */
+function addMotion(card: CardContent, { slotId, presetKey }: PlayerAssignment): CardContent {
+  const movedCard = setMenuLine(card, slotId, presetKey);
+  const player = card.players.find((candidate) => candidate.slotId === slotId)!;
+  const start = getSnapPosition(movedCard.lines, player);
+  const lines = movedCard.lines.map((line) => {
+    if (line.playerSlotId !== slotId || line.kind !== "block" || Math.abs(start.x) > 1) return line;
+    const end = { x: -Math.sign(player.x) * FAKE_END_X, y: start.y };
+    return createLine({
+      id: line.id,
+      player,
+      role: "fake",
+      points: [start, end],
+      presetKey: "play:fake",
+    });
+  });
+  return { ...movedCard, lines };
 }
 
 /** Without a formation, the five linemen are all that is known of a called offense. */
@@ -72,16 +103,17 @@ function addOffensiveLine(card: CardContent, { parts }: ParsedCall): CardContent
   return { ...card, players: [...linemen, ...card.players] };
 }
 
-function setPlayerRoute(card: CardContent, slotId: string, presetKey: string): CardContent {
+function setPlayerRoute(card: CardContent, { slotId, presetKey }: PlayerAssignment): CardContent {
   const lines = card.lines.filter((line) => line.playerSlotId !== slotId || line.kind !== "block");
   return setMenuLine({ ...card, lines }, slotId, presetKey);
 }
 
 function drawScrimmageCall(call: ParsedCall, context: CallContext): CardContent {
   const { parts, layout } = call;
-  let card = addOffensiveLine(addPlay(drawLineup(call, context), call), call);
-  if (layout.motion) card = setMenuLine(card, layout.motion.slotId, layout.motion.presetKey);
-  for (const { slotId, presetKey } of layout.routes) card = setPlayerRoute(card, slotId, presetKey);
+  let card = hideDefensiveAssignments(drawLineup(call, context), call);
+  card = addOffensiveLine(addPlay(card, call), call);
+  if (layout.motion) card = addMotion(card, layout.motion);
+  card = layout.routes.reduce(setPlayerRoute, card);
   if (layout.frontId !== parts.frontId) {
     card = {
       ...card,

@@ -7,7 +7,11 @@ import type {
   PlannedCard,
   ScriptItem,
 } from "@/src/domain/play-calls/import/import.types";
-import { MAX_ROW_NOTES_LENGTH, MAX_SITUATION_LENGTH } from "@/src/generated/limits.gen";
+import {
+  MAX_NAME_LENGTH,
+  MAX_ROW_NOTES_LENGTH,
+  MAX_SITUATION_LENGTH,
+} from "@/src/generated/limits.gen";
 import type { FieldOptions, PlayCard, ScriptRow } from "@/src/types/document.types";
 import type { CardSummary, DocumentInput } from "@/src/types/storage.types";
 import { groupByKey } from "@/src/utils/array.util";
@@ -48,7 +52,12 @@ export function planImport(
   }));
   const scriptId = createId();
   return {
-    script: { id: scriptId, kind: "script", name: scriptName, rows },
+    script: {
+      id: scriptId,
+      kind: "script",
+      name: limitTextLength(scriptName, MAX_NAME_LENGTH),
+      rows,
+    },
     newCards,
     reusedCardIds: [...reusedCardIds],
     createdIds: [scriptId, ...newCards.map(({ id }) => id)],

@@ -11,6 +11,9 @@ const PREVIEW_LENGTH = 20_000;
 /** "3. ", "3) ", "#3 " or a bullet. A bare number may be a personnel, and "4-3" a front. */
 const LIST_MARKER_PATTERN = /^\s*(\d+[.):](?!\d)|#\d+\s|\d+\s+[-–]\s|[-*•]\s)/;
 
+/** Surrounds text that was copied from a chat. */
+const CODE_FENCE_PATTERN = /^```\w*$/gm;
+
 function previewRows(text: string, delimiter: string): SheetRow[] {
   const { data } = Papa.parse<string[]>(text.slice(0, PREVIEW_LENGTH), {
     delimiter,
@@ -62,7 +65,10 @@ function readLines(text: string): SheetRow[] {
 
 /** Reads delimited cells, or else one call a line. */
 export function readTextSheet(rawText: string): Sheet {
-  const text = rawText.replace(/^\ufeff/, "").replace(/\r+\n?/g, "\n");
+  const text = rawText
+    .replace(/^\ufeff/, "")
+    .replace(/\r{1,2}\n|\r/g, "\n")
+    .replace(CODE_FENCE_PATTERN, "");
   const scores = DELIMITERS.map((delimiter) => scoreDelimiter(text, delimiter));
   const bestScore = Math.max(...scores);
   const delimiter = DELIMITERS[scores.indexOf(bestScore)]!;
