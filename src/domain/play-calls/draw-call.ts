@@ -61,8 +61,8 @@ function hideDefensiveAssignments(card: CardContent, call: ParsedCall): CardCont
     call.layout.pressureId === undefined &&
     (call.needsDrawing || call.parts.concepts.length + call.parts.routes.length > 0);
   if (!isHidden) return card;
-  const offenseSlotIds = listTeamPlayers(card.players, "offense").map(({ slotId }) => slotId);
-  const lines = card.lines.filter(({ playerSlotId = "" }) => offenseSlotIds.includes(playerSlotId));
+  const defenderIds = listTeamPlayers(card.players, "defense").map(({ slotId }) => slotId);
+  const lines = card.lines.filter(({ playerSlotId = "" }) => !defenderIds.includes(playerSlotId));
   return { ...card, lines, zones: [] };
 }
 

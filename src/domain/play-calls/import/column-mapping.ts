@@ -7,8 +7,6 @@ import type {
   TableColumn,
 } from "@/src/domain/play-calls/import/import.types";
 import { readWords } from "@/src/domain/play-calls/parse-call";
-import { COLUMN_TEAMS } from "@/src/domain/play-calls/parser/column-entries";
-import type { Team } from "@/src/types/document.types";
 
 const SAMPLE_ROW_COUNT = 30;
 
@@ -82,16 +80,6 @@ export function setColumnRole(
     if (index === columnIndex) return role;
     return role && oldRole === role && !isSharedRole(role) ? null : oldRole;
   });
-}
-
-/** Undefined with a whole-call column, in which each row says whose call it is. */
-export function guessScoutedSide(mapping: ColumnMapping): Team | undefined {
-  const teams = mapping.flatMap((role) => {
-    const columnKind = role && COLUMN_KINDS_BY_ROLE[role];
-    return columnKind ? [COLUMN_TEAMS[columnKind]] : [];
-  });
-  if (teams.includes(undefined)) return undefined;
-  return teams.includes("defense") && !teams.includes("offense") ? "defense" : "offense";
 }
 
 export function listUnusedColumns(table: ImportTable, mapping: ColumnMapping): TableColumn[] {

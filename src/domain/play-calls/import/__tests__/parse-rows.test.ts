@@ -1,11 +1,11 @@
 import {
   guessMapping,
-  guessScoutedSide,
   listUnusedColumns,
   setColumnRole,
 } from "@/src/domain/play-calls/import/column-mapping";
 import { parseRows } from "@/src/domain/play-calls/import/parse-rows";
 import { readPastedText } from "@/src/domain/play-calls/import/read-source";
+import { guessScoutedSide } from "@/src/domain/play-calls/import/scouted-side";
 import { createTable, filterTable, listColumnValues } from "@/src/domain/play-calls/import/table";
 import { listVocabulary } from "@/src/domain/play-calls/import/vocabulary";
 import { buildBreakdownCsv } from "@/test-support/breakdown-builder";
