@@ -1,7 +1,7 @@
-import type { ErrorEvent, Exception } from "@sentry/react-native";
+import type { ErrorEvent, Exception, StackFrame } from "@sentry/react-native";
 
-/** Errors whose messages the app or the JavaScript engine writes from a fixed template. */
-const TEMPLATE_ERROR_TYPES = ["TypeError", "RangeError", "ReferenceError", "DocumentError"];
+/** Errors whose messages the JavaScript engine writes from a fixed template. */
+const TEMPLATE_ERROR_TYPES = ["TypeError", "RangeError", "ReferenceError"];
 
 /** Errors whose messages hold only a status and an error code. */
 const CODE_ERROR_TYPES = ["ApiError", "RejectionError"];
@@ -16,15 +16,20 @@ function scrubMessage({ type = "", value = "" }: Exception): string {
   return value.replace(QUOTED_TEXT, REDACTED).replace(EMAIL_ADDRESS, REDACTED);
 }
 
+/** Sentry parses a message line such as "3rd/long" as a frame, which then has no line number. */
+function scrubFrames(frames: StackFrame[] = []): StackFrame[] {
+  return frames
+    .filter((frame) => frame.lineno !== undefined)
+    .map((frame) => ({ ...frame, vars: undefined }));
+}
+
 function scrubException(exception: Exception): Exception {
   const { type, mechanism, stacktrace } = exception;
   return {
     type,
     value: scrubMessage(exception),
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
-    stacktrace: stacktrace && {
-      frames: stacktrace.frames?.map((frame) => ({ ...frame, vars: undefined })),
-    },
+    stacktrace: stacktrace && { frames: scrubFrames(stacktrace.frames) },
   };
 }
 

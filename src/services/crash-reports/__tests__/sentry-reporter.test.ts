@@ -43,7 +43,7 @@ it("removes email addresses and card contents from every field", () => {
           type: "SyntaxError",
           value: secret,
           mechanism: { type: "generic", data: { secret } },
-          stacktrace: { frames: [{ vars: { secret } }] },
+          stacktrace: { frames: [{ lineno: 7, vars: { secret } }] },
         },
       ],
     },
