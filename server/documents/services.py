@@ -1,5 +1,3 @@
-from datetime import datetime
-
 from django.db import transaction
 from django.utils import timezone
 
@@ -31,15 +29,14 @@ def push_documents(owner: User, request: PushRequest) -> PushResponse:
     entitlement = get_entitlement(owner)
     if entitlement.status == EntitlementStatus.EXPIRED:
         raise EntitlementRequiredError
-    now = timezone.now()
-    items = parse_edits(list(request.documents), request.device_id, now)
-    results = apply_edits(owner, items, CUSTOM_LIMITS[entitlement.tier], now)
+    items = parse_edits(list(request.documents), request.device_id, timezone.now())
+    results = apply_edits(owner, items, CUSTOM_LIMITS[entitlement.tier])
     return PushResponse(server_time=timezone.now(), results=results)
 
 
 @transaction.atomic
 def apply_edits(
-    owner: User, items: list[Edit | PushResult], custom_limit: int | None, now: datetime
+    owner: User, items: list[Edit | PushResult], custom_limit: int | None
 ) -> list[PushResult]:
     # The lock lasts until the commit, so cursors become visible in increasing order and a
     # concurrent pull cannot pass one that is still uncommitted.
@@ -50,7 +47,7 @@ def apply_edits(
         owner,
         custom_counts=selectors.count_customs(owner),
         custom_limit=custom_limit,
-        last_cursor=max(now, selectors.get_last_cursor(owner)),
+        last_cursor=max(timezone.now(), selectors.get_last_cursor(owner)),
     )
     results = [
         merger.apply_edit(item, current_documents.get(item.document_id))

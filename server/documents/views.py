@@ -1,9 +1,12 @@
+from functools import partial
+
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import OpenApiParameter
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.authentication import get_user
+from common.compression import compress_at_fastest_level
 from common.parsers import validate_input
 from common.views import BaseView, describe_operation
 from documents import selectors, services
@@ -30,7 +33,9 @@ class PullView(BaseView):
     def get(self, request: Request) -> Response:
         """Return one page of the documents changed after `since`."""
         query = validate_input(sync.PullQuery, request.query_params.dict())
-        return Response(selectors.pull_documents(get_user(request), query.since))
+        response = Response(selectors.pull_documents(get_user(request), query.since))
+        response.add_post_render_callback(partial(compress_at_fastest_level, request))
+        return response
 
 
 class RevisionListView(BaseView):

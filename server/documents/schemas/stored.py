@@ -2,9 +2,9 @@
 
 from collections import Counter
 from typing import Annotated, Literal
-from uuid import uuid4
+from uuid import NAMESPACE_OID, uuid5
 
-from pydantic import Field, RootModel, field_validator
+from pydantic import BeforeValidator, Field, RootModel, ValidationInfo, field_validator
 
 from common import limits
 from common.schemas import Count, Identifier, Name, Schema, Text, Timestamp
@@ -30,8 +30,16 @@ CallNumbers = Annotated[
 ]
 
 
-def generate_id() -> str:
-    return str(uuid4())
+def fill_missing_ids(items: object, info: ValidationInfo) -> object:
+    """Derive each missing id from `updatedAt` and the index, so that a retry gets the same ids."""
+    if not isinstance(items, list):
+        return items
+    return [
+        {**item, "id": str(uuid5(NAMESPACE_OID, f"{info.data.get('updated_at')} {index}"))}
+        if isinstance(item, dict) and item.get("id") is None
+        else item
+        for index, item in enumerate(items)
+    ]
 
 
 class DocumentBase(Schema):
@@ -119,7 +127,7 @@ class TermAlias(DocumentBase):
 
 
 class ScriptRow(Schema):
-    id: Identifier = Field(default_factory=generate_id)
+    id: Identifier
     seq: Count
     card_id: Identifier
     hash: Literal["L", "M", "R"]
@@ -131,12 +139,14 @@ class ScriptRow(Schema):
 class PlayScript(DocumentBase):
     kind: Literal["script"]
     name: Name
-    rows: list[ScriptRow] = Field(max_length=limits.MAX_SCRIPT_ROWS)
+    rows: Annotated[
+        list[ScriptRow], Field(max_length=limits.MAX_SCRIPT_ROWS), BeforeValidator(fill_missing_ids)
+    ]
     call_numbers: CallNumbers | None = None
 
 
 class PlaybookSection(Schema):
-    id: Identifier = Field(default_factory=generate_id)
+    id: Identifier
     title: Annotated[Text, Field(max_length=limits.MAX_NAME_LENGTH)]
     card_ids: list[Identifier] = Field(max_length=limits.MAX_SECTION_CARDS)
 
@@ -144,7 +154,11 @@ class PlaybookSection(Schema):
 class Playbook(DocumentBase):
     kind: Literal["playbook"]
     name: Name
-    sections: list[PlaybookSection] = Field(max_length=limits.MAX_PLAYBOOK_SECTIONS)
+    sections: Annotated[
+        list[PlaybookSection],
+        Field(max_length=limits.MAX_PLAYBOOK_SECTIONS),
+        BeforeValidator(fill_missing_ids),
+    ]
     call_numbers: CallNumbers | None = None
 
 

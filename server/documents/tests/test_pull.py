@@ -1,3 +1,5 @@
+import gzip
+import json
 from datetime import timedelta
 
 import pytest
@@ -80,6 +82,22 @@ def test_document_larger_than_a_page_comes_alone(api_client):
     push(api_client, build_card())
 
     assert get_ids(pull(api_client)) == ["0"]
+
+
+def test_page_is_compressed_for_a_client_that_accepts_gzip(api_client):
+    push(api_client, *build_cards(2))
+
+    response = api_client.get("/sync/pull", headers={"Accept-Encoding": "br, gzip"})
+
+    assert response["Content-Encoding"] == "gzip"
+    assert get_ids(json.loads(gzip.decompress(response.content))) == ["0", "1"]
+
+
+@pytest.mark.parametrize("since", ["2020-09-01T12:30:00Z", "2020-09-01T14:30:00.000+02:00"])
+def test_since_takes_an_ordinary_timestamp(api_client, since):
+    push(api_client, build_card())
+
+    assert get_ids(pull(api_client, since)) == ["card-1"]
 
 
 @pytest.mark.parametrize(

@@ -107,6 +107,24 @@ def test_needs_drawing_defaults_to_false(api_client):
     assert pull_one(api_client)["needsDrawing"] is False
 
 
+@pytest.mark.parametrize(("kind", "list_name"), [("script", "rows"), ("playbook", "sections")])
+def test_retry_of_a_document_without_item_ids_is_not_a_conflict(api_client, kind, list_name):
+    [item] = KIND_FIELDS[kind][list_name]
+    item_without_id = {name: value for name, value in item.items() if name != "id"}
+    document = build_document(kind, **{list_name: [item_without_id]})
+    push(api_client, document)
+
+    result = push_one(api_client, document)
+
+    assert (result["status"], result["conflictCount"]) == ("stored", 0)
+
+
+def test_equal_sections_without_ids_get_distinct_ids(api_client):
+    push(api_client, build_document("playbook", sections=[{"title": "Runs", "cardIds": []}] * 2))
+
+    assert len({section["id"] for section in pull_one(api_client)["sections"]}) == 2
+
+
 def test_timestamp_is_normalized_to_utc_milliseconds(api_client):
     push(api_client, build_card(updatedAt="2020-09-01T07:00:00.123456-05:00"))
 
