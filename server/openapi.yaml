@@ -1845,6 +1845,9 @@ components:
           maxLength: 200000
           pattern: ^[^\x00]*$
           type: string
+        isRestore:
+          description: If true, an expired receipt never shortens the account's plan.
+          type: boolean
       required:
       - productId
       - receipt
@@ -1921,6 +1924,7 @@ x-limits:
   MAX_ALIAS_TOKEN_LENGTH: 200
   MAX_KEY_LENGTH: 1000
   MAX_EMAIL_LENGTH: 254
+  MAX_RECEIPT_LENGTH: 200000
   MAX_TEAM_PLAYERS: 11
   MAX_CARD_PLAYERS: 22
   MAX_LINES: 100

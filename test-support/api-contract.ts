@@ -68,7 +68,7 @@ function defineAccountTests({ test, expect }: ContractOptions) {
   test("a deleted account's token is refused", async (api) => {
     const { token, pull } = await signUp(api, null);
     await api.deleteAccount(token);
-    await expect(pull()).rejects.toMatchObject({ status: 401 });
+    await expect(pull()).rejects.toMatchObject({ status: 401, code: "account_deleted" });
   });
 
   test("a forged receipt is refused", async (api) => {
@@ -83,6 +83,15 @@ function defineAccountTests({ test, expect }: ContractOptions) {
     await api.verifyPurchase(token, { productId: "state.monthly", receipt: "dev:expired" });
     await expect(push("phone", buildCard())).rejects.toMatchObject({ status: 403 });
     expect((await pull()).documents).toHaveLength(1);
+  });
+
+  test("restoring an expired purchase keeps the plan", async (api) => {
+    const { token } = await signUp(api);
+    const request = { productId: "world.yearly", receipt: "dev:expired", isRestore: true };
+    expect(await api.verifyPurchase(token, request)).toMatchObject({
+      tier: "state",
+      status: "trial",
+    });
   });
 
   test("two accounts with the same document id keep separate documents", async (api) => {

@@ -11,7 +11,7 @@ import { FormTextField } from "@/component/FormTextField";
 import { useServices } from "@/src/context/ServicesContext";
 import { useSession } from "@/src/context/SessionContext";
 import { MAX_EMAIL_LENGTH } from "@/src/generated/limits.gen";
-import { getSignInErrorMessage } from "@/src/services/error-messages";
+import { getPasskeySignInErrorMessage, getSignInErrorMessage } from "@/src/services/error-messages";
 
 const emailFormSchema = z.object({
   email: z.string().trim().pipe(z.email("Enter an email address, like you@school.org.")),
@@ -72,7 +72,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
       )}
       {passkeySignIn.isError && (
         <AppText role="alert" aria-live="polite" variant="bodySmall" tone="nightDanger">
-          {getSignInErrorMessage(passkeySignIn.error)}
+          {getPasskeySignInErrorMessage(passkeySignIn.error)}
         </AppText>
       )}
     </View>

@@ -24,7 +24,9 @@ export function PaywallScreen({ navigation }: RootScreenProps<"Paywall">): React
   const products = useProducts();
   const purchase = usePurchase();
   const restore = useRestorePurchases();
-  const [couldEditAtOpen] = useState(canEdit);
+  // After a 403 this screen opens before the pull that reports the end of the plan.
+  const [hasLackedPlan, setHasLackedPlan] = useState(false);
+  if (!canEdit && !hasLackedPlan) setHasLackedPlan(true);
   const [choice, setChoice] = useState<PlanChoice>({
     tier: tier === "none" ? "state" : tier,
     period,
@@ -38,7 +40,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<"Paywall">): React
   const isStoreUnavailable = products.data?.length === 0;
 
   // A plan can also arrive through sync, when it is granted or bought on another device.
-  const isComplete = outcome?.status === "active" || (canEdit && !couldEditAtOpen);
+  const isComplete = outcome?.status === "active" || (canEdit && hasLackedPlan);
   useEffect(() => {
     if (isComplete) navigation.goBack();
   }, [isComplete, navigation]);

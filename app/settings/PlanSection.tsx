@@ -5,7 +5,6 @@ import { ListRow } from "@/component/ListRow";
 import { ListSection } from "@/component/ListSection";
 import { StatusPill } from "@/component/StatusPill";
 import type { Tone } from "@/component/tone-styles";
-import { useServices } from "@/src/context/ServicesContext";
 import { useEntitlement, type EntitlementStatus } from "@/src/hooks/use-entitlement";
 import { formatDate } from "@/src/utils/date.util";
 import { describeCustomLimit, TIER_NAMES } from "@/src/utils/plan-text.util";
@@ -19,21 +18,10 @@ const STATUS_STYLES: Record<PlanStatus, { label: string; tone: Tone; datePrefix:
   expired: { label: "Expired", tone: "danger", datePrefix: "Ended" },
 };
 
-/** Offline, the cached status can be older than the plan's end. */
-function getCurrentStatus(
-  { status, canEdit, expiresAt }: EntitlementStatus,
-  now: number,
-): PlanStatus {
-  if (!canEdit) return "expired";
-  return expiresAt && Date.parse(expiresAt) < now ? "grace" : status;
-}
-
 export function PlanSection(): ReactElement {
   const navigation = useNavigation();
-  const { clock } = useServices();
-  const entitlement = useEntitlement();
-  const { tier, period, expiresAt } = entitlement;
-  const { label, tone, datePrefix } = STATUS_STYLES[getCurrentStatus(entitlement, clock.now())];
+  const { tier, period, status, expiresAt, canEdit } = useEntitlement();
+  const { label, tone, datePrefix } = STATUS_STYLES[status];
   return (
     <ListSection
       title="Plan"
@@ -47,7 +35,7 @@ export function PlanSection(): ReactElement {
       />
       <ListRow
         icon="swap-vertical-outline"
-        title={entitlement.canEdit ? "Change plan" : "Choose a plan"}
+        title={canEdit ? "Change plan" : "Choose a plan"}
         onPress={() => navigation.navigate("Paywall")}
       />
     </ListSection>

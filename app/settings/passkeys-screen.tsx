@@ -17,7 +17,7 @@ import { StickyFooter } from "@/component/StickyFooter";
 import { useServices } from "@/src/context/ServicesContext";
 import { MAX_NAME_LENGTH } from "@/src/generated/limits.gen";
 import { useAddPasskey, usePasskeys, useRemovePasskey } from "@/src/hooks/use-passkeys";
-import { ApiError, NetworkError } from "@/src/services/api/api-errors";
+import { isRequestError } from "@/src/services/api/api-errors";
 import { getErrorMessage } from "@/src/services/error-messages";
 import { showErrorToast } from "@/src/stores/toast.store";
 import type { Passkey } from "@/src/types/account.types";
@@ -25,7 +25,7 @@ import type { RootScreenProps } from "@/src/types/navigation.types";
 import { formatDate } from "@/src/utils/date.util";
 
 function describeAddError(error: unknown): string {
-  if (error instanceof ApiError || error instanceof NetworkError) return getErrorMessage(error);
+  if (isRequestError(error)) return getErrorMessage(error);
   return "This device could not create the passkey. It may already have one.";
 }
 

@@ -1,7 +1,12 @@
 from rest_framework import status
-from rest_framework.exceptions import APIException
+from rest_framework.exceptions import APIException, AuthenticationFailed
 
 from common.limits import MAX_PASSKEYS
+
+
+class AccountDeletedError(AuthenticationFailed):
+    default_code = "account_deleted"
+    default_detail = "The account was deleted."
 
 
 class InvalidCodeError(APIException):

@@ -2,10 +2,10 @@ import uuid
 
 from django.db import transaction
 from django.utils import timezone
-from rest_framework.exceptions import AuthenticationFailed
 from rest_framework_simplejwt.tokens import AccessToken
 
-from accounts.authentication import SESSION_ID_CLAIM
+from accounts.authentication import SESSION_ID_CLAIM, USER_ID_CLAIM
+from accounts.errors import AccountDeletedError
 from accounts.hashing import compute_keyed_hash
 from accounts.models import DeviceSession, RetiredUserId, SignInCode, User
 from events.notifications import notify_devices_on_commit
@@ -33,7 +33,7 @@ def get_or_create_user(email: str) -> User:
 def lock_user(user: User) -> None:
     """Serialize the transactions that write the data of `user`."""
     if User.objects.select_for_update(no_key=True).filter(id=user.id).first() is None:
-        raise AuthenticationFailed("The account was deleted.")
+        raise AccountDeletedError
 
 
 @transaction.atomic
@@ -48,6 +48,7 @@ def delete_account(user: User) -> None:
 def build_token(session: DeviceSession) -> str:
     token = AccessToken()
     token[SESSION_ID_CLAIM] = str(session.id)
+    token[USER_ID_CLAIM] = str(session.user_id)
     return str(token)
 
 

@@ -3,10 +3,9 @@ from uuid import UUID
 
 from pydantic import Field
 
+from common.limits import MAX_RECEIPT_LENGTH
 from common.schemas import Identifier, Schema, Text, Timestamp
 from entitlements.plans import BillingPeriod, EntitlementStatus, Tier
-
-MAX_RECEIPT_LENGTH = 200_000
 
 
 class Entitlement(Schema):
@@ -22,3 +21,6 @@ class Entitlement(Schema):
 class VerifyReceiptRequest(Schema):
     product_id: Identifier
     receipt: Annotated[Text, Field(max_length=MAX_RECEIPT_LENGTH)]
+    is_restore: bool | None = Field(
+        None, description="If true, an expired receipt never shortens the account's plan."
+    )

@@ -13,6 +13,5 @@ class VerifyReceiptView(BaseView):
     @describe_operation("verifyReceipt", {200: Entitlement}, VerifyReceiptRequest)
     def post(self, request: Request) -> Response:
         user = get_user(request)
-        body = validate_input(VerifyReceiptRequest, request.data)
-        redeem_receipt(user, body.product_id, body.receipt)
+        redeem_receipt(user, validate_input(VerifyReceiptRequest, request.data))
         return Response(get_entitlement(user))

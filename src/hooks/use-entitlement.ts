@@ -15,6 +15,7 @@ export function useEntitlement(): EntitlementStatus {
   const { entitlements, sync } = useAccount();
   const entitlement = useStore(entitlements.state);
   // Every sync attempt, also offline, evaluates this again, so the end of the grace period shows.
-  const canEdit = useStore(sync.status, () => entitlements.canEdit());
-  return { ...entitlement, canEdit, customLimit: getCustomLimit(entitlement.tier) };
+  const status = useStore(sync.status, () => entitlements.getCurrentStatus());
+  const canEdit = status !== "expired";
+  return { ...entitlement, status, canEdit, customLimit: getCustomLimit(entitlement.tier) };
 }

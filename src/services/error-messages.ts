@@ -1,7 +1,7 @@
 import { LIMIT_REACHED_MESSAGE } from "@/src/domain/customs/custom-limits";
 import { MAX_PASSKEYS } from "@/src/generated/limits.gen";
 import type { RejectionCode } from "@/src/generated/types.gen";
-import { ApiError, NetworkError } from "@/src/services/api/api-errors";
+import { ApiError, isRequestError, NetworkError } from "@/src/services/api/api-errors";
 import {
   DocumentError,
   type DocumentErrorReason,
@@ -50,6 +50,12 @@ export function getSignInErrorMessage(error: unknown): string {
     return "Check the email address and try again.";
   }
   return "Could not reach sign-in. Check connection.";
+}
+
+/** Like `getSignInErrorMessage`, for a ceremony that the device itself can fail. */
+export function getPasskeySignInErrorMessage(error: unknown): string {
+  if (isRequestError(error)) return getSignInErrorMessage(error);
+  return "This device could not use a passkey. Sign in with an email code instead.";
 }
 
 /** Why the server refused to store a document. */

@@ -71,7 +71,9 @@ const AUTHORIZED_ROUTES: Record<string, (request: AuthorizedRequest) => FakeResp
     const expiresInDays = { "dev:success": 7, "dev:expired": -30 }[body.receipt as string];
     if (!expiresInDays) return createErrorResponse(400, "invalid_receipt");
     const [tier, period] = body.productId.split(".");
-    server.setPlan({ tier, period, isTrial: true, expiresInDays }, account.user.email);
+    const keepsPlan = body.isRestore && expiresInDays < 0 && account.subscription !== undefined;
+    const plan = { tier, period, isTrial: true, expiresInDays };
+    if (!keepsPlan) server.setPlan(plan, account.user.email);
     return createJsonResponse(server.getEntitlement(account));
   },
   "POST /auth/passkey/register/options"({ account: { user } }) {
@@ -143,6 +145,9 @@ export function handleRequest(server: FakeServer, href: string, http: HttpReques
 
   const token = http.headers.Authorization?.replace("Bearer ", "") ?? "";
   const session = server.sessionsByToken.get(token);
+  if (session && ![...server.accounts.values()].includes(session.account)) {
+    return createErrorResponse(401, "account_deleted");
+  }
   if (!session || session.isRevoked) return createErrorResponse(401, "not_authenticated");
   const response = AUTHORIZED_ROUTES[route]?.({ ...request, account: session.account, token });
   return response ?? createErrorResponse(404, "not_found");

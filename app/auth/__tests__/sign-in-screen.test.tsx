@@ -75,6 +75,13 @@ it("explains a passkey that the server does not know", async () => {
   expect(await screen.findByText("That passkey could not be verified.")).toBeOnTheScreen();
 });
 
+it("points to the email code when the device has no passkey", async () => {
+  const { passkeys } = await renderApp({ isSignedIn: false });
+  jest.spyOn(passkeys, "getCredential").mockRejectedValue(new Error("NoCredentials"));
+  await pressControl("Use a passkey");
+  expect(await screen.findByText(/Sign in with an email code instead/)).toBeOnTheScreen();
+});
+
 it("opens a linked screen after sign-in", async () => {
   await renderApp({ isSignedIn: false, path: "/passkeys" });
   await requestCode();

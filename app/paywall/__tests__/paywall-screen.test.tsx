@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { createFakeServices } from "@/test-support/fakes/fake-services";
-import { launchApp, pressControl, renderApp } from "@/test-support/render-app";
+import { flushUpdates, launchApp, pressControl, renderApp } from "@/test-support/render-app";
 
 const HEADING = "Every plan has every feature";
 
@@ -80,4 +80,13 @@ it("closes when an operator has granted a plan and there is no store", async () 
   services.server.setPlan({ tier: "state" });
   await pressControl("Check for my plan");
   expect(await screen.findByRole("tab", { name: "Cards" })).toBeSelected();
+});
+
+it("closes when a plan that ended while it was open is granted again", async () => {
+  const { server } = await renderApp({ path: "/plans" });
+  server.setPlan({ tier: "state", expiresInDays: -4 });
+  await flushUpdates();
+  server.setPlan({ tier: "state" });
+  await flushUpdates();
+  expect(screen.queryByText(HEADING)).toBeNull();
 });

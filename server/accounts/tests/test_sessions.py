@@ -103,6 +103,21 @@ def test_account_deletion_keeps_other_accounts(api_client, other_api_client):
     assert pull_one(other_api_client)["name"] == "Theirs"
 
 
+def test_other_device_learns_of_the_account_deletion(api_client, coach):
+    other_device = build_api_client(coach)
+    api_client.delete("/account")
+
+    response = other_device.get("/sync/pull")
+
+    assert (response.status_code, response.json()["code"]) == (401, "account_deleted")
+
+
+def test_revoked_token_is_not_reported_as_an_account_deletion(api_client):
+    api_client.post("/auth/sign-out")
+
+    assert api_client.get("/account").json()["code"] == "authentication_failed"
+
+
 def test_deleted_account_comes_back_with_a_new_id(api_client, coach):
     api_client.delete("/account")
 

@@ -16,6 +16,10 @@ def accept_receipt(user, product_id, receipt):
     return Plan(Tier.STATE, BillingPeriod.YEARLY, datetime(2999, 1, 1, tzinfo=UTC), is_trial=True)
 
 
+def accept_expired_receipt(user, product_id, receipt):
+    return Plan(Tier.STATE, BillingPeriod.YEARLY, datetime(2020, 1, 1, tzinfo=UTC))
+
+
 def get_entitlement(client):
     return client.get("/account").json()["entitlement"]
 
@@ -89,6 +93,23 @@ def test_verified_receipt_sets_the_plan(api_client, coach, settings):
         "period": "yearly",
         "expiresAt": "2999-01-01T00:00:00.000Z",
     }
+
+
+def test_restore_of_an_expired_receipt_keeps_the_plan(api_client, settings):
+    settings.RECEIPT_VERIFIER = f"{__name__}.accept_expired_receipt"
+
+    entitlement = api_client.post("/entitlement/verify", {**RECEIPT, "isRestore": True}).json()
+
+    assert (entitlement["tier"], entitlement["status"]) == ("world", "active")
+
+
+def test_restore_of_a_current_receipt_replaces_a_longer_plan(api_client, coach, settings):
+    settings.RECEIPT_VERIFIER = f"{__name__}.accept_receipt"
+    Subscription.objects.update(expires_at=datetime(3999, 1, 1, tzinfo=UTC))
+
+    api_client.post("/entitlement/verify", {**RECEIPT, "isRestore": True})
+
+    assert get_entitlement(api_client)["tier"] == "state"
 
 
 def test_grant_command_replaces_the_plan(api_client, coach):

@@ -22,3 +22,7 @@ export class NetworkError extends Error {
 export function hasHttpStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.status === status;
 }
+
+export function isRequestError(error: unknown): error is ApiError | NetworkError {
+  return error instanceof ApiError || error instanceof NetworkError;
+}

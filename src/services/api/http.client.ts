@@ -1,6 +1,7 @@
 import type { ZodType } from "zod";
 
 import {
+  MIN_UPLOAD_BYTES_PER_MILLISECOND,
   REQUEST_TIMEOUT_MILLISECONDS,
   RESPONSE_BODY_TIMEOUT_MILLISECONDS,
 } from "@/src/config/network.config";
@@ -36,13 +37,19 @@ export type HttpClient = {
   requestJson<Result>(schema: ZodType<Result>, ...call: Call): Promise<Result>;
 };
 
+function getRequestTimeout(bodyText = ""): number {
+  const uploadMilliseconds = bodyText.length / MIN_UPLOAD_BYTES_PER_MILLISECOND;
+  return Math.max(REQUEST_TIMEOUT_MILLISECONDS, uploadMilliseconds);
+}
+
 async function fetchText(
   { apiUrl, clock, fetch }: HttpOptions,
   [method, path, { token, body }]: Call,
 ): Promise<{ status: number; text: string }> {
+  const bodyText = JSON.stringify(body);
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  let cancelTimeout = clock.startTimer(abortRequest, REQUEST_TIMEOUT_MILLISECONDS);
+  let cancelTimeout = clock.startTimer(abortRequest, getRequestTimeout(bodyText));
   try {
     const response = await fetch(`${apiUrl}${path}`, {
       method,
@@ -51,7 +58,7 @@ async function fetchText(
         ...(body !== undefined && { "Content-Type": "application/json" }),
         ...(token !== undefined && { Authorization: `Bearer ${token}` }),
       },
-      body: JSON.stringify(body),
+      body: bodyText,
       signal: controller.signal,
     });
     cancelTimeout();

@@ -2,7 +2,7 @@ import type { StoreApi } from "zustand/vanilla";
 
 import { TOKEN_RENEWAL_INTERVAL_MILLISECONDS } from "@/src/config/network.config";
 import { type Catalog, createCatalog } from "@/src/domain/catalog/catalog";
-import { hasHttpStatus } from "@/src/services/api/api-errors";
+import { ApiError, hasHttpStatus } from "@/src/services/api/api-errors";
 import type { AuthorizeRequest } from "@/src/services/api/api.client";
 import { deriveFromDocuments } from "@/src/services/cache/resident-documents";
 import { createDraftService, type DraftService } from "@/src/services/drafts/draft.service";
@@ -47,6 +47,7 @@ export type Account = {
 };
 
 type AccountListeners = {
+  onAccountDeleted(): void;
   onTokenRejected(): void;
   onTokenRenewed(credentials: Credentials): void;
 };
@@ -78,7 +79,9 @@ export async function openAccount(
     try {
       return await request(credentials.token);
     } catch (error) {
-      if (hasHttpStatus(error, 401)) listeners.onTokenRejected();
+      if (error instanceof ApiError && error.code === "account_deleted")
+        listeners.onAccountDeleted();
+      else if (hasHttpStatus(error, 401)) listeners.onTokenRejected();
       throw error;
     }
   };
@@ -91,7 +94,7 @@ export async function openAccount(
   }
 
   const records = await openRecordStore(services, user.id);
-  const documents = createDocumentStore(records, clock);
+  const documents = createDocumentStore(records);
   const catalog = await openCatalog(documents);
   const settings = await openSettingsService(documents);
   const storage = createUserStorage(services.keyValueStorage, user.id);

@@ -67,6 +67,7 @@ export function createSessionService(services: Services): SessionService {
       enqueue(async () => currentAccount === account && task()).catch(reportError);
     }
     const account = await openAccount(services, credentials, {
+      onAccountDeleted: () => runWhileOpen(() => endSession("erase")),
       onTokenRejected: () => runWhileOpen(() => endSession("keep", true)),
       onTokenRenewed: (renewed) => runWhileOpen(() => writeCredentials(tokenStorage, renewed)),
     });

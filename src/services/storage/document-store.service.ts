@@ -3,7 +3,8 @@ import { writeMetadata } from "@/src/services/storage/device-metadata";
 import { createDocumentReader, type DocumentReader } from "@/src/services/storage/document-reader";
 import { createDocumentWriter, type DocumentWriter } from "@/src/services/storage/document-writer";
 import { createRecordStore, type RecordStore } from "@/src/services/storage/record-store";
-import type { Clock, Services, Unsubscribe } from "@/src/types/services.types";
+import { openServerClock } from "@/src/services/storage/server-clock";
+import type { Services, Unsubscribe } from "@/src/types/services.types";
 import type { DocumentChange } from "@/src/types/storage.types";
 
 export type DocumentStore = DocumentReader &
@@ -18,21 +19,22 @@ export function getDatabaseName(userId: string): string {
 
 /** Opens the user's database, and creates or migrates it if necessary. */
 export async function openRecordStore(
-  { databases, createId }: Pick<Services, "databases" | "createId">,
+  { databases, clock, createId }: Pick<Services, "databases" | "clock" | "createId">,
   userId: string,
 ): Promise<RecordStore> {
   const connection = await databases.openDatabase(getDatabaseName(userId));
-  const records = createRecordStore(await openDeviceDatabase(connection));
+  const database = await openDeviceDatabase(connection);
+  const records = createRecordStore(database, await openServerClock(database, clock));
   await records.write(async ({ sql, metadata }) => {
     if (!metadata.deviceId) await writeMetadata(sql, { deviceId: createId() });
   });
   return records;
 }
 
-export function createDocumentStore(records: RecordStore, clock: Clock): DocumentStore {
+export function createDocumentStore(records: RecordStore): DocumentStore {
   return {
     ...createDocumentReader(records),
-    ...createDocumentWriter(records, clock),
+    ...createDocumentWriter(records),
     subscribeToChanges: (listener) =>
       records.subscribe(({ changes }) => {
         if (changes.length > 0) listener(changes);

@@ -8,7 +8,6 @@ import {
 import { DocumentError, validateDocument } from "@/src/services/storage/document-validation";
 import type { RecordStore, Transaction } from "@/src/services/storage/record-store";
 import type { DocumentKind, DocumentOfKind, StoredDocument } from "@/src/types/document.types";
-import type { Clock } from "@/src/types/services.types";
 import type { DocumentInput, Progress } from "@/src/types/storage.types";
 
 /** Rendering and validation are synchronous, so a long save yields after this many documents. */
@@ -83,7 +82,9 @@ function assignTimestamps(
   return { ...document, createdAt, updatedAt };
 }
 
-export function createDocumentWriter(records: RecordStore, clock: Clock): DocumentWriter {
+export function createDocumentWriter(records: RecordStore): DocumentWriter {
+  const { serverClock } = records;
+
   function applyEdit(
     transaction: Transaction,
     record: DocumentRecord | undefined,
@@ -92,10 +93,9 @@ export function createDocumentWriter(records: RecordStore, clock: Clock): Docume
     if (record && (!record.isReadable || record.kind !== document.kind)) {
       throw new DocumentError("unreadable", `The stored ${record.kind} cannot be replaced.`);
     }
-    const serverTime = clock.now() + transaction.metadata.clockOffsetMilliseconds;
     return {
       ...(record ?? INITIAL_SYNC_STATE),
-      ...createReadableContent(assignTimestamps(document, record, serverTime)),
+      ...createReadableContent(assignTimestamps(document, record, serverClock.now())),
       baseUpdatedAt: getBaseUpdatedAt(record, startedFrom),
       pendingEditNumber: transaction.takeEditNumber(),
       rejectionCode: null,
@@ -107,7 +107,7 @@ export function createDocumentWriter(records: RecordStore, clock: Clock): Docume
     inputs: DocumentInput[],
     onProgress?: ProgressListener,
   ): Promise<StoredDocument[]> {
-    const edits = await prepareEdits(inputs, new Date(clock.now()).toISOString(), onProgress);
+    const edits = await prepareEdits(inputs, new Date(serverClock.now()).toISOString(), onProgress);
     const savedDocuments: StoredDocument[] = [];
     await records.write((transaction) =>
       transaction.updateRecords(edits, (record, edit) => {

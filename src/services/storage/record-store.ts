@@ -5,6 +5,7 @@ import {
   writeMetadata,
 } from "@/src/services/storage/device-metadata";
 import { type DocumentRecord, readDocument } from "@/src/services/storage/document-record";
+import type { ServerClock } from "@/src/services/storage/server-clock";
 import type { SqlDatabase, Unsubscribe } from "@/src/types/services.types";
 import type { DocumentChange } from "@/src/types/storage.types";
 import { createEmitter } from "@/src/utils/emitter.util";
@@ -50,6 +51,7 @@ export type Commit = { changes: DocumentChange[]; hasNewEdits: boolean };
 
 /** Transactions over the `documents` table, with a notification after each commit. */
 export type RecordStore = Pick<DeviceDatabase, "read" | "close"> & {
+  serverClock: ServerClock;
   write(task: (transaction: Transaction) => Promise<unknown>): Promise<void>;
   subscribe(listener: (commit: Commit) => void): Unsubscribe;
 };
@@ -94,6 +96,7 @@ async function updateRecordChunk<Item extends { id: string }>(
 
 async function runWriteTask(
   sql: SqlDatabase,
+  serverClock: ServerClock,
   task: (transaction: Transaction) => Promise<unknown>,
 ): Promise<Commit> {
   const metadata = await readMetadata(sql);
@@ -102,7 +105,9 @@ async function runWriteTask(
   await task({
     sql,
     metadata,
-    takeEditNumber: () => (lastEditNumber += 1),
+    // A plain counter would go back when the phone is restored from a backup, and the server would
+    // then drop new edits as retries.
+    takeEditNumber: () => (lastEditNumber = Math.max(lastEditNumber + 1, serverClock.now())),
     async updateRecords(items, updateRecord) {
       for (let index = 0; index < items.length; index += ROWS_PER_STATEMENT) {
         const chunk = items.slice(index, index + ROWS_PER_STATEMENT);
@@ -116,12 +121,14 @@ async function runWriteTask(
   return { changes: [...changesById.values()], hasNewEdits };
 }
 
-export function createRecordStore(database: DeviceDatabase): RecordStore {
+export function createRecordStore(database: DeviceDatabase, serverClock: ServerClock): RecordStore {
   const commits = createEmitter<Commit>();
   return {
+    serverClock,
     read: database.read,
     close: database.close,
     subscribe: commits.subscribe,
-    write: async (task) => commits.emit(await database.write((sql) => runWriteTask(sql, task))),
+    write: async (task) =>
+      commits.emit(await database.write((sql) => runWriteTask(sql, serverClock, task))),
   };
 }

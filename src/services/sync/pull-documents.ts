@@ -2,12 +2,10 @@ import type { PullResponse } from "@/src/generated/types.gen";
 import { readMetadata, writeMetadata } from "@/src/services/storage/device-metadata";
 import type { RecordStore, Transaction } from "@/src/services/storage/record-store";
 import { applyPulledDocument, queueForResend } from "@/src/services/sync/record-transitions";
-import type { Clock } from "@/src/types/services.types";
 import type { Progress } from "@/src/types/storage.types";
 
 type PullOptions = {
   records: RecordStore;
-  clock: Clock;
   fetchPage(cursor: string | null): Promise<PullResponse>;
   onFirstSyncProgress(progress: Progress): void;
 };
@@ -46,13 +44,12 @@ async function applyPage(transaction: Transaction, page: PullResponse): Promise<
 
 /** Returns whether another page follows. */
 async function pullPage(options: PullOptions): Promise<boolean> {
-  const { records, clock } = options;
+  const { records } = options;
   const metadata = await records.read(readMetadata);
   const page = await options.fetchPage(metadata.cursor);
-  const clockOffsetMilliseconds = Date.parse(page.serverTime) - clock.now();
   const wasServerRestored = metadata.syncEpoch !== null && metadata.syncEpoch !== page.syncEpoch;
   await records.write(async (transaction) => {
-    await writeMetadata(transaction.sql, { clockOffsetMilliseconds });
+    await records.serverClock.synchronize(transaction.sql, page.serverTime);
     if (wasServerRestored) await restartAfterServerRestore(transaction, page.syncEpoch);
     else await applyPage(transaction, page);
   });

@@ -37,7 +37,7 @@ export type SyncEngine = {
   stop(): void;
 };
 
-type SyncEngineOptions = Pick<Services, "api" | "clock" | "crashReporter"> & {
+type SyncEngineOptions = Pick<Services, "api" | "crashReporter"> & {
   records: RecordStore;
   authorize: AuthorizeRequest;
   entitlements: Pick<EntitlementService, "trackResponse">;
@@ -49,7 +49,7 @@ function isExpectedFailure(error: unknown): boolean {
 }
 
 export async function createSyncEngine(options: SyncEngineOptions): Promise<SyncEngine> {
-  const { api, clock, crashReporter, records, authorize, entitlements } = options;
+  const { api, crashReporter, records, authorize, entitlements } = options;
   const status = createStore<SyncStatus>(() => ({
     lastSyncedAt: null,
     pendingCount: 0,
@@ -89,7 +89,7 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
     return entitlements.trackResponse(authorize((token) => api.pullDocuments(token, cursor)));
   }
 
-  async function push(): Promise<void> {
+  async function runPush(): Promise<void> {
     try {
       await pushDocuments();
       status.setState({ isPlanRequired: false });
@@ -99,10 +99,9 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
     }
   }
 
-  async function pull(): Promise<void> {
+  async function runPull(): Promise<void> {
     await pullDocuments({
       records,
-      clock,
       fetchPage,
       onFirstSyncProgress: (firstSyncProgress) => status.setState({ firstSyncProgress }),
     });
@@ -114,7 +113,7 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
     if (isStopped) return;
     status.setState({ isSyncing: true });
     const errors: unknown[] = [];
-    for (const runStep of [push, pull, refreshStoredStatus]) {
+    for (const runStep of [runPush, runPull, refreshStoredStatus]) {
       if (!isStopped) await runStep().catch((error) => errors.push(error));
     }
     errors.forEach(reportFailure);

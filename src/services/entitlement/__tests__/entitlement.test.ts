@@ -1,6 +1,11 @@
-import { allowsEditing, getCustomLimit } from "@/src/services/entitlement/entitlement-rules";
+import {
+  allowsEditing,
+  getCurrentStatus,
+  getCustomLimit,
+} from "@/src/services/entitlement/entitlement-rules";
 import { flushPromises } from "@/test-support/fakes/fake-clock";
-import { startDevice } from "@/test-support/fakes/start-device";
+import { DAY_MILLISECONDS } from "@/test-support/fakes/fake-server";
+import { restartDevice, startDevice } from "@/test-support/fakes/start-device";
 
 describe("allowsEditing", () => {
   const entitlement = { tier: "state", status: "active", expiresAt: "2026-09-01T00:00:00.000Z" };
@@ -14,6 +19,34 @@ describe("allowsEditing", () => {
 
   it("trusts an expired status over the device's clock", () => {
     expect(allowsEditing({ ...entitlement, status: "expired" }, 0)).toBe(false);
+  });
+});
+
+it("reports grace for a cached active plan whose expiry has passed", () => {
+  const entitlement = { tier: "state", status: "active", expiresAt: "2026-09-01T00:00:00.000Z" };
+  expect(getCurrentStatus(entitlement, Date.parse("2026-09-02T00:00:00.000Z"))).toBe("grace");
+});
+
+describe("on a device with a wrong clock", () => {
+  async function startSkewedDevice(skewDays: number) {
+    const { server, clock, session } = await startDevice({
+      plan: { tier: "state", expiresInDays: 1 },
+    });
+    await session.close();
+    const now = () => clock.now() + skewDays * DAY_MILLISECONDS;
+    return startDevice({ server, clock: { ...clock, now } });
+  }
+
+  it("allows edits on a current plan although the clock is a week ahead", async () => {
+    expect((await startSkewedDevice(7)).account.entitlements.canEdit()).toBe(true);
+  });
+
+  it("ends the grace period offline although the clock is a week behind", async () => {
+    const device = await startSkewedDevice(-7);
+    await device.setOnline(false);
+    await device.session.close();
+    await device.clock.advance(4 * DAY_MILLISECONDS);
+    expect((await restartDevice(device)).account.entitlements.canEdit()).toBe(false);
   });
 });
 
@@ -58,6 +91,16 @@ describe("restoring purchases", () => {
     await expect(account.entitlements.purchase("state.monthly")).rejects.toThrow("unreachable");
     await setOnline(true);
     expect(await account.entitlements.restorePurchases()).toEqual({ status: "active" });
+  });
+
+  it("keeps the plan when the store has only an expired purchase", async () => {
+    const { account, billing } = await startDevice();
+    billing.ownedPurchase = { productId: "state.monthly", receipt: "dev:expired" };
+    await account.entitlements.restorePurchases();
+    expect(account.entitlements.state.getState()).toMatchObject({
+      tier: "world",
+      status: "active",
+    });
   });
 
   it("keeps the plan when the store has no purchase", async () => {

@@ -2,7 +2,7 @@ import { flushPromises } from "@/test-support/fakes/fake-clock";
 import { DAY_MILLISECONDS, TEST_CODE, TEST_EMAIL } from "@/test-support/fakes/fake-server";
 import { createFakeServices, startSession } from "@/test-support/fakes/fake-services";
 import { buildCard } from "@/test-support/fakes/sample-documents";
-import { restartDevice, startDevice } from "@/test-support/fakes/start-device";
+import { restartDevice, startDevice, startSecondDevice } from "@/test-support/fakes/start-device";
 
 async function signIn(session, email = TEST_EMAIL) {
   await session.actions.requestCode(email);
@@ -152,6 +152,15 @@ describe("deleting the account", () => {
     await account.drafts.saveDraft({ cardId: "card-1", content: buildCard() });
     await session.actions.deleteAccount();
     expect([databases.files.size, keyValueStorage.items.size]).toEqual([0, 0]);
+  });
+
+  it("erases the database of another device at its next sync", async () => {
+    const phone = await startDevice({ documents: [buildCard()] });
+    const laptop = await startSecondDevice(phone);
+    await phone.session.actions.deleteAccount();
+    await phone.clock.advance(30_000);
+    expect(laptop.session.state.getState()).toEqual({ status: "signedOut", wasExpired: false });
+    expect(laptop.databases.files.size).toBe(0);
   });
 
   it("changes nothing while offline", async () => {

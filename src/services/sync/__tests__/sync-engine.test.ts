@@ -66,6 +66,31 @@ describe("pushing", () => {
     expect(listBatchSizes(device)).toEqual([8, 4, 4]);
   });
 
+  it("uploads a 500 KB document at 25 KB/s, and then the one behind it", async () => {
+    const device = await startDevice();
+    interceptPushes(device, async (request, forward) => {
+      await new Promise((resolve) => device.clock.startTimer(resolve, request.body.length / 25));
+      return forward();
+    });
+    const front = buildFront({ alignmentsByFormation: { ["f".repeat(500_000)]: [] } });
+    await saveAndSync(device, front, buildCard());
+    await device.clock.advance(120_000);
+    expect(device.getStatus().pendingCount).toBe(0);
+  });
+
+  it("keeps an edit made after the phone was restored from a backup", async () => {
+    const phone = await startDevice({ documents: [buildCard()] });
+    const [[databaseName, database]] = phone.databases.files;
+    const backup = database.export();
+    await saveAndSync(phone, buildCard({ name: "First" }));
+    await saveAndSync(phone, buildCard({ name: "Second" }));
+    await phone.session.close();
+    await phone.clock.advance(60_000);
+    phone.databases.importFile(databaseName, backup);
+    await saveAndSync(await restartDevice(phone), buildCard({ name: "After the restore" }));
+    expect(listServerNames(phone)).toEqual(["After the restore"]);
+  });
+
   it("keeps an edit that is made during its own push", async () => {
     const device = await startDevice();
     interceptPushes(device, async (_request, forward) => {
@@ -142,6 +167,18 @@ describe("refusals", () => {
     device.server.storeDocuments([buildCard({ name: "Remote" }), buildCard({ id: "other" })]);
     await flushPromises();
     expect(device.listCardNames().sort()).toEqual(["Pending", "Power Rt"]);
+  });
+
+  it("receives a later version that a pull skipped, once the push is answered", async () => {
+    const device = await startDevice();
+    interceptPushes(device, () => createErrorResponse(500, "server_error"));
+    await saveAndSync(device, buildCard({ name: "Pending" }));
+    const updatedAt = "2026-09-01T12:00:01.000Z";
+    device.server.storeDocuments([buildCard({ name: "Remote", updatedAt })]);
+    await flushPromises();
+    device.network.interceptor = null;
+    await device.account.sync.syncNow();
+    expect(device.listCardNames()).toEqual(["Remote"]);
   });
 
   it("reports a series of server errors once", async () => {
