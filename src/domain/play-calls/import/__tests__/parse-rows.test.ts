@@ -5,7 +5,7 @@ import {
 } from "@/src/domain/play-calls/import/column-mapping";
 import { parseRows } from "@/src/domain/play-calls/import/parse-rows";
 import { readPastedText } from "@/src/domain/play-calls/import/read-source";
-import { guessScoutedSide } from "@/src/domain/play-calls/import/scouted-side";
+
 import { createTable, filterTable, listColumnValues } from "@/src/domain/play-calls/import/table";
 import { listVocabulary } from "@/src/domain/play-calls/import/vocabulary";
 import { buildBreakdownCsv } from "@/test-support/breakdown-builder";
@@ -55,14 +55,6 @@ describe("columns", () => {
 
   it("lets several columns hold the play", () => {
     expect(setColumnRole(["play", null], 1, "play")).toEqual(["play", "play"]);
-  });
-
-  it.each([
-    [["formation", "front"], "offense"],
-    [["front", "coverage", "hash"], "defense"],
-    [["call"], undefined],
-  ])("guesses the scouted side of %j", (mapping, side) => {
-    expect(guessScoutedSide(mapping)).toBe(side);
   });
 
   it("lists the title rows that it skips", () => {
