@@ -24,7 +24,11 @@ export function CardsHeader({ search, selection }: CardsHeaderProps): ReactEleme
   const navigation = useNavigation();
   const subtitle = useLibrarySubtitle(search.summaries.data?.length, "card");
   const searchField = (
-    <SearchField label="Search cards" value={search.query} onChangeText={search.setQuery} />
+    <SearchField
+      label="Search, or type a call"
+      value={search.query}
+      onChangeText={search.setQuery}
+    />
   );
 
   if (selection.selectedIds) {

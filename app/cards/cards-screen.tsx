@@ -8,13 +8,17 @@ import { SelectionBar } from "@/app/cards/SelectionBar";
 import { useCardActions } from "@/app/cards/use-card-actions";
 import { useCardSelection } from "@/app/cards/use-card-selection";
 import { DraftBanner } from "@/app/editor/DraftBanner";
+import { LibraryCallPreview } from "@/component/calls/LibraryCallPreview";
+import { useTypedCall } from "@/component/calls/use-typed-call";
 import { EmptyState } from "@/component/EmptyState";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "@/component/FloatingButton";
 import { CardFilterBar } from "@/component/library/CardFilterBar";
 import { CardGrid } from "@/component/library/CardGrid";
 import { CardTile } from "@/component/library/CardTile";
 import { Screen } from "@/component/Screen";
+import { ScrollContent } from "@/component/ScrollContent";
 import { StatusBanners } from "@/component/StatusBanners";
+import { isLikelyCall } from "@/src/domain/play-calls/parse-call";
 import { useCardSearch } from "@/src/hooks/use-card-search";
 import { useCurrentTime } from "@/src/hooks/use-current-time";
 import { useDrafts } from "@/src/hooks/use-drafts";
@@ -32,6 +36,8 @@ export function CardsScreen(): ReactElement {
   const actions = useCardActions(selection.endSelection);
   const hasDraft = Boolean(useDrafts().data?.length);
   const { selectedIds, selectedCards } = selection;
+  const typedCall = useTypedCall(selectedIds ? "" : search.query);
+  const hasResults = search.cards.length > 0;
 
   function renderTile(card: CardSummary): ReactElement {
     const toggleCard = (): void => selection.toggleCards([card.id]);
@@ -59,12 +65,29 @@ export function CardsScreen(): ReactElement {
       {search.allCards.length > 0 && <CardFilterBar search={search} />}
     </>
   );
+  const header = <CardsHeader search={search} selection={selection} />;
+  const callPreview = typedCall && isLikelyCall(typedCall.call) && (
+    <LibraryCallPreview typedCall={typedCall} isCompact={hasResults} search={search} />
+  );
+  if (callPreview && !hasResults) {
+    return (
+      <Screen header={header}>
+        <ScrollContent>{callPreview}</ScrollContent>
+      </Screen>
+    );
+  }
+  const gridHeader = (
+    <>
+      {isShort && toolbar}
+      {callPreview && <View className="px-4 pb-1">{callPreview}</View>}
+    </>
+  );
   return (
-    <Screen header={<CardsHeader search={search} selection={selection} />}>
+    <Screen header={header}>
       {!isShort && toolbar}
       <CardGrid
         search={search}
-        header={isShort && toolbar}
+        header={gridHeader}
         renderTile={renderTile}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         emptyState={

@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useRef, useState, type ReactElement } from "react";
 
+import { ImportUndoBanner } from "@/app/import/ImportUndoBanner";
 import {
   SCRIPT_ROW_HEIGHT,
   ScriptRowContent,
@@ -7,6 +8,7 @@ import {
 } from "@/app/scripts/ScriptRowContent";
 import { ScriptRowSheet } from "@/app/scripts/ScriptRowSheet";
 import { useScriptActions } from "@/app/scripts/use-script-actions";
+import { ScriptCallField } from "@/component/calls/ScriptCallField";
 import { EmptyState } from "@/component/EmptyState";
 import { AddCardsSheet } from "@/component/library/AddCardsSheet";
 import { CollectionFooter } from "@/component/library/CollectionFooter";
@@ -35,6 +37,7 @@ function ScriptDetail({ script }: { script: PlayScript }): ReactElement {
   const rows = useMemo(() => getVisibleRows(script, cardsById), [script, cardsById]);
   const listRef = useRef<ReorderableListHandle>(null);
   const [isAdding, setIsAdding] = useState(false);
+  const [callText, setCallText] = useState("");
   const [rowSheet, setRowSheet] = useState<{ row: ScriptRowSummary; isVisible: boolean }>();
   const openRow = useCallback(
     (row: ScriptRowSummary) => setRowSheet((current) => current ?? { row, isVisible: true }),
@@ -50,34 +53,39 @@ function ScriptDetail({ script }: { script: PlayScript }): ReactElement {
     <Screen
       header={<CollectionHeader collection={script} subtitle={formatCount(rows.length, "play")} />}
       footer={
-        <CollectionFooter
-          collection={script}
-          hasCards={rows.length > 0}
-          addLabel="Add cards"
-          onAdd={() => setIsAdding(true)}
-        />
+        callText === "" && (
+          <CollectionFooter
+            collection={script}
+            hasCards={rows.length > 0}
+            addLabel="Add cards"
+            onAdd={() => setIsAdding(true)}
+          />
+        )
       }
     >
-      <DeletedCardsNotice collection={script} onRemove={actions.removeCards} />
-      {rows.length === 0 ? (
-        <EmptyState
-          icon="list-outline"
-          title="No plays yet — tap Add cards."
-          message="Pick your own cards or presets, then drag them into practice order."
-        />
-      ) : (
-        <ReorderableList
-          ref={listRef}
-          items={rows}
-          baseRowHeight={SCRIPT_ROW_HEIGHT}
-          getKey={(row) => row.id}
-          getName={(row, index) => `play ${index + 1}: ${row.card.name}`}
-          renderItem={(row, index) => (
-            <ScriptRowContent row={row} sequenceNumber={index + 1} onPress={openRow} />
-          )}
-          onMove={actions.move}
-        />
-      )}
+      <ScriptCallField text={callText} onChangeText={setCallText} onAdd={addCards}>
+        <ImportUndoBanner scriptId={script.id} />
+        <DeletedCardsNotice collection={script} onRemove={actions.removeCards} />
+        {rows.length === 0 ? (
+          <EmptyState
+            icon="list-outline"
+            title="No plays yet — tap Add cards."
+            message="Type a call above, or pick your own cards or presets. Then drag them into practice order."
+          />
+        ) : (
+          <ReorderableList
+            ref={listRef}
+            items={rows}
+            baseRowHeight={SCRIPT_ROW_HEIGHT}
+            getKey={(row) => row.id}
+            getName={(row, index) => `play ${index + 1}: ${row.card.name}`}
+            renderItem={(row, index) => (
+              <ScriptRowContent row={row} sequenceNumber={index + 1} onPress={openRow} />
+            )}
+            onMove={actions.move}
+          />
+        )}
+      </ScriptCallField>
       <AddCardsSheet
         isVisible={isAdding}
         title="Add cards"

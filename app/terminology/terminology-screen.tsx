@@ -2,6 +2,8 @@ import { useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { TermList } from "@/app/terminology/TermList";
+import { AliasList } from "@/component/calls/AliasList";
+import { useAliasSearch } from "@/component/calls/use-alias-search";
 import { ChipBar } from "@/component/ChipBar";
 import { EmptyState } from "@/component/EmptyState";
 import { Header } from "@/component/Header";
@@ -16,11 +18,13 @@ import type { RootScreenProps } from "@/src/types/navigation.types";
 import { formatCount } from "@/src/utils/format.util";
 
 const TERM_KINDS: TermKind[] = ["formation", "front", "coverage", "personnel"];
+const TAB_LABELS = { ...TERM_KIND_LABELS, alias: "Imported words" };
 
 export function TerminologyScreen({ navigation }: RootScreenProps<"Terminology">): ReactElement {
   const catalog = useCatalog();
   const [query, setQuery] = useState("");
-  const [chosenKind, setChosenKind] = useState<TermKind>("formation");
+  const [chosenKind, setChosenKind] = useState<keyof typeof TAB_LABELS>("formation");
+  const aliases = useAliasSearch(query);
   const tabs = useMemo(
     () => TERM_KINDS.map((kind) => ({ kind, terms: listTerms(catalog, kind, query) })),
     [catalog, query],
@@ -30,7 +34,8 @@ export function TerminologyScreen({ navigation }: RootScreenProps<"Terminology">
   ).length;
 
   // A search covers every kind, so it leaves a tab that has no match for one that does.
-  const matchingTabs = tabs.filter((tab) => tab.terms.length > 0);
+  const aliasTabs = query === "" || aliases.length > 0 ? [{ kind: "alias" as const }] : [];
+  const matchingTabs = [...tabs.filter((tab) => tab.terms.length > 0), ...aliasTabs];
   const activeTab = matchingTabs.find((tab) => tab.kind === chosenKind) ?? matchingTabs[0];
 
   return (
@@ -53,16 +58,18 @@ export function TerminologyScreen({ navigation }: RootScreenProps<"Terminology">
           <ChipBar
             options={matchingTabs.map(({ kind }) => ({
               value: kind,
-              label: TERM_KIND_LABELS[kind],
+              label: TAB_LABELS[kind],
             }))}
             value={activeTab.kind}
             onChange={setChosenKind}
           />
         )}
       </View>
-      {activeTab ? (
+      {activeTab?.kind === "alias" && <AliasList aliases={aliases} />}
+      {activeTab && activeTab.kind !== "alias" && (
         <TermList key={activeTab.kind} terms={activeTab.terms} />
-      ) : (
+      )}
+      {!activeTab && (
         <EmptyState
           icon="search"
           title="No names match"

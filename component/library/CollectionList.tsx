@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import type { ButtonProps } from "@/component/Button";
 import { EmptyState } from "@/component/EmptyState";
 import { ErrorState } from "@/component/ErrorState";
 import { FLOATING_BUTTON_CLEARANCE } from "@/component/FloatingButton";
@@ -26,13 +27,14 @@ import { createSearchMatcher, normalizeText } from "@/src/utils/search.util";
 type CollectionListProps = {
   kind: CollectionKind;
   query: string;
+  emptyAction?: ButtonProps;
   onClearQuery: () => void;
   onOpenMenu: (collection: Collection) => void;
 };
 
 /** The coach's scripts or playbooks whose name matches `query`, or the state that replaces them. */
 export function CollectionList(props: CollectionListProps): ReactElement {
-  const { kind, query, onClearQuery, onOpenMenu } = props;
+  const { kind, query, emptyAction, onClearQuery, onOpenMenu } = props;
   const { title, icon, entryNoun, purpose } = COLLECTION_LABELS[kind];
   const { openCollection } = useCollectionNavigation(kind);
   const { data: collections, isError, refetch } = useDocuments(kind);
@@ -74,7 +76,12 @@ export function CollectionList(props: CollectionListProps): ReactElement {
   }
   if (collections.length === 0) {
     return (
-      <EmptyState icon={icon} title={`No ${kind}s yet — tap New ${title}.`} message={purpose} />
+      <EmptyState
+        icon={icon}
+        title={`No ${kind}s yet — tap New ${title}.`}
+        message={purpose}
+        action={emptyAction}
+      />
     );
   }
   const isMatch = createSearchMatcher(query);

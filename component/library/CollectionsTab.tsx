@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement, type ReactNode } from "react";
 
+import type { ButtonProps } from "@/component/Button";
 import { FloatingButton } from "@/component/FloatingButton";
 import { HeaderButton } from "@/component/HeaderButton";
 import { COLLECTION_LABELS } from "@/component/library/collection-labels";
@@ -22,10 +23,18 @@ import { useDocuments, useDocumentStore } from "@/src/hooks/use-documents";
 import { useEditGuard } from "@/src/hooks/use-edit-guard";
 import { useLibrarySubtitle } from "@/src/hooks/use-library-subtitle";
 
-type CollectionsTabProps = { kind: CollectionKind; headerActions?: ReactNode };
+type CollectionsTabProps = {
+  kind: CollectionKind;
+  headerActions?: ReactNode;
+  emptyAction?: ButtonProps;
+};
 
 /** The whole Scripts or Playbooks tab. */
-export function CollectionsTab({ kind, headerActions }: CollectionsTabProps): ReactElement {
+export function CollectionsTab({
+  kind,
+  headerActions,
+  emptyAction,
+}: CollectionsTabProps): ReactElement {
   const { title, pluralTitle } = COLLECTION_LABELS[kind];
   const navigation = useNavigation();
   const { openCollection } = useCollectionNavigation(kind);
@@ -64,6 +73,7 @@ export function CollectionsTab({ kind, headerActions }: CollectionsTabProps): Re
       <CollectionList
         kind={kind}
         query={query}
+        emptyAction={emptyAction}
         onClearQuery={() => setQuery("")}
         onOpenMenu={setMenuTarget}
       />

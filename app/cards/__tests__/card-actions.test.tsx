@@ -142,7 +142,7 @@ describe("selected cards", () => {
 
   it("selects all of the search's results and deletes them", async () => {
     const services = await renderApp({ documents: cards });
-    await enterText("Search cards", "o");
+    await enterText("Search, or type a call", "o");
     await pressButtons("Select, sort and more", "Select cards", "Select all", "Delete");
     expect(listCardNames(services)).toEqual(["Mesh"]);
   });

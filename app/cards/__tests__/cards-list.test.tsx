@@ -41,13 +41,13 @@ it("shows a card's side and the time of its last change", async () => {
 
 it("searches the cards", async () => {
   await renderApp({ documents });
-  await enterText("Search cards", "GOAL");
+  await enterText("Search, or type a call", "GOAL");
   expect(listCardNames()).toEqual(["Power"]);
 });
 
 it("offers to show all cards when none match", async () => {
   await renderApp({ documents });
-  await enterText("Search cards", "wishbone");
+  await enterText("Search, or type a call", "wishbone");
   await pressControl("Show all cards");
   expect(listCardNames()).toHaveLength(3);
 });

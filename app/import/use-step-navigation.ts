@@ -1,0 +1,25 @@
+import { useNavigation, useRoute, type RouteProp } from "@react-navigation/native";
+import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
+
+import { IMPORT_STEPS, type ImportStep } from "@/app/import/import-steps";
+import type { ImportParamList } from "@/src/types/navigation.types";
+
+type StepNavigation = {
+  step: ImportStep;
+  stepNumber: number;
+  goForward: () => void;
+  goBack: () => void;
+};
+
+export function useStepNavigation(): StepNavigation {
+  const navigation = useNavigation<NativeStackNavigationProp<ImportParamList>>();
+  const step = useRoute<RouteProp<ImportParamList>>().name;
+  const stepIndex = IMPORT_STEPS.indexOf(step);
+  const nextStep = IMPORT_STEPS[stepIndex + 1];
+  return {
+    step,
+    stepNumber: stepIndex + 1,
+    goForward: () => nextStep && navigation.navigate(nextStep),
+    goBack: () => navigation.goBack(),
+  };
+}

@@ -1,0 +1,66 @@
+import { screen } from "@testing-library/react-native";
+
+import { createAlias } from "@/src/domain/play-calls/term-aliases";
+import type { FakeServicesOptions } from "@/test-support/fakes/fake-services";
+import { enterText, pressControl, renderApp } from "@/test-support/render-app";
+
+const MAMMOTH = createAlias(
+  { token: "mammoth", columnKind: "formation" },
+  { targetKind: "formation", targetId: "wishbone" },
+);
+const ZEBRA = createAlias({ token: "zebra", columnKind: "play" }, { targetKind: "ignored" });
+
+async function openWords(options?: FakeServicesOptions) {
+  const documents = [MAMMOTH, ZEBRA];
+  const services = await renderApp({ path: "/terminology", documents, ...options });
+  await pressControl("Imported words", "radio");
+  return services;
+}
+
+it("lists a word with its meaning and its kind of column", async () => {
+  await openWords();
+  expect(screen.getByText("Formation: Wishbone Formation column")).toBeOnTheScreen();
+});
+
+it("explains the list while it is empty", async () => {
+  await openWords({ documents: [] });
+  expect(screen.getByText("No imported words yet")).toBeOnTheScreen();
+});
+
+it("says that a word's card was deleted", async () => {
+  await openWords({ documents: [createAlias(ZEBRA, { targetKind: "card", targetId: "gone" })] });
+  expect(screen.getByText(/^My card: deleted/)).toBeOnTheScreen();
+});
+
+it("finds a word from another tab", async () => {
+  await renderApp({ path: "/terminology", documents: [MAMMOTH, ZEBRA] });
+  await enterText("Search names", "mamm");
+  expect(screen.getAllByRole("button", { name: /^(MAMMOTH|ZEBRA)$/ })).toHaveLength(1);
+});
+
+it("changes a word's meaning", async () => {
+  const services = await openWords({ documents: [MAMMOTH] });
+  await pressControl("MAMMOTH");
+  await enterText("Search by name", "trips");
+  await pressControl("Trips", "radio");
+  expect(services.listDeviceDocuments("termAlias")).toMatchObject([{ targetId: "trips" }]);
+});
+
+it("deletes a word", async () => {
+  await openWords();
+  await pressControl("Delete ZEBRA");
+  expect(screen.queryByRole("button", { name: "ZEBRA" })).toBeNull();
+});
+
+it("undoes a deletion", async () => {
+  await openWords();
+  await pressControl("Delete ZEBRA");
+  await pressControl("Undo");
+  expect(screen.getByRole("button", { name: "ZEBRA" })).toBeOnTheScreen();
+});
+
+it("opens the paywall on a read-only plan", async () => {
+  await openWords({ plan: { tier: "world", expiresInDays: -10 } });
+  await pressControl("MAMMOTH");
+  expect(await screen.findByRole("button", { name: "Restore purchase" })).toBeOnTheScreen();
+});
