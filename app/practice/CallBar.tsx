@@ -8,7 +8,7 @@ import { measureText } from "@/src/domain/print/font-metrics";
 import { HASH_LABELS } from "@/src/domain/scripts/hash-labels";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
-const BAR_HEIGHT = 54;
+export const CALL_BAR_HEIGHT = 54;
 const MAX_CALL_FONT_SIZE = 38;
 /** Two lines of this size fit the bar. */
 const MIN_CALL_FONT_SIZE = 22;
@@ -59,7 +59,7 @@ type CallBarProps = ScaledProps & { entry: PracticeEntry; entryCount: number; ca
 /** The head of the card. In portrait the situation has a row of its own. */
 export function CallBar({ entry, entryCount, call, textScale }: CallBarProps): ReactElement {
   const { isLandscape } = useWindowLayout();
-  const height = BAR_HEIGHT * textScale;
+  const height = CALL_BAR_HEIGHT * textScale;
   const situation = <Situation entry={entry} textScale={textScale} />;
   return (
     <View className="border-b-2 border-ink">

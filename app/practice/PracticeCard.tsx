@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
 
-import { CallBar } from "@/app/practice/CallBar";
+import { CALL_BAR_HEIGHT, CallBar } from "@/app/practice/CallBar";
 import { NotesBar } from "@/app/practice/NotesBar";
 import { PagingArea, type PagingStep } from "@/app/practice/PagingArea";
 import { PlayableScene } from "@/component/playback/PlayableScene";
@@ -17,6 +17,7 @@ import {
 } from "@/src/domain/practice/practice-diagram";
 import { listEntryNotes, type PracticeEntry } from "@/src/domain/practice/practice-entries";
 import { useCatalog } from "@/src/hooks/use-catalog";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import type { Size } from "@/src/types/editor.types";
 
 /** The short side of the window, in points, at which the card's text has its base size. */
@@ -62,16 +63,23 @@ type PracticeCardProps = {
   onStep: (step: PagingStep) => void;
 };
 
-/** The call on top, the drawing, and the notes, whose place the playback controls take. */
+/**
+ * The call, the drawing and the notes. A phone in landscape gives all the height that it can to the
+ * drawing: it has no footer without notes, and its playback controls lie on the call.
+ */
 export function PracticeCard(props: PracticeCardProps): ReactElement {
   const { entry, entryCount, diagram, view, errorState, isPlaybackShown } = props;
   const catalog = useCatalog();
+  const { isShort } = useWindowLayout();
   const textScale = useTextScale();
   const elapsedSeconds = useSharedValue(0);
   const [isHalfSpeed, setIsHalfSpeed] = useState(false);
   const [size, setSize] = useState<Size>();
   const call = view.isFlipped ? flipName(entry.card.name) : entry.card.name;
   const cardInfo = diagram?.drawing.fieldOptions?.cardInfo ? getCardInfo(entry.card, catalog) : "";
+  const notes = listEntryNotes(entry);
+  const { needsDrawing } = entry.card;
+  const hasFooter = !isShort || notes.length > 0 || needsDrawing;
 
   return (
     <View className="flex-1 overflow-hidden rounded-xl bg-paper">
@@ -89,8 +97,22 @@ export function PracticeCard(props: PracticeCardProps): ReactElement {
           )}
         </PagingArea>
       )}
-      <View style={{ height: FOOTER_HEIGHT * textScale }}>
-        {diagram && isPlaybackShown ? (
+      {hasFooter && (
+        <View style={{ height: FOOTER_HEIGHT * textScale }}>
+          <NotesBar
+            notes={notes}
+            cardInfo={cardInfo}
+            needsDrawing={needsDrawing}
+            textScale={textScale}
+            onPress={props.onShowNotes}
+          />
+        </View>
+      )}
+      {diagram && isPlaybackShown && (
+        <View
+          className={`absolute inset-x-0 ${isShort ? "top-0" : "bottom-0"}`}
+          style={{ height: (isShort ? CALL_BAR_HEIGHT : FOOTER_HEIGHT) * textScale }}
+        >
           <PlaybackControls
             timeline={diagram.timeline}
             elapsedSeconds={elapsedSeconds}
@@ -98,16 +120,8 @@ export function PracticeCard(props: PracticeCardProps): ReactElement {
             onChangeHalfSpeed={setIsHalfSpeed}
             onClose={props.onClosePlayback}
           />
-        ) : (
-          <NotesBar
-            notes={listEntryNotes(entry)}
-            cardInfo={cardInfo}
-            needsDrawing={entry.card.needsDrawing}
-            textScale={textScale}
-            onPress={props.onShowNotes}
-          />
-        )}
-      </View>
+        </View>
+      )}
     </View>
   );
 }
