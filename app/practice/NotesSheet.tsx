@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { AppText } from "@/component/AppText";
 import { Sheet } from "@/component/modal/Sheet";
@@ -11,11 +12,14 @@ type NotesSheetProps = { isVisible: boolean; entry: PracticeEntry; onClose: () =
 export function NotesSheet({ isVisible, entry, onClose }: NotesSheetProps): ReactElement {
   return (
     <Sheet isVisible={isVisible} title={`Notes for play ${entry.number}`} onClose={onClose}>
-      {listEntryNotes(entry).map((note, index) => (
-        <AppText key={index} style={NOTE_TEXT_STYLE}>
-          {note}
-        </AppText>
-      ))}
+      {/* A keyboard can scroll the sheet only from something in it that takes the focus. */}
+      <View tabIndex={0} className="gap-4">
+        {listEntryNotes(entry).map((note, index) => (
+          <AppText key={index} style={NOTE_TEXT_STYLE}>
+            {note}
+          </AppText>
+        ))}
+      </View>
     </Sheet>
   );
 }

@@ -98,7 +98,7 @@ export function Scrubber({ timeline, elapsedSeconds, playback }: ScrubberProps):
           className="h-1.5 overflow-hidden rounded-full bg-nightMuted"
           style={{ marginHorizontal: THUMB_SIZE / 2 }}
         >
-          <Animated.View style={[styles.fill, fillStyle]} />
+          {width > 0 && <Animated.View style={[styles.fill, fillStyle]} />}
         </View>
         <View
           className="absolute h-4 w-0.5 rounded-full bg-paper"

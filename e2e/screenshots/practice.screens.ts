@@ -31,6 +31,7 @@ test("a script's plays, still and playing", async ({ page }) => {
     await scrubTo(page, 0.55);
     await captureScreen(page, `practice-${name}-playing`);
   }
+  await pressButton(page, "Stop");
   await pressButton(page, "Plays");
   await expect(page.getByRole("radio", { name: /Kickoff Deep/ })).toBeInViewport({ ratio: 0.9 });
   await captureScreen(page, "practice-list");

@@ -14,7 +14,7 @@ import type { CardDrawing } from "@/src/types/card.types";
 /** The alignment stays still this long before anyone moves. */
 const LEAD_IN_SECONDS = 0.4;
 /** A longer play, which only scribbled lines produce, runs faster to fit. */
-export const MAX_DURATION_SECONDS = 30;
+const MAX_DURATION_SECONDS = 30;
 
 /** Derives the movement of every player and of the ball from the lines of `card`. */
 export function buildAnimationTimeline(card: CardDrawing): AnimationTimeline {
