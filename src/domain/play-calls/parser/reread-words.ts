@@ -28,14 +28,14 @@ function rereadSurplusWords(
   secondKind: MeaningKind,
   lexicon: Lexicon,
 ): CallWord[] {
-  const rivals = words.filter((word) => word.entry?.meaning.kind === kind);
-  if (rivals.length < 2) return words;
+  const wordsOfKind = words.filter((word) => word.entry?.meaning.kind === kind);
+  if (wordsOfKind.length < 2) return words;
   const keptWord =
-    rivals.find((word) => !findSecondEntry(word, secondKind, lexicon)) ??
-    rivals.filter((word) => word.token !== "pistol").pop();
+    wordsOfKind.find((word) => !findSecondEntry(word, secondKind, lexicon)) ??
+    wordsOfKind.filter((word) => word.token !== "pistol").pop();
   return words.map((word) => {
     const entry =
-      rivals.includes(word) && word !== keptWord && findSecondEntry(word, secondKind, lexicon);
+      wordsOfKind.includes(word) && word !== keptWord && findSecondEntry(word, secondKind, lexicon);
     return entry ? { ...word, entry } : word;
   });
 }
