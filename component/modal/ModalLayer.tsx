@@ -3,8 +3,10 @@ import { KeyboardAvoidingView, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { NestedModalQueue, useModalQueue } from "@/component/modal/modal-queue";
+import { useModalDismissal } from "@/component/modal/use-modal-dismissal";
 import { COLORS } from "@/src/constants/theme.constants";
 
 const PLACEMENTS = {
@@ -49,20 +51,24 @@ export function ModalLayer({
   children,
 }: ModalLayerProps): ReactElement | null {
   const { isFirst, dequeue } = useModalQueue(isVisible);
+  const dismissalProps = useModalDismissal(() => {
+    dequeue();
+    onHidden?.();
+  });
+  const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const duration = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
   if (!isFirst) return null;
 
   const { classes, animationIn, animationOut } = PLACEMENTS[placement];
+  // A sheet at an edge extends under the system bars and pads its own content.
+  const safeArea = placement === "center" && { marginTop: insets.top, marginBottom: insets.bottom };
   return (
     <Modal
       aria-label={label}
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onModalHide={() => {
-        dequeue();
-        onHidden?.();
-      }}
+      {...dismissalProps}
       animationIn={animationIn}
       animationOut={animationOut}
       animationInTiming={duration}
@@ -79,7 +85,7 @@ export function ModalLayer({
     >
       <GestureHandlerRootView style={FILL_STYLE}>
         <KeyboardAvoidingView behavior="padding" className="flex-1">
-          <View className={`flex-1 ${classes}`} onAccessibilityEscape={onClose}>
+          <View className={`flex-1 ${classes}`} style={safeArea} onAccessibilityEscape={onClose}>
             <View
               className="absolute inset-0"
               onStartShouldSetResponder={() => true}

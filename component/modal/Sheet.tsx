@@ -59,9 +59,11 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const placement = useSheetPlacement();
-  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const windowInsets = useSafeAreaInsets();
+  const insets = isKeyboardVisible ? { ...windowInsets, bottom: 0 } : windowInsets;
   // On a phone in landscape, the keyboard leaves no room for both a field and the footer.
-  const isFooterHidden = useIsKeyboardVisible() && placement === "side";
+  const isFooterHidden = isKeyboardVisible && placement === "side";
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [isDiscardConfirmed, setIsDiscardConfirmed] = useState(false);
   const handleClose = hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose;

@@ -1,8 +1,10 @@
-import { render, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { useState } from "react";
+import { Platform } from "react-native";
 
 import { ActionSheet } from "@/component/modal/ActionSheet";
 import { NameSheet } from "@/component/modal/NameSheet";
+import { InstantModal } from "@/test-support/InstantModal";
 import { enterText, pressControl } from "@/test-support/render-app";
 
 function RenameFlow({ onSubmit = jest.fn() }) {
@@ -64,4 +66,23 @@ it("closes with typed text only after a confirmation", async () => {
   await pressControl("Close");
   await pressControl("Discard");
   await waitFor(() => expect(screen.queryByText("New name")).toBeNull());
+});
+
+describe("a menu that the system has shown", () => {
+  async function chooseRename() {
+    render(<RenameFlow />);
+    fireEvent(await screen.findByText("Menu"), "show");
+    await pressControl("Rename");
+  }
+
+  it("delays the chosen action only on iOS, which has yet to dismiss it", async () => {
+    await chooseRename();
+    expect(screen.queryAllByText("New name")).toHaveLength(Platform.OS === "ios" ? 0 : 1);
+  });
+
+  it("runs the chosen action once it is dismissed", async () => {
+    await chooseRename();
+    fireEvent(screen.UNSAFE_getByType(InstantModal), "dismiss");
+    expect(await screen.findByText("New name")).toBeOnTheScreen();
+  });
 });
