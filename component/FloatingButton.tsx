@@ -4,6 +4,7 @@ import { Pressable } from "react-native";
 import { AppText } from "@/component/AppText";
 import { Icon } from "@/component/Icon";
 import { RAISED_SHADOW } from "@/src/constants/theme.constants";
+import { useScreenInsets } from "@/src/hooks/use-screen-insets";
 
 /** Bottom padding that keeps a list's last row clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = 88;
@@ -11,12 +12,13 @@ export const FLOATING_BUTTON_CLEARANCE = 88;
 type FloatingButtonProps = { label: string; onPress: () => void };
 
 export function FloatingButton({ label, onPress }: FloatingButtonProps): ReactElement {
+  const insets = useScreenInsets();
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      style={RAISED_SHADOW}
+      style={[RAISED_SHADOW, { marginBottom: insets.bottom }]}
       className="absolute bottom-4 right-4 min-h-14 flex-row items-center gap-2 rounded-full bg-primary pl-4 pr-5 hover:bg-header active:opacity-80"
     >
       <Icon name="add" size={24} color="paper" />

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/component/AppText";
 import { IconButton } from "@/component/IconButton";
+import { useScreenInsets } from "@/src/hooks/use-screen-insets";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 type HeaderProps = {
@@ -17,7 +17,7 @@ type HeaderProps = {
 };
 
 export function Header({ title, subtitle, onBack, actions, children }: HeaderProps): ReactElement {
-  const insets = useSafeAreaInsets();
+  const insets = useScreenInsets();
   const { isShort } = useWindowLayout();
   return (
     <View

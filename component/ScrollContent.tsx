@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useScreenInsets } from "@/src/hooks/use-screen-insets";
 
 /** A scrolling column with the screen gutter, centered at a readable width on wide windows. */
 export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
-  const insets = useSafeAreaInsets();
+  const insets = useScreenInsets();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useScreenInsets } from "@/src/hooks/use-screen-insets";
 
 type StickyFooterProps = { children: ReactNode; isStacked?: boolean };
 
 export function StickyFooter({ children, isStacked = false }: StickyFooterProps): ReactElement {
-  const insets = useSafeAreaInsets();
+  const insets = useScreenInsets();
   return (
     <View
       className="border-t border-border bg-paper"

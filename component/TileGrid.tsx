@@ -1,7 +1,8 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useScreenInsets } from "@/src/hooks/use-screen-insets";
 
 const TILE_WIDTH = 230;
 const MIN_COLUMN_COUNT = 2;
@@ -28,7 +29,7 @@ export function TileGrid<Item>({
   bottomPadding = GRID_PADDING,
   resetKey,
 }: TileGridProps<Item>): ReactElement {
-  const insets = useSafeAreaInsets();
+  const insets = useScreenInsets();
   const windowWidth = useWindowDimensions().width;
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const gridWidth = measuredWidth || windowWidth;
