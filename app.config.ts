@@ -32,6 +32,12 @@ export default {
     package: APPLICATION_ID,
     // A restored backup would give two phones the same deviceId and edit numbers.
     allowBackup: false,
+    // Expo's template requests these. Files arrive through the system picker, which needs none.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       backgroundColor: BACKGROUND_COLOR,
@@ -53,7 +59,8 @@ export default {
   },
   web: { favicon: "./assets/favicon.png", output: "single", themeColor: BACKGROUND_COLOR },
   plugins: [
-    "@sentry/react-native/expo",
+    // This plugin uploads source maps during a release build, which then fails without a token.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
     ["expo-secure-store", { faceIDPermission: false }],
     "expo-sqlite",
     "expo-screen-orientation",
