@@ -1,5 +1,5 @@
 /** fast-check generators of the edits that the editor's controls and gestures can make. */
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { PLAYER_COLORS } from "@/src/constants/theme.constants";
 import { applyConcept } from "@/src/domain/card/apply-concept";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { flipCard } from "@/src/domain/card/flip-card";
 import { getSnapPosition } from "@/src/domain/plays/menu-lines";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { cleanStroke } from "@/src/domain/editor/clean-stroke";
 import { getLineDistance } from "@/src/domain/editor/hit-test";
