@@ -29,11 +29,12 @@ async function pullCardIds(account: Account) {
 }
 
 test("a row dragged to the top with the mouse is still first after a reload", async ({ page }) => {
-  await openScript(page, ["power", "flood", "mesh"]);
+  const account = await openScript(page, ["power", "flood", "mesh"]);
   await startRowDrag(page, 3, (await getHandleCenter(page, 1)).y);
   await page.mouse.up();
   await expect(getPlay(page, "Play 1: Mesh")).toBeVisible();
-  await expect(page.getByRole("button", { name: "Move play 1: Mesh" })).toBeVisible();
+  // The list shows the new order before its save commits.
+  await expect.poll(() => pullCardIds(account)).toEqual(["mesh", "power", "flood"]);
 
   await page.reload();
   await expect(getPlay(page, "Play 1: Mesh")).toBeVisible();
