@@ -51,7 +51,7 @@ export function VocabularyRow(props: VocabularyRowProps): ReactElement {
       <WordRow
         text={word.text}
         meaning={meaning}
-        detail={`${COLUMN_KIND_LABELS[columnKind]} column · ${formatCount(rowCount, "row")}`}
+        detail={`${formatCount(rowCount, "row")} · ${COLUMN_KIND_LABELS[columnKind]}`}
         context={context}
         trailing={renderConfirmation()}
         onPress={onEdit}

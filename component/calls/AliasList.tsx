@@ -21,6 +21,10 @@ function getAliasText(alias: TermAlias): string {
   return alias.token.toUpperCase();
 }
 
+function describeScope({ columnKind }: TermAlias): string {
+  return columnKind === "call" ? "In whole calls" : `${COLUMN_KIND_LABELS[columnKind]} column`;
+}
+
 /** Rows that change an alias when pressed, and delete it with their trailing button. */
 export function AliasList({ aliases }: { aliases: TermAlias[] }): ReactElement {
   const navigation = useNavigation();
@@ -44,7 +48,7 @@ export function AliasList({ aliases }: { aliases: TermAlias[] }): ReactElement {
       <WordRow
         text={getAliasText(alias)}
         meaning={getAliasMeaning(alias)}
-        detail={`${COLUMN_KIND_LABELS[alias.columnKind]} column`}
+        detail={describeScope(alias)}
         context={context}
         onPress={() => guardEdit(() => setEditedAlias(alias))}
         trailing={

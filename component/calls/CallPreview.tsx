@@ -53,8 +53,8 @@ export function CallPreview(props: CallPreviewProps): ReactElement {
         </View>
         {isStacked && <View className="mb-2 border-y border-border">{diagram}</View>}
         <View className="gap-2 px-3 pb-3">
-          <CallWords words={call.words} context={context} />
           <UnknownWords typedCall={typedCall} onChangeText={onChangeText} />
+          <CallWords words={call.words} context={context} />
           {existingCardId === undefined && (
             <CallNotes issues={call.issues} assumptions={call.assumptions} />
           )}

@@ -97,7 +97,7 @@ export function SourceStep({ draft, context, onChange }: StepProps): ReactElemen
           <ListRow
             icon="albums-outline"
             title="Get a script of drawn cards"
-            subtitle="Cards that you already have are reused, and nothing is guessed."
+            subtitle="Cards that you already have are reused."
           />
         </ListSection>
       </ScrollContent>
