@@ -46,7 +46,7 @@ function Situation({ entry, textScale }: ScaledProps & { entry: PracticeEntry })
       <CardText
         fontSize={(row?.situation ? 20 : 24) * textScale}
         tone="primary"
-        className="max-w-full"
+        className="max-w-full shrink-0"
       >
         {row ? HASH_LABELS[row.hash] : sectionTitle}
       </CardText>

@@ -13,7 +13,7 @@ const VARIANT_STYLES = {
 
 const SIZE_CLASSES = {
   regular: { landscape: "max-h-[60px]", portrait: "h-[52px] max-w-20" },
-  large: { landscape: "", portrait: "h-16" },
+  large: { landscape: "max-h-36", portrait: "h-16" },
 };
 
 export type RailButtonProps = {
