@@ -59,8 +59,9 @@ export function PracticeSession(props: PracticeSessionProps): ReactElement {
   const closeSheet = (): void => setOpenSheet(undefined);
 
   function togglePlayback(): void {
-    if (canPlay) setIsPlaybackShown(!isPlaybackShown);
-    else if (diagram) showToast({ message: NOTHING_TO_PLAY_MESSAGE });
+    // While the card is still loading, the request is kept, and playback starts when it arrives.
+    if (diagram && !canPlay) showToast({ message: NOTHING_TO_PLAY_MESSAGE });
+    else setIsPlaybackShown(!isPlaybackShown);
   }
 
   // Presentation remotes send Page Up and Page Down. During playback its controls take the space bar.
