@@ -9,6 +9,8 @@ type SegmentedControlProps<Value> = {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Set it in a row beside other controls: there, Yoga would give growing segments the whole row. */
+  isCompact?: boolean;
 };
 
 export function SegmentedControl<Value>({
@@ -16,6 +18,7 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  isCompact = false,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-xl bg-control p-[3px]">
@@ -29,7 +32,7 @@ export function SegmentedControl<Value>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 shrink grow items-center justify-center rounded-[10px] border px-3 active:opacity-70 ${container}`}
+            className={`min-h-11 shrink items-center justify-center rounded-[10px] border px-3 active:opacity-70 ${container} ${isCompact ? "" : "grow"}`}
           >
             <AppText
               variant="labelSmall"

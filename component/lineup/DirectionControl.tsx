@@ -16,6 +16,12 @@ export function DirectionControl({
   onChange,
 }: DirectionControlProps): ReactElement {
   return (
-    <SegmentedControl label="Strength" options={DIRECTIONS} value={value} onChange={onChange} />
+    <SegmentedControl
+      isCompact
+      label="Strength"
+      options={DIRECTIONS}
+      value={value}
+      onChange={onChange}
+    />
   );
 }
