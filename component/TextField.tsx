@@ -24,6 +24,8 @@ const SURFACE_STYLES = {
   },
 } as const;
 
+const MAX_VISIBLE_LINE_COUNT = 4;
+
 export type TextFieldProps = Omit<TextInputProps, "className" | "style"> & {
   label: string;
   errorMessage?: string;
@@ -52,6 +54,8 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={COLORS[styles.hint]}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // A phone grows a multiline field with its text, until the caret is under the keyboard.
+          numberOfLines={inputProps.multiline ? MAX_VISIBLE_LINE_COUNT : undefined}
           textAlignVertical={inputProps.multiline ? "top" : "center"}
           disableFullscreenUI
           className={`rounded-xl border py-3 pr-3.5 font-body text-[16px] ${icon ? "pl-11" : "pl-3.5"} ${height} ${border} ${styles.input}`}

@@ -4,17 +4,19 @@ import { Pressable, View } from "react-native";
 import { AppText } from "@/component/AppText";
 import { Icon } from "@/component/Icon";
 import type { SheetAction } from "@/component/modal/ActionSheet";
+import { useScreenInsets } from "@/src/hooks/use-screen-insets";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 type SelectionBarProps = { actions: SheetAction[]; isDisabled: boolean };
 
 /** The actions on the selected cards, along the bottom edge. */
 export function SelectionBar({ actions, isDisabled }: SelectionBarProps): ReactElement {
+  const insets = useScreenInsets();
   const { isLandscape } = useWindowLayout();
   const direction = isLandscape ? "flex-row gap-2" : "gap-0.5";
   const opacity = isDisabled ? "opacity-40" : "hover:bg-primaryTint active:opacity-60";
   return (
-    <View className="border-t border-border bg-paper">
+    <View className="border-t border-border bg-paper" style={{ paddingBottom: insets.bottom }}>
       <View className="w-full max-w-3xl flex-row self-center px-2 py-1">
         {actions.map(({ title, icon, isDestructive, onPress }) => (
           <Pressable

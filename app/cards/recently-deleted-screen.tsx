@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/component/AppText";
 import { EmptyState } from "@/component/EmptyState";
@@ -49,7 +48,6 @@ function DeletedList({ kind }: { kind: DeletedKind }): ReactElement {
   const { data: documents, isError, refetch } = useDeletedDocuments(kind);
   const store = useDocumentStore();
   const saveUndoableChange = useUndoableChange();
-  const insets = useSafeAreaInsets();
   const now = useCurrentTime();
 
   function restoreDocument({ id, name }: DocumentReference): void {
@@ -94,5 +92,5 @@ function DeletedList({ kind }: { kind: DeletedKind }): ReactElement {
       />
     );
   }
-  return <PanelList items={documents} renderRow={renderRow} bottomPadding={insets.bottom + 12} />;
+  return <PanelList items={documents} renderRow={renderRow} bottomPadding={12} />;
 }

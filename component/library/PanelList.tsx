@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Panel } from "@/component/Panel";
+import { useScreenInsets } from "@/src/hooks/use-screen-insets";
 
 type PanelListProps<Item> = {
   items: readonly Item[];
@@ -12,6 +13,7 @@ type PanelListProps<Item> = {
 
 /** A virtualized column of framed rows, centered at a readable width. */
 export function PanelList<Item extends { id: string }>(props: PanelListProps<Item>): ReactElement {
+  const insets = useScreenInsets();
   return (
     <FlashList
       data={props.items}
@@ -23,7 +25,7 @@ export function PanelList<Item extends { id: string }>(props: PanelListProps<Ite
       )}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingTop: 8, paddingBottom: props.bottomPadding }}
+      contentContainerStyle={{ paddingTop: 8, paddingBottom: props.bottomPadding + insets.bottom }}
     />
   );
 }
