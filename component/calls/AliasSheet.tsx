@@ -3,9 +3,9 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Banner } from "@/component/Banner";
-import { Button } from "@/component/Button";
 import { AliasCardGrid } from "@/component/calls/AliasCardGrid";
 import { AliasTargetGrid } from "@/component/calls/AliasTargetGrid";
+import { Button } from "@/component/Button";
 import { ChipBar } from "@/component/ChipBar";
 import { Sheet } from "@/component/modal/Sheet";
 import type {
@@ -21,6 +21,7 @@ import {
   toAliasTarget,
 } from "@/src/domain/play-calls/term-aliases";
 import { useDocumentStore } from "@/src/hooks/use-documents";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import { getErrorMessage } from "@/src/services/error-messages";
 import type { AliasColumnKind } from "@/src/types/document.types";
 
@@ -36,6 +37,7 @@ type AliasSheetProps = {
 /** Asks what a word means, and saves the answer as a `termAlias`. */
 export function AliasSheet({ word, meaning, context, onClose }: AliasSheetProps): ReactElement {
   const store = useDocumentStore();
+  const { isShort } = useWindowLayout();
   const saving = useMutation({
     mutationFn: async (target: AliasTarget) =>
       word && store.saveDocument(createAlias(word, target)),
@@ -48,15 +50,7 @@ export function AliasSheet({ word, meaning, context, onClose }: AliasSheetProps)
       title={`What is “${word?.text}”?`}
       onClose={onClose}
       onHidden={saving.reset}
-      footer={
-        <Button
-          variant="secondary"
-          icon="eye-off-outline"
-          label="Ignore this word"
-          onPress={() => saving.mutate({ targetKind: "ignored" })}
-          className="flex-1"
-        />
-      }
+      footer={!isShort && <IgnoreButton onSelect={saving.mutate} />}
     >
       {word && (
         <TargetPicker
@@ -83,6 +77,7 @@ export type TargetPickerProps = {
 };
 
 function TargetPicker(props: TargetPickerProps): ReactElement {
+  const { isShort } = useWindowLayout();
   const targetKinds = listTargetKinds(props.columnKind);
   const [targetKind, setTargetKind] = useState(
     targetKinds.find((kind) => kind === props.currentTarget?.targetKind) ??
@@ -95,12 +90,26 @@ function TargetPicker(props: TargetPickerProps): ReactElement {
         options={targetKinds.map((kind) => ({ value: kind, label: TARGET_KIND_LABELS[kind] }))}
         value={targetKind}
         onChange={setTargetKind}
-      />
+      >
+        {isShort && <IgnoreButton onSelect={props.onSelect} />}
+      </ChipBar>
       {targetKind === "card" ? (
         <AliasCardGrid currentTarget={props.currentTarget} onSelect={props.onSelect} />
       ) : (
         <AliasTargetGrid key={targetKind} targetKind={targetKind} {...props} />
       )}
     </>
+  );
+}
+
+function IgnoreButton({ onSelect }: Pick<TargetPickerProps, "onSelect">): ReactElement {
+  return (
+    <Button
+      variant="secondary"
+      icon="eye-off-outline"
+      label="Ignore this word"
+      onPress={() => onSelect({ targetKind: "ignored" })}
+      className="grow"
+    />
   );
 }

@@ -56,6 +56,13 @@ describe("picking the plays", () => {
     expect(listScriptPlays(services).map((play) => play.name)).toEqual(["Doubles Rt Mesh"]);
   });
 
+  it("ticks every call again with Select all", async () => {
+    await openStep(STEP, FILE);
+    await pressControl("Select none");
+    await pressControl("Select all");
+    expect(screen.getByText("Step 5 of 6 · 3 of 4 plays")).toBeOnTheScreen();
+  });
+
   it("does not continue without a play", async () => {
     await openStep(STEP, FILE);
     await pressControl("Select none");
@@ -111,6 +118,16 @@ describe("saving", () => {
     expect(services.listDeviceDocuments("script")[0]?.rows[0]?.cardId).toBe("own");
   });
 
+  it("creates the script on a second try after a failed save", async () => {
+    const services = await openStep(STEP, FILE);
+    services.databases.failStatements(/INSERT/);
+    await pressControl("Create script");
+    await screen.findByText(/^Nothing was imported/);
+    services.databases.failStatements(null);
+    await createScript();
+    expect(listScriptPlays(services)).toHaveLength(3);
+  });
+
   it("saves nothing when a document is refused", async () => {
     const services = await openStep(STEP, FILE);
     await enterText("Script name", "Week\u00004");
@@ -136,6 +153,13 @@ describe("undo", () => {
   it("deletes the script and its new cards, and keeps a reused card", async () => {
     const listNames = await importAndUndo();
     expect(listNames()).toEqual(["Trips Rt Flood"]);
+  });
+
+  it("is no longer offered once dismissed", async () => {
+    await openStep("Name the script", FILE);
+    await createScript();
+    await pressControl("Dismiss");
+    expect(screen.queryByRole("button", { name: "Undo import" })).not.toBeOnTheScreen();
   });
 
   it("is reversed by Redo", async () => {

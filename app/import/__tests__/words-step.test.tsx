@@ -72,6 +72,14 @@ it("points a word at one of his cards", async () => {
   expect(listScriptPlays(services).map((play) => play.name)).toEqual(["Hook and Ladder"]);
 });
 
+it("shows a failed answer inside the sheet", async () => {
+  const { databases } = await openStep(STEP, MAMMOTH_FILE);
+  await pressControl("Pick meaning");
+  databases.failStatements(/INSERT/);
+  await pressControl("Ignore this word");
+  expect(await screen.findByText(/has free space/)).toBeOnTheScreen();
+});
+
 it("confirms a recognized word", async () => {
   await openStep(STEP, MAMMOTH_FILE);
   await pressControl("Confirm MESH");
