@@ -1,6 +1,7 @@
 import { expect, test, type Page } from "@playwright/test";
 
 import { createAccount, signIn } from "@/e2e/support/account";
+import { clickControl } from "@/e2e/support/controls";
 import {
   listEmbeddedFonts,
   measureLongestStrokes,
@@ -112,4 +113,28 @@ test("a reload keeps the chosen script", async ({ page }) => {
   await expect(page).toHaveURL(/scriptId=script-1/);
   await page.reload();
   await expect(page.getByText("5 cards · 2 pages")).toBeVisible();
+});
+
+test("the browser's own Print command prints the pages and not the app", async ({ page }) => {
+  await openScript(page, buildCards(5));
+  await expect(page.getByText("5 cards · 2 pages")).toBeVisible();
+  const path = test.info().outputPath("window.pdf");
+  await page.pdf({ path, preferCSSPageSize: true });
+
+  expect(readPageTexts(path).map((text) => text.match(/Card \d|Wristbands/g)?.join())).toEqual([
+    "Card 1,Card 2,Card 3,Card 4",
+    "Card 5",
+  ]);
+});
+
+test("a reload of 300 chosen cards offers the choice again", async ({ page }) => {
+  await signIn(page, await createAccount(buildCards(300)));
+  await expect(page.getByText(/^300 cards/)).toBeVisible();
+  await clickControl(page, "Print view");
+  await clickControl(page, "Choose cards");
+  await clickControl(page, "Select all");
+  await clickControl(page, "Preview 300 cards");
+  await expect(page.getByText("300 cards · 75 pages")).toBeVisible();
+  await page.reload();
+  await expect(page.getByText("Choose what to print")).toBeVisible();
 });

@@ -4,6 +4,17 @@ import { createURL } from "expo-linking";
 import type { RootStackParamList } from "@/src/types/navigation.types";
 
 const ID_LIST_SEPARATOR = ",";
+/** About 4 KB of URL. Servers refuse to load a page whose URL is over 8 KB. */
+const MAX_LINKED_ID_COUNT = 100;
+
+/** A list that is too long for a URL is left out of it. */
+function stringifyIdList(ids: string[]): string {
+  return ids.length > MAX_LINKED_ID_COUNT ? "" : ids.join(ID_LIST_SEPARATOR);
+}
+
+function parseIdList(value: string): string[] | undefined {
+  return value ? value.split(ID_LIST_SEPARATOR) : undefined;
+}
 
 const LINKING_PATHS: NonNullable<LinkingOptions<RootStackParamList>["config"]> = {
   // A linked screen opens on top of the tabs, so Back always has a destination.
@@ -34,8 +45,8 @@ const LINKING_PATHS: NonNullable<LinkingOptions<RootStackParamList>["config"]> =
     Practice: "practice",
     Print: {
       path: "print",
-      parse: { cardIds: (value: string) => value.split(ID_LIST_SEPARATOR) },
-      stringify: { cardIds: (cardIds: string[]) => cardIds.join(ID_LIST_SEPARATOR) },
+      parse: { cardIds: parseIdList },
+      stringify: { cardIds: stringifyIdList },
     },
     Terminology: "terminology",
     CustomItems: "custom-items",

@@ -6,6 +6,7 @@ import { useServices } from "@/src/context/ServicesContext";
 import type { PrintDocument } from "@/src/domain/print/print.types";
 import { getPdfFileName, renderPrintHtml } from "@/src/domain/print/render-html";
 import { showToast } from "@/src/stores/toast.store";
+import type { PrintJob } from "@/src/types/services.types";
 
 type Destination = "printer" | "pdf";
 
@@ -22,6 +23,16 @@ const FAILURE_MESSAGES: Record<Destination, string> = {
   pdf: "Could not make the PDF. Try again.",
 };
 
+const UNSAVED_NUMBERS_MESSAGE = "Could not save the band numbers. Print again.";
+
+function createPrintJob(printDocument: PrintDocument): PrintJob {
+  return {
+    html: renderPrintHtml(printDocument),
+    pageWidthPoints: printDocument.pageSize.width,
+    pageHeightPoints: printDocument.pageSize.height,
+  };
+}
+
 /** `prepareJob` runs before each job, and cancels it by rejecting. */
 export function usePrintActions(
   printDocument: PrintDocument,
@@ -32,11 +43,7 @@ export function usePrintActions(
   const { mutate, isPending, variables } = useMutation({
     mutationFn: async (destination: Destination) => {
       await prepareJob?.();
-      const job = {
-        html: renderPrintHtml(printDocument),
-        pageWidthPoints: printDocument.pageSize.width,
-        pageHeightPoints: printDocument.pageSize.height,
-      };
+      const job = createPrintJob(printDocument);
       if (destination === "printer") await printer.print(job);
       else await printer.sharePdf?.(job, getPdfFileName(printDocument));
     },
@@ -45,7 +52,15 @@ export function usePrintActions(
   });
   const isDisabled = isPending || printDocument.pages.length === 0;
 
-  // The browser's own shortcut would print the app's interface instead of the pages.
+  // The browser's Print menu item waits for nothing, so `prepareJob` runs beside it.
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    return printer.interceptSystemPrint?.(() => {
+      prepareJob?.().catch(() => showToast({ tone: "danger", message: UNSAVED_NUMBERS_MESSAGE }));
+      return createPrintJob(printDocument);
+    });
+  }, [isFocused, prepareJob, printDocument, printer]);
+
   useEffect(() => {
     if (!isFocused) return undefined;
     return keyboardShortcuts.subscribe(({ key, hasCommandKey }) => {

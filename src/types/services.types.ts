@@ -77,6 +77,11 @@ export type Printer = {
   print(job: PrintJob): Promise<void>;
   /** Absent where the print dialog itself saves PDF files. */
   sharePdf?(job: PrintJob, fileName: string): Promise<void>;
+  /**
+   * Makes the browser's own Print command print the result of `createJob` instead of the window,
+   * until the returned function is called. Absent on a phone.
+   */
+  interceptSystemPrint?(createJob: () => PrintJob): () => void;
 };
 
 export type PickedFile = { name: string; sizeBytes: number; readBytes(): Promise<Uint8Array> };

@@ -1,8 +1,16 @@
 import { embedFonts } from "@/src/domain/print/render-html";
 import { loadPrintFonts } from "@/src/services/print/print-fonts";
-import type { Printer } from "@/src/types/services.types";
+import type { Printer, PrintJob } from "@/src/types/services.types";
 
 const FRAME_ID = "print-frame";
+const PAGES_ID = "print-pages";
+const PAGES_ONLY_STYLE = `<style>
+  @media screen { #${PAGES_ID} { display: none; } }
+  @media print {
+    html, body { height: auto; overflow: visible; background: none; }
+    body > :not(#${PAGES_ID}) { display: none !important; }
+  }
+</style>`;
 
 async function readDataUrl(uri: string): Promise<string> {
   const response = await fetch(uri);
@@ -44,6 +52,19 @@ async function printHtml(html: string): Promise<void> {
   frameWindow.print();
 }
 
+/** `beforeprint` cannot wait for a frame, so the pages join the app's document and use its fonts. */
+function interceptSystemPrint(createJob: () => PrintJob): () => void {
+  const pages = document.createElement("div");
+  pages.id = PAGES_ID;
+  const showPages = (): void => {
+    pages.innerHTML = PAGES_ONLY_STYLE + createJob().html;
+    document.body.append(pages);
+    window.addEventListener("afterprint", () => pages.remove(), { once: true });
+  };
+  window.addEventListener("beforeprint", showPages);
+  return () => window.removeEventListener("beforeprint", showPages);
+}
+
 export function createWebPrinter(): Printer {
   // Read at start-up, because the browser may be offline by the time of printing.
   const preloadedFonts = loadPrintFonts(readDataUrl).catch(() => null);
@@ -52,5 +73,6 @@ export function createWebPrinter(): Printer {
       const fonts = (await preloadedFonts) ?? (await loadPrintFonts(readDataUrl));
       await printHtml(embedFonts(job.html, fonts));
     },
+    interceptSystemPrint,
   };
 }
