@@ -1,6 +1,7 @@
-import { expect, test, type Page } from "@playwright/test";
+import { type BrowserContext, expect, test, type Page } from "@playwright/test";
 
 import { createAccount, signIn, submitSignIn } from "@/e2e/support/account";
+import { clickControl } from "@/e2e/support/controls";
 import { buildCard } from "@/test-support/fakes/sample-documents";
 
 async function addVirtualAuthenticator(page: Page) {
@@ -22,6 +23,13 @@ async function signOut(page: Page) {
   await page.getByRole("button", { name: "Sign out" }).click();
   await page.getByRole("button", { name: "Yes, sign out" }).click();
   await page.getByRole("button", { name: "Email me a code" }).waitFor();
+}
+
+async function openWaitingTab(context: BrowserContext) {
+  const tab = await context.newPage();
+  await tab.goto("/");
+  await tab.getByText("Chalkdeck is open in another tab").waitFor();
+  return tab;
 }
 
 test("signs in with a passkey added in Settings", async ({ page }) => {
@@ -55,6 +63,26 @@ test("moves the app to a second tab on Use here", async ({ page, context }) => {
   await secondPage.getByRole("button", { name: "Use here" }).click();
   await expect(secondPage.getByText("Iso Rt")).toBeVisible();
   await expect(page.getByText("Chalkdeck is open in another tab")).toBeVisible();
+});
+
+test("moves the app past a waiting second tab to a third on Use here", async ({
+  page,
+  context,
+}) => {
+  await signIn(page, await createAccount([buildCard()]));
+  await page.getByText("Power Rt").first().waitFor();
+  await openWaitingTab(context);
+  const thirdTab = await openWaitingTab(context);
+  await clickControl(thirdTab, "Use here");
+  await expect(thirdTab.getByText("Power Rt").first()).toBeVisible();
+});
+
+test("opens the app in a waiting tab when the first tab closes", async ({ page, context }) => {
+  await signIn(page, await createAccount([buildCard()]));
+  await page.getByText("Power Rt").first().waitFor();
+  const secondTab = await openWaitingTab(context);
+  await page.close();
+  await expect(secondTab.getByText("Power Rt").first()).toBeVisible();
 });
 
 test("keeps the session and the screen through a reload", async ({ page }) => {
