@@ -32,7 +32,7 @@ const layerRules = LAYERS.slice(1).map((directories, index) =>
 );
 
 module.exports = defineConfig([
-  { ignores: ["dist", "server", ".cache", "**/.expo", "src/generated", "playwright-report"] },
+  { ignores: ["**/dist", "server", ".cache", "**/.expo", "src/generated", "playwright-report"] },
   expoConfig,
   {
     files: ["**/*.ts", "**/*.tsx"],
