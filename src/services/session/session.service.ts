@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { replaceDeviceId } from "@/src/services/storage/document-store.service";
 import type { SessionResponse } from "@/src/generated/types.gen";
 import { type Account, type DataRetention, openAccount } from "@/src/services/session/account";
 import {
@@ -90,6 +91,7 @@ export function createSessionService(services: Services): SessionService {
   async function openSession({ token, user }: SessionResponse): Promise<void> {
     if (currentAccount) await closeAccount({ status: "restoring" }, "keep");
     const credentials = { token, user, issuedAt: clock.now() };
+    await replaceDeviceId(services, user.id);
     await writeCredentials(tokenStorage, credentials);
     const account = await startAccount(credentials);
     // The entitlement decides the first screen. If this request fails, the next pull brings it.

@@ -31,6 +31,16 @@ export async function openRecordStore(
   return records;
 }
 
+/** Keeps a database that was copied from another phone's backup from pushing as that phone. */
+export async function replaceDeviceId(
+  services: Pick<Services, "databases" | "clock" | "createId">,
+  userId: string,
+): Promise<void> {
+  const records = await openRecordStore(services, userId);
+  await records.write(({ sql }) => writeMetadata(sql, { deviceId: services.createId() }));
+  await records.close();
+}
+
 export function createDocumentStore(records: RecordStore): DocumentStore {
   return {
     ...createDocumentReader(records),

@@ -15,9 +15,12 @@ import type {
 
 const CREDENTIALS_KEY = "credentials";
 
+/** A phone set up from a backup has to sign in, which gives it its own device id. */
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
 const tokenStorage: TokenStorage = {
   read: () => SecureStore.getItemAsync(CREDENTIALS_KEY),
-  write: (value) => SecureStore.setItemAsync(CREDENTIALS_KEY, value),
+  write: (value) => SecureStore.setItemAsync(CREDENTIALS_KEY, value, KEYCHAIN_OPTIONS),
   clear: () => SecureStore.deleteItemAsync(CREDENTIALS_KEY),
 };
 

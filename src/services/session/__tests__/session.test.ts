@@ -35,6 +35,22 @@ describe("signing in", () => {
     expect(tiers).toEqual(["world"]);
   });
 
+  it("pushes under a new device id from a database that it kept", async () => {
+    const { session, network, server } = await startSignedOut();
+    async function signInAndPush(name) {
+      const { documents, sync } = await signIn(session);
+      await documents.saveDocument(buildCard({ id: name }));
+      await sync.syncNow();
+      server.revokeSessions();
+      await sync.syncNow();
+      await flushPromises();
+      return JSON.parse(network.requests.findLast(({ path }) => path === "/sync/push").body)
+        .deviceId;
+    }
+    const firstDeviceId = await signInAndPush("first");
+    expect(await signInAndPush("second")).not.toBe(firstDeviceId);
+  });
+
   it("stays signed out after a wrong code", async () => {
     const { session } = await startSignedOut();
     await session.actions.requestCode(TEST_EMAIL);
