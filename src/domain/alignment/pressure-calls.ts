@@ -14,35 +14,45 @@ import {
   MAN_SAFETY_DEPTH,
   moveDefender,
 } from "@/src/domain/alignment/secondary";
-import type { Pressure, PressurePath } from "@/src/domain/presets/pressures";
+import type { Blitzer, Pressure, PressurePath } from "@/src/domain/presets/pressures";
 
 export type PressureCall = { defender: Defender; path: PressurePath | "drop" };
+
+/** The defenders whom a pressure names. `rushers` are in order from the passing strength. */
+type PressurePlayers = { rushers: Defender[]; blitzers: Record<Blitzer, Defender | undefined> };
 
 /** A blitzing corner creeps inside his receiver before the snap. */
 const BLITZING_CORNER_POSITION = { offset: -3, depth: 3 };
 const ROTATING_SAFETY_DEPTH = 12;
 
-/** Pairs each call of `pressure` with the defender who carries it out. */
-export function listPressureCalls(
+export function findPressurePlayers(
   formation: FormationAnalysis,
   defenders: Defender[],
-  { rushers, blitzers }: Pressure,
-): PressureCall[] {
+): PressurePlayers {
   const listUnit = (unit: DefensiveUnit): Defender[] =>
     sortFromSide(
       defenders.filter((defender) => defender.unit === unit),
       formation.passStrong,
     );
   const [strongUnder, middleUnder, weakUnder] = listUnit("under");
-  const calls: Partial<PressureCall>[] = [
-    ...listUnit("rusher").map((defender, index) => ({ defender, path: rushers[index] })),
-    { defender: strongUnder, path: blitzers.strongUnder },
-    { defender: middleUnder, path: blitzers.middleUnder },
-    { defender: weakUnder, path: blitzers.weakUnder },
-    { defender: findUnit(defenders, "strongSafety"), path: blitzers.safety },
-    { defender: findUnit(defenders, "passWeakCorner"), path: blitzers.weakCorner },
-  ];
-  return calls.flatMap(({ defender, path }) => (defender && path ? [{ defender, path }] : []));
+  const safety = findUnit(defenders, "strongSafety");
+  const weakCorner = findUnit(defenders, "passWeakCorner");
+  return {
+    rushers: listUnit("rusher"),
+    blitzers: { strongUnder, middleUnder, weakUnder, safety, weakCorner },
+  };
+}
+
+/** Pairs each call of `pressure` with the defender who carries it out. */
+export function listPressureCalls(players: PressurePlayers, pressure: Pressure): PressureCall[] {
+  const calls: Partial<PressureCall>[] = players.rushers.map((defender, index) => ({
+    defender,
+    path: pressure.rushers[index],
+  }));
+  for (const blitzer of Object.keys(pressure.blitzers) as Blitzer[]) {
+    calls.push({ defender: players.blitzers[blitzer], path: pressure.blitzers[blitzer] });
+  }
+  return calls.filter((call): call is PressureCall => !!call.defender && !!call.path);
 }
 
 export function assignPressure(
@@ -50,7 +60,8 @@ export function assignPressure(
   defenders: Defender[],
   pressure: Pressure,
 ): void {
-  for (const { defender, path } of listPressureCalls(formation, defenders, pressure)) {
+  const players = findPressurePlayers(formation, defenders);
+  for (const { defender, path } of listPressureCalls(players, pressure)) {
     defender.isRushing = path !== "drop";
     if (path !== "drop")
       defender.assignment = { ...path, type: "rush", side: formation[path.side] };

@@ -1,8 +1,12 @@
 import { alignFront } from "@/src/domain/alignment/align-front";
 import type { FormationAnalysis } from "@/src/domain/alignment/analyze-formation";
-import { findUnit, isAtLineDepth, isDefensiveBack } from "@/src/domain/alignment/defender";
+import { isAtLineDepth, isDefensiveBack } from "@/src/domain/alignment/defender";
 import { getGapX } from "@/src/domain/alignment/landmarks";
-import { listPressureCalls, type PressureCall } from "@/src/domain/alignment/pressure-calls";
+import {
+  findPressurePlayers,
+  listPressureCalls,
+  type PressureCall,
+} from "@/src/domain/alignment/pressure-calls";
 import { analyzeOpponent } from "@/src/domain/alignment/reference-formation";
 import type { Front } from "@/src/domain/catalog/catalog";
 import type { Pressure } from "@/src/domain/presets/pressures";
@@ -34,11 +38,12 @@ export function listPlayablePressures(
 ): Pressure[] {
   const formation = analyzeOpponent(offense);
   const { defenders, isGoalLine } = alignFront(formation, front, formationId);
-  const safety = findUnit(defenders, "strongSafety");
+  const players = findPressurePlayers(formation, defenders);
+  const { safety } = players.blitzers;
   return pressures.filter((pressure) => {
     const needsSafety = pressure.blitzers.safety ?? pressure.blitzers.weakCorner;
     if (isGoalLine || (needsSafety && !(safety && isDefensiveBack(safety)))) return false;
-    const calls = listPressureCalls(formation, defenders, pressure);
+    const calls = listPressureCalls(players, pressure);
     return (
       calls.length === pressure.rushers.length + Object.keys(pressure.blitzers).length &&
       calls.every((call) => isCallPlayable(formation, call))

@@ -4,9 +4,9 @@ import { realignCard } from "@/src/domain/card/change-lineup";
 import { listCardConcepts } from "@/src/domain/card/concepts";
 import { createCard } from "@/src/domain/card/create-card";
 import { findOffensiveCall, getCallFields } from "@/src/domain/card/place-lineup";
+import { drawConceptAtSnap } from "@/src/domain/card/snap-alignment";
 import type { Catalog } from "@/src/domain/catalog/catalog";
 import { makeLineIdsUnique } from "@/src/domain/plays/create-line";
-import { drawConcept } from "@/src/domain/plays/draw-concept";
 import { redrawLine } from "@/src/domain/plays/menu-lines";
 import { isConceptLine } from "@/src/domain/plays/play-sketch";
 import { getPressure } from "@/src/domain/presets/pressures";
@@ -25,7 +25,7 @@ function applyOffensiveConcept<T extends CardContent>(
 ): T {
   const call = findOffensiveCall(card, conceptId, playDirection);
   if (!call) return card;
-  const conceptLines = drawConcept(card, call.concept, call.playSide);
+  const conceptLines = drawConceptAtSnap(card, call);
   const hasConceptMotion = conceptLines.some((line) => line.kind === "motion");
   const keptLines = card.lines.filter(
     (line) =>

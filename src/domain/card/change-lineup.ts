@@ -20,9 +20,10 @@ import {
   removeCalledAssignments,
 } from "@/src/domain/card/realign-defense";
 import { substitutePlayers } from "@/src/domain/card/substitute-players";
+import { drawConceptAtSnap } from "@/src/domain/card/snap-alignment";
 import type { Catalog } from "@/src/domain/catalog/catalog";
 import { makeLineIdsUnique } from "@/src/domain/plays/create-line";
-import { alignBackForConcept, drawConcept, type Alignment } from "@/src/domain/plays/draw-concept";
+import { alignBackForConcept, type Alignment } from "@/src/domain/plays/draw-concept";
 import { redrawLine, type MenuCard } from "@/src/domain/plays/menu-lines";
 import { isConceptLine } from "@/src/domain/plays/play-sketch";
 import { getPressure } from "@/src/domain/presets/pressures";
@@ -33,10 +34,14 @@ import type { ActionLine } from "@/src/types/document.types";
 export type Lineup = Pick<CardRequest, "formationId" | "frontId" | "coverageId" | "direction">;
 
 /** Draws `call` again for the players who still have their line of it, in the look that they had. */
-function redrawConcept(card: MenuCard & Alignment, call: OffensiveCall): ActionLine[] {
+function redrawConcept(
+  card: MenuCard & Alignment,
+  call: OffensiveCall,
+  motions: ActionLine[],
+): ActionLine[] {
   const oldLines = card.lines.filter(isConceptLine);
   const otherLines = card.lines.filter((line) => !isConceptLine(line));
-  return drawConcept(card, call.concept, call.playSide).flatMap((line) => {
+  return drawConceptAtSnap({ ...card, lines: motions }, call).flatMap((line) => {
     const ownLines = oldLines.filter(({ playerSlotId }) => playerSlotId === line.playerSlotId);
     if (ownLines.length === 0 || otherLines.some(({ id }) => id === line.id)) return [];
     const oldLine = ownLines.find(({ id }) => id === line.id);
@@ -53,7 +58,7 @@ function redrawLines(card: MenuCard & Alignment, call: OffensiveCall | undefined
     .filter((line) => line.kind === "motion")
     .map((line) => redrawLine(card, line));
   const lines = [...motions];
-  for (const line of call ? redrawConcept(card, call) : []) {
+  for (const line of call ? redrawConcept(card, call, motions) : []) {
     const isAfterMotion = motions.some(({ playerSlotId }) => playerSlotId === line.playerSlotId);
     lines.push(isAfterMotion ? redrawLine({ ...card, lines }, line) : line);
   }

@@ -68,7 +68,8 @@ export function getConcept(id: string | undefined): Concept | undefined {
 }
 
 function toAvailableConcept(id: string, playDirections: Direction[] = []): AvailableConcept {
-  return { ...CONCEPTS_BY_ID.get(id)!, playDirections };
+  const { name, side, playType, unitName } = CONCEPTS_BY_ID.get(id)!;
+  return { id, name, side, playType, unitName, playDirections };
 }
 
 function listOffensiveConcepts(alignment: Alignment): AvailableConcept[] {

@@ -21,7 +21,9 @@ export function clampValue(value: number, minimum: number, maximum: number): num
 
 export function getDistance(from: Point, to: Point): number {
   "worklet";
-  return Math.hypot(to.x - from.x, to.y - from.y);
+  const dx = to.x - from.x;
+  const dy = to.y - from.y;
+  return Math.sqrt(dx * dx + dy * dy);
 }
 
 export function mirrorPoint<T extends Point>(point: T): T {

@@ -21,12 +21,14 @@ function getMotionKey({ parts: { motion }, layout }: KeySource): string {
 }
 
 function getPlayKey({ parts, layout }: KeySource): string {
-  const concepts = parts.concepts.map(({ conceptId, side }, index) => {
+  const concepts = parts.concepts.map(({ conceptId, side, letter }, index) => {
     const drawnSide = index === 0 ? layout.play?.playSide : undefined;
+    // A play that is drawn goes to its usual player, so his letter changes nothing.
+    const id = letter && !layout.play ? `${letter}:${conceptId}` : conceptId;
     // The side of a kicking play is the card's direction.
     return parts.side === "special"
       ? conceptId
-      : `${conceptId}:${toRelativeSide(drawnSide ?? side, layout)}`;
+      : `${id}:${toRelativeSide(drawnSide ?? side, layout)}`;
   });
   return concepts.join(",") || [parts.dropName, toRelativeSide(parts.playSide, layout)].join("");
 }

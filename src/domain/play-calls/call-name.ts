@@ -86,10 +86,10 @@ function getMotionText(source: NameSource): string {
 function getConceptText({ parts, layout: { play } }: NameSource, called: CalledConcept): string {
   const concept = getConcept(called.conceptId);
   let { side } = called;
-  if (play && parts.concepts.length === 1) {
+  if (play && (parts.concepts.length === 1 || concept?.playType === "run")) {
     side = concept?.playType === "run" || play.isReversedPass ? play.playSide : undefined;
   }
-  return joinParts([concept?.name, side && SIDE_WORDS[side]]);
+  return joinParts([!play && called.letter, concept?.name, side && SIDE_WORDS[side]]);
 }
 
 function getPlayText(source: NameSource): string {

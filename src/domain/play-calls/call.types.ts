@@ -72,7 +72,8 @@ export type CallWord = {
 /** A side of the field, or of the formation's run strength. */
 export type CalledSide = Direction | "strong" | "weak";
 
-export type CalledConcept = { conceptId: string; side?: CalledSide };
+/** `letter` is the player whom the call features, as in "FB Dive" and "Y Stick". */
+export type CalledConcept = { conceptId: string; side?: CalledSide; letter?: string };
 export type CalledMotion = { motionId: string; letter?: string; side?: CalledSide };
 export type CalledRoute = { routeId: string; letter: string };
 

@@ -1,9 +1,11 @@
+import { applyConcept } from "@/src/domain/card/apply-concept";
 import { setCardCall } from "@/src/domain/card/card-call";
 import { toCardContent } from "@/src/domain/card/card-content";
 import { listTeamPlayers, toCardPlayer } from "@/src/domain/card/card-player";
 import { changeLineup } from "@/src/domain/card/change-lineup";
 import { createCard } from "@/src/domain/card/create-card";
 import { getUnflippedPlayers } from "@/src/domain/card/place-lineup";
+import { findPassAtSnap } from "@/src/domain/card/snap-alignment";
 import type { Catalog } from "@/src/domain/catalog/catalog";
 import type { CallContext, ParsedCall, PlayerAssignment } from "@/src/domain/play-calls/call.types";
 import { getBaseFormation, getWholeCard } from "@/src/domain/play-calls/drawing/base-formation";
@@ -96,6 +98,19 @@ function addMotion(card: CardContent, { slotId, presetKey }: PlayerAssignment): 
   return { ...movedCard, lines };
 }
 
+/** Draws a pass again from the formation that the motion makes, unless the call sends it elsewhere. */
+function redrawPassAfterMotion(
+  card: CardContent,
+  { parts, layout }: ParsedCall,
+  catalog: Catalog,
+): CardContent {
+  const [called, secondCalled] = parts.concepts;
+  const pass = called && !secondCalled && !called.letter && findPassAtSnap(card, called.conceptId);
+  if (!pass || card.conceptId !== pass.concept.id) return card;
+  const isCalledSide = !called.side || pass.playSide === layout.play?.playSide;
+  return isCalledSide ? applyConcept(card, pass.concept.id, catalog) : card;
+}
+
 /** Without a formation, the five linemen are all that is known of a called offense. */
 function addOffensiveLine(card: CardContent, { parts }: ParsedCall): CardContent {
   if (parts.side !== "offense" || listTeamPlayers(card.players, "offense").length > 0) return card;
@@ -112,7 +127,9 @@ function drawScrimmageCall(call: ParsedCall, context: CallContext): CardContent 
   const { parts, layout } = call;
   let card = hideDefensiveAssignments(drawLineup(call, context), call);
   card = addOffensiveLine(addPlay(card, call), call);
-  if (layout.motion) card = addMotion(card, layout.motion);
+  if (layout.motion) {
+    card = redrawPassAfterMotion(addMotion(card, layout.motion), call, context.catalog);
+  }
   card = layout.routes.reduce(setPlayerRoute, card);
   if (layout.frontId !== parts.frontId) {
     card = {

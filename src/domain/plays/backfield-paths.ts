@@ -64,7 +64,13 @@ function getOpeningStage(
   maxX?: number,
 ): PathStage {
   const markers = [...sketch.offense, ...sketch.defenders];
-  const openings = keepInside(listOpenings(preferred, markers, count), maxX);
+  // A cutback starts beyond the line, so the carrier crosses the line on the play side.
+  const candidates = listOpenings(preferred, markers, count);
+  const playsideCandidates = candidates.filter(({ x, y }) => x > 0 || y > 0);
+  const openings = keepInside(
+    playsideCandidates.length > 0 ? playsideCandidates : candidates,
+    maxX,
+  );
   const rowDefenders = sketch.defenders.filter(({ y }) => Math.abs(y - preferred.y) < RUNNING_ROOM);
   const options = openings.map((point) => {
     const room = Math.min(RUNNING_ROOM, ...rowDefenders.map((other) => getDistance(other, point)));

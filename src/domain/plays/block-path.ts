@@ -41,6 +41,8 @@ export const DEFENSIVE_LINE_Y = 2;
 const PULL_LANE_DEPTHS = [-2.25, -2.85, -3.32, -3.69, -4.15, -4.85, -5.3];
 /** Less than the usual clearance, because the backfield has no wider lanes for two pullers. */
 const PULL_LANE_CLEARANCE = 0.8;
+/** For each yard from his gap. High, because a puller who turns up early meets the down blocks. */
+const WRAP_DETOUR_COST = 8;
 const SHOULDER_WIDTH = 1.2;
 
 /** The path of a block without a front. Its last point is where the block expects a defender. */
@@ -111,7 +113,7 @@ function getHoleStage(request: BlockRequest, end: Point, markers: Point[]): Path
   return preferX(
     requirePoints(...keepInside(gaps, blockId === "kick" ? end.x : kickOutX)),
     holeX,
-    1.5,
+    blockId === "wrap" ? WRAP_DETOUR_COST : 1.5,
   );
 }
 

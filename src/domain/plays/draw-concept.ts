@@ -1,5 +1,5 @@
 import { alignDefense } from "@/src/domain/alignment/align-defense";
-import { analyzeFormation } from "@/src/domain/alignment/analyze-formation";
+import { analyzeFormation, type FormationSide } from "@/src/domain/alignment/analyze-formation";
 import { PRESET_CATALOG } from "@/src/domain/catalog/catalog";
 import { getOppositeDirection } from "@/src/domain/card/flip-card";
 import { mirrorPoint } from "@/src/domain/geometry/geometry.util";
@@ -49,16 +49,21 @@ export function createPlaySideFinder({
 }
 
 /** 1 puts a lone offset back on the play side and -1 away from it. */
-function getBackSide(concept: OffensiveConcept): SideSign | undefined {
+function getBackSide(
+  concept: OffensiveConcept,
+  playSide: FormationSide<CardPlayer>,
+): SideSign | undefined {
   switch (concept.playType) {
     case "run":
     case "rpo":
+      if (concept.action === "powerRead" || concept.action === "draw") return -1;
+      if (concept.leadBlock === "backsideEnd") return -1;
       // A back who blocks or takes the pitch has to get to the edge ahead of the ball.
       return concept.carrier === "quarterback" || concept.carrier === "jetRunner" ? 1 : -1;
     case "screen":
       return concept.route === "slip" ? 1 : undefined;
     default:
-      return getPassBackSide(concept);
+      return getPassBackSide(concept, playSide);
   }
 }
 
@@ -68,9 +73,10 @@ export function alignBackForConcept(
   concept: OffensiveConcept,
   playSide: Direction,
 ): CardPlayer[] {
-  const { backs, quarterbackAlignment } = analyzeFormation(offense);
+  const formation = analyzeFormation(offense);
+  const { backs, quarterbackAlignment } = formation;
   const [back] = backs;
-  const backSide = getBackSide(concept);
+  const backSide = getBackSide(concept, formation[playSide]);
   if (!back || backs.length > 1 || quarterbackAlignment !== "shotgun" || !backSide) return offense;
   const movedBack = mirrorPoint(back);
   const isOnWrongSide = back.x * backSide * getSideSign(playSide) < 0;

@@ -40,9 +40,28 @@ function addSideRoutes(
   });
 }
 
+function isBackToFlat(concept: PassConcept, side: FormationSide<CardPlayer>): boolean {
+  return listEligibleReceivers(side).length === concept.backToFlatRoutes?.length;
+}
+
+/** The routes of `concept` for the receivers of its play side, from the sideline in. */
+export function getStrongRoutes(concept: PassConcept, side: FormationSide<CardPlayer>): RouteId[] {
+  if (concept.backToFlatRoutes && isBackToFlat(concept, side)) return concept.backToFlatRoutes;
+  return (side.receivers.length >= 3 && concept.tripsRoutes) || concept.strongRoutes;
+}
+
+function getBackRoute(
+  concept: PassConcept,
+  playSide: FormationSide<CardPlayer>,
+): { routeId: RouteId; side: SideSign } | undefined {
+  if (isBackToFlat(concept, playSide)) return { routeId: "arrow", side: 1 };
+  const { backRoute, isBackToStrength } = concept;
+  return backRoute && { routeId: backRoute, side: isBackToStrength ? 1 : -1 };
+}
+
 function addReceiverRoutes(sketch: PlaySketch, concept: PassConcept): void {
   const { left, right } = sketch.formation;
-  const strongRoutes = (right.receivers.length >= 3 && concept.tripsRoutes) || concept.strongRoutes;
+  const strongRoutes = getStrongRoutes(concept, right);
   const weakRoutes =
     left.receivers.length === 1 && concept.loneRoute ? [concept.loneRoute] : concept.weakRoutes;
   const extendRoutes = (routeIds: RouteId[]): RouteId[] =>
@@ -87,22 +106,25 @@ export function addProtection(sketch: PlaySketch, lineStep = 0): void {
   }
 }
 
-/** The side of the ball on which `concept` wants a lone offset back, or undefined for either. */
-export function getPassBackSide(concept: PassConcept): SideSign | undefined {
+/** The side of the ball on which `concept` needs a lone offset back, or undefined for either. */
+export function getPassBackSide(
+  concept: PassConcept,
+  playSide: FormationSide<CardPlayer>,
+): SideSign | undefined {
   if (concept.fake) return concept.fake.holeX > 0 ? -1 : 1;
-  if (!concept.backRoute) return undefined;
-  return concept.isBackToStrength ? 1 : -1;
+  return getBackRoute(concept, playSide)?.side;
 }
 
 export function drawPass(sketch: PlaySketch, concept: PassConcept, quarterback: CardPlayer): void {
-  const { fake, backRoute, isBackToStrength } = concept;
+  const { fake } = concept;
+  const backRoute = getBackRoute(concept, sketch.formation.right);
   addReceiverRoutes(sketch, concept);
   const fakingBack = fake && findDeepestBack(sketch.formation.backs);
-  const releaseSide = isBackToStrength ? 1 : -1;
+  const releaseSide = backRoute?.side ?? -1;
   const freeBacks = sketch.formation.backs.filter((back) => back !== fakingBack);
   const backsOnReleaseSide = freeBacks.filter((back) => back.x * releaseSide >= 0);
   const routeBack = findDeepestBack(backsOnReleaseSide) ?? findDeepestBack(freeBacks);
-  if (routeBack && backRoute) addRoute(sketch, routeBack, backRoute, releaseSide);
+  if (routeBack && backRoute) addRoute(sketch, routeBack, backRoute.routeId, releaseSide);
   if (fake && fakingBack) addRunFake(sketch, fakingBack, fake.holeX);
   addProtection(sketch, fake?.lineStep);
   if (fake?.isBootleg) addBootleg(sketch, quarterback);

@@ -26,11 +26,13 @@ import {
 import { getMotionPath } from "@/src/domain/plays/route-path";
 import { planRunBlocking } from "@/src/domain/plays/run-blocking";
 import { getRunRoles, type RunRoles } from "@/src/domain/plays/run-roles";
+import { separateCarryFromBlocks } from "@/src/domain/plays/separate-carry";
 import type { RunConcept } from "@/src/domain/presets/concepts/concept.types";
 import type { Point } from "@/src/types/card.types";
 import type { ActionLine, CardPlayer } from "@/src/types/document.types";
 
 const SHORT_YARDAGE_Y = 4.5;
+const WING_MIN_Y = -4.5;
 
 function addJetMotion(sketch: PlaySketch, runner: CardPlayer): Point {
   const teammates = listTeammates(sketch, runner);
@@ -39,7 +41,7 @@ function addJetMotion(sketch: PlaySketch, runner: CardPlayer): Point {
   return points[points.length - 1]!;
 }
 
-/** Takes a wing behind the quarterback and the backs, to where he can catch a pitch. */
+/** Takes a wing or an offset back behind the quarterback and the backs, to where he can catch a pitch. */
 function getWingLoop(sketch: PlaySketch, wing: CardPlayer): { stages: PathStage[]; end: Point } {
   const backfield = sketch.offense.filter(({ x }) => Math.abs(x) < 3);
   const end = { x: 0, y: Math.min(-5, ...backfield.map(({ y }) => y)) - 1.5 };
@@ -56,11 +58,14 @@ function addCarry(
     const start = addJetMotion(sketch, carrier);
     return addCurve(sketch, carrier, "carry", listCarryStages(sketch, start, hole), start);
   }
-  if (concept.carrier === "backsideWing") {
+  const isBesideQuarterback =
+    carrier.x < 0 && carrier.y >= Math.min(WING_MIN_Y, sketch.formation.quarterback!.y);
+  if (concept.action === "toss" && isBesideQuarterback) {
     const { stages, end } = getWingLoop(sketch, carrier);
+    const bend = requirePoints({ x: hole.holeX - 1.2, y: end.y + 1.5 });
     return addCurve(sketch, carrier, "carry", [
       ...stages,
-      requirePoints({ x: hole.holeX - 1.2, y: end.y + 1.5 }),
+      ...(hole.holeX < OUTSIDE_HOLE_X ? [bend] : []),
       ...listCarryStages(sketch, end, hole).slice(1),
     ]);
   }
@@ -119,6 +124,16 @@ function addZoneReadKeep(sketch: PlaySketch, plan: BlockingPlan, quarterback: Ca
   ]);
 }
 
+/** The back crosses in front of the quarterback and runs outside the defender who is read. */
+function addSweepPath(sketch: PlaySketch, plan: BlockingPlan, back: CardPlayer): void {
+  const sweepX = Math.max(plan.readDefenders[0]?.x ?? 0, sketch.formation.right.edgeX) + 3;
+  addCurve(sketch, back, "fake", [
+    listFirstSteps(back, sweepX),
+    requirePoints({ x: sweepX - 3, y: -4.6 }, { x: sweepX - 2, y: -5.4 }),
+    requirePoints(...[0, 1.5, 3].map((offset) => ({ x: sweepX + offset, y: -0.5 }))),
+  ]);
+}
+
 function addQuarterbackAction(
   sketch: PlaySketch,
   concept: RunConcept,
@@ -160,11 +175,13 @@ export function drawRun(sketch: PlaySketch, concept: RunConcept, quarterback: Ca
   for (const assignment of assignments) addBlock(sketch, assignment);
   if (action !== "speedOption") {
     const carry = addCarry(sketch, concept, roles.carrier, plan);
+    separateCarryFromBlocks(carry, sketch.lines);
     if (action !== "tripleOption" && roles.carrier !== quarterback) {
       addQuarterbackAction(sketch, concept, plan, roles, carry);
     }
   }
   if (action === "speedOption" || action === "tripleOption") addOption(sketch, plan, roles);
+  if (action === "powerRead" && roles.pitchMan) addSweepPath(sketch, plan, roles.pitchMan);
   for (const back of roles.fakingBacks) {
     // The fullback of a sweep fills for the pulling guard.
     if (concept.carrier === "backsideBack") addRunFake(sketch, back, -1);

@@ -72,13 +72,18 @@ export function drawScreen(
       left.detached.map(({ player }) => player),
     );
   }
-  if (concept.route === "tunnel")
-    assignReleasingLinemen(plan, playsideFirst.slice(0, 1), plan.holeX);
+  if (concept.route === "tunnel") {
+    // With no receiver beside the catch, the tackle has the corner.
+    const laneX = right.receivers.length > 1 ? plan.holeX : screenReceiver.x;
+    assignReleasingLinemen(plan, playsideFirst.slice(0, 1), laneX);
+  }
   for (const assignment of plan.assignments) addBlock(sketch, assignment);
   for (const side of concept.route === "slip" ? [left, right] : []) {
     for (const player of listEligibleReceivers(side)) addRoute(sketch, player, "go", side.sign);
   }
   addProtection(sketch);
   if (concept.route === "bubble") addThrow(sketch, quarterback, getCatchPoint(route));
+  else if (concept.route === "now")
+    addThrow(sketch, quarterback, route.points[route.points.length - 1]!);
   else addDropBack(sketch, quarterback);
 }

@@ -7,6 +7,9 @@ import type { CardPlayer } from "@/src/types/document.types";
 
 type Formation = FormationAnalysis<CardPlayer>;
 
+/** A back deeper than this is a tailback. */
+export const FULLBACK_MIN_Y = -5.5;
+
 /** The eligible receivers of `side` from the sideline inward. */
 export function listEligibleReceivers(side: FormationSide<CardPlayer>): CardPlayer[] {
   return side.receivers.filter(({ isEligible }) => isEligible).map(({ player }) => player);
@@ -43,31 +46,29 @@ export function findPitchMan(formation: Formation, diveBack?: CardPlayer): CardP
 
 function hasTripleOptionBackfield(formation: Formation): boolean {
   const diveBack = findShallowestBack(formation.backs);
-  const isFullback = diveBack !== undefined && Math.abs(diveBack.x) < 1 && diveBack.y >= -5.5;
-  return isFullback && findPitchMan(formation, diveBack) !== undefined;
+  const canDive = diveBack !== undefined && diveBack.x > -1 && diveBack.y >= FULLBACK_MIN_Y;
+  return canDive && findPitchMan(formation, diveBack) !== undefined;
 }
 
 const NEED_CHECKS: Record<FormationNeed, (formation: Formation) => boolean> = {
   detachedReceiver: ({ left, right }) => left.detached.length + right.detached.length > 0,
   twoReceivers: ({ right }) => listEligibleReceivers(right).length >= 2,
   threeReceivers: ({ right }) => listEligibleReceivers(right).length >= 3,
-  twoReceiversEachSide: ({ left, right }) =>
-    listEligibleReceivers(left).length >= 2 && listEligibleReceivers(right).length >= 2,
-  fourReceivers: ({ eligibles, backs, left }) =>
-    eligibles.length - backs.length >= 4 && left.receivers.length > 0,
+  threeRouteRunners: ({ backs, right }) =>
+    listEligibleReceivers(right).length + Math.min(backs.length, 1) >= 3,
+  backsideReceiver: ({ left }) => listEligibleReceivers(left).length > 0,
   slot: ({ right }) => findInnermostSlot(right) !== undefined,
   wideReceiver: ({ right }) => right.detached.length > 0,
   wideReceiverEachSide: ({ left, right }) => left.detached.length > 0 && right.detached.length > 0,
   back: ({ backs }) => backs.length >= 1,
-  twoBacks: ({ backs }) => backs.length >= 2,
   gun: ({ quarterbackAlignment }) => quarterbackAlignment !== "underCenter",
   underCenter: ({ quarterbackAlignment }) => quarterbackAlignment === "underCenter",
   tightEnd: ({ right }) => right.tightEnd !== undefined,
   tightEndEachSide: ({ left, right }) => !!left.tightEnd && !!right.tightEnd,
-  wing: ({ right }) => findWing(right) !== undefined,
+  attachedReceiver: ({ right }) => right.attached.length > 0,
   backsideWing: ({ left }) => findWing(left) !== undefined,
-  kickOutBlocker: ({ backs, right }) => backs.length >= 2 || right.attached.length > 0,
-  crossingBlocker: ({ backs, right }) => backs.length >= 2 || findWing(right) !== undefined,
+  backsideLeadBlocker: ({ backs, left }) => backs.length >= 2 || findWing(left) !== undefined,
+  leadBlocker: ({ backs, right }) => backs.length >= 2 || findWing(right) !== undefined,
   jetRunner: (formation) => findJetRunner(formation) !== undefined,
   tripleOptionBackfield: hasTripleOptionBackfield,
 };

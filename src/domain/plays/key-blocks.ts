@@ -25,6 +25,7 @@ export type BlockingPlan = {
 const BOX_MARGIN = 3;
 const BOX_DEPTH = 8;
 const MAX_FORCE_DISTANCE = 9;
+const MAX_KICK_OUT_WIDTH = 4.5;
 /** How far outside the last blocker a path around the end crosses the line. */
 export const EDGE_CLEARANCE = 1.5;
 /** A trap takes the first lineman past the center's shade. */
@@ -156,13 +157,28 @@ export function assignNearest(
   });
 }
 
-/** Detached receivers take the defenders over them, and leave the inside linebackers to the line. */
-export function assignPerimeter(plan: BlockingPlan, receivers: CardPlayer[]): void {
+/**
+ * Detached receivers take the defenders over them. They leave the inside linebackers to the line
+ * and, if `hasKickOut`, a force defender near the box to the kick-out.
+ */
+export function assignPerimeter(
+  plan: BlockingPlan,
+  receivers: CardPlayer[],
+  hasKickOut = false,
+): void {
   const { left, right } = plan.sketch.formation;
+  const force = hasKickOut ? findKickOutTarget(plan) : undefined;
+  const isKickedOut = (defender: CardPlayer): boolean =>
+    defender === force && defender.x <= right.edgeX + MAX_KICK_OUT_WIDTH;
   const candidates = plan.freeDefenders.filter(
     (defender) =>
       !isInBox(plan.sketch, defender) ||
       (!isFirstLevel(defender) && (defender.x > right.edgeX + 1 || defender.x < left.edgeX - 1)),
   );
-  assignNearest(plan, receivers, candidates, "stalk");
+  assignNearest(
+    plan,
+    receivers,
+    candidates.filter((defender) => !isKickedOut(defender)),
+    "stalk",
+  );
 }

@@ -54,6 +54,7 @@ export function getOverlapLength(
     -clearance,
     clearance,
   );
+  if (across[0]! >= 1 || across[1]! <= 0) return 0;
   const along = getRatioRange(
     startX * unitX + startY * unitY,
     endX * unitX + endY * unitY,

@@ -8,6 +8,8 @@ import {
   assignPerimeter,
   createBlockingPlan,
   EDGE_CLEARANCE,
+  findSecondLevel,
+  isInBox,
   listDefensiveLine,
   type BlockingPlan,
 } from "@/src/domain/plays/key-blocks";
@@ -26,6 +28,8 @@ import type { CardPlayer } from "@/src/types/document.types";
 const KEY_BLOCK_ORDER: KeyBlock[] = ["kickOut", "trap", "backsideEnd", "alley", "linebacker"];
 
 const INSIDE_GAP_XS = [1, 3];
+const DEEP_SAFETY_Y = 9;
+const MAX_CRACK_DISTANCE = 10;
 const POINT_OF_ATTACK_HALF_WIDTH = 3;
 
 function addReads(plan: BlockingPlan, { action }: RunConcept): void {
@@ -38,7 +42,9 @@ function addReads(plan: BlockingPlan, { action }: RunConcept): void {
       defensiveLine.find(({ x }) => x <= left.tackleX + 0.5),
     );
   }
-  if (action === "speedOption") addRead(plan, defensiveLine[defensiveLine.length - 1]);
+  if (action === "speedOption" || action === "powerRead") {
+    addRead(plan, defensiveLine[defensiveLine.length - 1]);
+  }
   if (action === "tripleOption") {
     // The first lineman on or outside the tackle is the dive key, and the next is the pitch key.
     const keys = defensiveLine.filter((defender) => defender.x >= right.tackleX - 0.5);
@@ -82,6 +88,8 @@ function blockFreeLinemen(plan: BlockingPlan): void {
   const freeLinemen = listDefensiveLine(plan.sketch)
     .filter((lineman) => plan.freeDefenders.includes(lineman) && lineman.x > 0)
     .filter(({ x }) => Math.abs(x - plan.holeX) <= POINT_OF_ATTACK_HALF_WIDTH)
+    // The kick-out walls off everyone outside its defender.
+    .filter(({ x }) => x < (plan.kickOutX ?? Infinity))
     .sort((first, second) => getHoleDistance(first) - getHoleDistance(second));
   for (const lineman of freeLinemen) {
     const assignment = findLowestCost(
@@ -89,7 +97,8 @@ function blockFreeLinemen(plan: BlockingPlan): void {
       ({ target }) => -getHoleDistance(target!),
     );
     if (!assignment) continue;
-    const { blocker, blockId, holeX } = assignment;
+    const { blocker, blockId, holeX, target } = assignment;
+    plan.freeDefenders = [...plan.freeDefenders, target!];
     const isClimbing = blockId === "climb";
     plan.assignments.splice(plan.assignments.indexOf(assignment), 1);
     addAssignment(plan, {
@@ -99,6 +108,23 @@ function blockFreeLinemen(plan: BlockingPlan): void {
       holeX,
     });
   }
+}
+
+/** A play-side slot leaves a deep safety for a linebacker who would be free at the hole. */
+function crackFreeLinebacker(plan: BlockingPlan): void {
+  const linebacker = findSecondLevel(plan, { x: plan.holeX, y: 0 });
+  if (!linebacker || linebacker.x <= 0 || !isInBox(plan.sketch, linebacker)) return;
+  const stalks = plan.assignments.filter(
+    ({ blocker, blockId, target }) =>
+      blockId === "stalk" &&
+      target !== undefined &&
+      target.y >= DEEP_SAFETY_Y &&
+      target.role !== "cornerback" &&
+      blocker.x > linebacker.x &&
+      blocker.x - linebacker.x <= MAX_CRACK_DISTANCE,
+  );
+  const stalk = findLowestCost(stalks, ({ blocker }) => blocker.x);
+  if (stalk) stalk.target = linebacker;
 }
 
 /** Chooses every blocker's defender for `concept` against the defenders of `sketch`. */
@@ -116,7 +142,8 @@ export function planRunBlocking(
 
   const plan = createBlockingPlan(sketch, getInitialHoleX(sketch, concept, roles));
   addReads(plan, concept);
-  assignPerimeter(plan, blockers.filter(isDetached));
+  const hasKickOut = keyBlockers.some(({ keyBlock }) => keyBlock === "kickOut");
+  assignPerimeter(plan, blockers.filter(isDetached), hasKickOut);
   for (const keyBlock of KEY_BLOCK_ORDER) {
     for (const keyBlocker of keyBlockers) {
       if (keyBlocker.keyBlock === keyBlock) assignKeyBlock(plan, keyBlocker.blocker, keyBlock);
@@ -126,6 +153,8 @@ export function planRunBlocking(
   assignLineBlocks(plan, concept, lineBlockers);
   assignSpareBlockers(plan, concept, blockers);
   blockFreeLinemen(plan);
+  // An option or a run-pass option leaves a linebacker free for the quarterback to read.
+  if (!pitchMan && !passReceiver) crackFreeLinebacker(plan);
   if (concept.hasDoubleTeams) addComboBlocks(plan, lineBlockers);
   return plan;
 }

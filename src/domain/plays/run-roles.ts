@@ -7,6 +7,7 @@ import {
   findPitchMan,
   findShallowestBack,
   findWing,
+  FULLBACK_MIN_Y,
   listEligibleReceivers,
 } from "@/src/domain/plays/formation-needs";
 import { OFF_TACKLE_X } from "@/src/domain/plays/key-blocks";
@@ -26,6 +27,7 @@ export type KeyBlocker = { blocker: CardPlayer; keyBlock: KeyBlock };
 export type RunRoles = {
   quarterback: CardPlayer;
   carrier: CardPlayer;
+  /** The back who takes the ball outside when the quarterback gives it up on an option or a read. */
   pitchMan?: CardPlayer;
   /** The receiver of a run-pass option. */
   passReceiver?: CardPlayer;
@@ -41,8 +43,17 @@ const LINE_POSITION_OFFSETS: Record<LinePosition, number> = {
   backsideTackle: -2,
 };
 
+/** With only a fullback behind the quarterback, as in the flexbone, the back-side wing is the tailback. */
+function findTailback({ backs, left, quarterbackAlignment }: Formation): CardPlayer | undefined {
+  const back = findDeepestBack(backs);
+  const isLoneFullback =
+    quarterbackAlignment === "underCenter" && backs.length === 1 && back!.y >= FULLBACK_MIN_Y;
+  return (isLoneFullback && findWing(left)) || back;
+}
+
 const CARRIER_FINDERS: Record<Carrier, (formation: Formation) => CardPlayer | undefined> = {
   deepestBack: ({ backs }) => findDeepestBack(backs),
+  tailback: findTailback,
   shallowestBack: ({ backs }) => findShallowestBack(backs),
   backsideBack: ({ backs }) => findLowestCost(backs, (back) => back.x + back.y / 100),
   quarterback: ({ quarterback }) => quarterback,
@@ -50,11 +61,13 @@ const CARRIER_FINDERS: Record<Carrier, (formation: Formation) => CardPlayer | un
   backsideWing: ({ left }) => findWing(left),
 };
 
-function listPullers({ linemen }: Formation, concept: RunConcept): KeyBlocker[] {
+function listPullers({ linemen, right }: Formation, concept: RunConcept): KeyBlocker[] {
   const center = findLowestCost(linemen, (lineman) => Math.abs(lineman.x));
   const centerIndex = center ? linemen.indexOf(center) : 0;
   return Object.entries(concept.pulls ?? {}).flatMap(([position, keyBlock]) => {
     const blocker = linemen[centerIndex + LINE_POSITION_OFFSETS[position as LinePosition]];
+    // A tackle can leave the end only to a teammate outside him.
+    if (position === "playsideTackle" && right.attached.length === 0) return [];
     return blocker ? [{ blocker, keyBlock }] : [];
   });
 }
@@ -83,13 +96,14 @@ export function getRunRoles(
   const { action, leadBlock } = concept;
   const carrier = CARRIER_FINDERS[concept.carrier](formation) ?? quarterback;
   const isOption = action === "speedOption" || action === "tripleOption";
-  const pitchMan = isOption ? findPitchMan(formation, carrier) : undefined;
+  const hasPitchMan = isOption || action === "powerRead";
+  const pitchMan = hasPitchMan ? findPitchMan(formation, carrier) : undefined;
   const freeBacks = formation.backs.filter((back) => back !== carrier && back !== pitchMan);
-  const wing = concept.canWingLead ? findWing(formation.right) : undefined;
+  const wing = concept.leadWingSide && findWing(formation[concept.leadWingSide]);
   const lead = leadBlock && (findLeadBack(freeBacks, leadBlock) ?? wing);
   const spareBacks = freeBacks.filter((back) => back !== lead);
   const escorts = spareBacks.filter((back) => back.x >= 1 && concept.scheme !== "wedge");
-  const escortBlock = concept.holeX < OFF_TACKLE_X && !isOption ? "linebacker" : "alley";
+  const escortBlock = concept.holeX < OFF_TACKLE_X && !hasPitchMan ? "linebacker" : "alley";
   return {
     quarterback,
     carrier,

@@ -28,8 +28,8 @@ let presetCards: PresetCard[] | undefined;
 
 /** An offensive preset has one front, so its id does not name it. */
 function getPresetId({ side, formationId, frontId, coverageId, conceptId }: CardRequest): string {
-  const parts = side === "defense" ? [frontId, conceptId ?? coverageId] : [formationId, conceptId];
-  return ["preset", ...parts].filter(Boolean).join("-");
+  if (side === "special") return `preset-${conceptId}`;
+  return `preset-${side === "defense" ? frontId : formationId}-${conceptId ?? coverageId}`;
 }
 
 function createPreset(request: CardRequest): PresetCard {
@@ -47,17 +47,15 @@ function listFormationPresets(formation: Formation): PresetCard[] {
     ({ id }) => !OMITTED_CONCEPT_IDS[formationId]?.includes(id),
   );
   const featuredCalls = FEATURED_CALLS.filter((call) => call.formationId === formationId);
+  const frontIds = FRONTS_BY_PERSONNEL[formation.personnelId];
   return concepts.map(({ id: conceptId, playType, playDirections }, index) => {
-    const featuredCall = featuredCalls.find((call) => call.conceptId === conceptId);
-    const frontId =
-      featuredCall?.frontId ?? getInTurn(FRONTS_BY_PERSONNEL[formation.personnelId], index);
-    return createPreset({
-      side: "offense",
-      formationId,
-      conceptId,
-      ...(BLOCKED_PLAY_TYPES.includes(playType) && { frontId }),
-      ...(playDirections[0] && { playDirection: playDirections[0] }),
-    });
+    const request: CardRequest = { side: "offense", formationId, conceptId };
+    if (BLOCKED_PLAY_TYPES.includes(playType)) {
+      const featuredCall = featuredCalls.find((call) => call.conceptId === conceptId);
+      request.frontId = featuredCall?.frontId ?? getInTurn(frontIds, index);
+    }
+    if (playDirections[0]) request.playDirection = playDirections[0];
+    return createPreset(request);
   });
 }
 
@@ -96,9 +94,11 @@ function createPresetCards(): PresetCard[] {
     ...interleaveGroups(PRESET_FRONTS.map(listFrontPresets)),
     ...specialTeams,
   ];
-  const presetsById = new Map(presets.map((preset) => [preset.id, preset]));
-  const featured = FEATURED_CALLS.flatMap((call) => presetsById.get(getPresetId(call)) ?? []);
-  return [...new Set([...featured, ...presets])];
+  const featuredIds = FEATURED_CALLS.map(getPresetId);
+  const featured = presets
+    .filter(({ id }) => featuredIds.includes(id))
+    .sort((first, second) => featuredIds.indexOf(first.id) - featuredIds.indexOf(second.id));
+  return featured.concat(presets.filter((preset) => !featured.includes(preset)));
 }
 
 /** Every preset card in browsing order. The list is made at the first call. */

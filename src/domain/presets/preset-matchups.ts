@@ -26,13 +26,21 @@ export const FORMATIONS_BY_DEFENSIVE_PERSONNEL: Record<string, string[]> = {
   "personnel-6-2": ["i-tight", "power-i", "double-wing"],
 };
 
-/** Concepts that these tight backfields can line up for, but have no room to run. */
+/**
+ * Concepts that fit a formation but make poor presets: a tight backfield has no room for them, a
+ * tight end would carry the ball, or they repeat another concept.
+ */
 export const OMITTED_CONCEPT_IDS: Record<string, string[]> = {
+  empty: ["q-draw"],
+  quads: ["q-draw"],
+  "empty-trey": ["q-draw"],
   "single-wing": [
     "buck-sweep",
     "counter",
+    "counter-gh",
     "dart",
     "jet-sweep",
+    "rocket-toss",
     "slip-screen",
     "toss",
     "wing-power",
@@ -40,6 +48,10 @@ export const OMITTED_CONCEPT_IDS: Record<string, string[]> = {
   ],
   "double-wing": ["buck-sweep", "counter", "slip-screen", "split-zone"],
   "goal-line": ["wing-power"],
+  "y-off": ["rocket-toss"],
+  "ace-wing": ["rocket-toss"],
+  "pistol-wing": ["rocket-toss"],
+  wishbone: ["bootleg"],
 };
 
 export const PRESET_COVERAGE_IDS = ["cover-3-sky", "cover-2", "cover-4", "cover-1"];
@@ -67,7 +79,7 @@ export const FEATURED_CALLS: CardRequest[] = [
   callRun("flexbone", "veer", "4-3-even"),
   callPass("singleback", "bootleg"),
   { side: "special", conceptId: "kickoff-deep" },
-  callRun("trey", "counter", "nickel-over"),
+  callRun("trey", "counter", "nickel-under"),
   callPass("gun-deuce", "smash"),
   callRun("trips", "rpo-bubble", "nickel-over"),
   callRun("ace", "outside-zone", "3-4-okie"),

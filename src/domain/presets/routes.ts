@@ -80,6 +80,7 @@ export const ROUTES = {
     curveAt(-5.5, -4.2),
     breakAt(-8.3, -3.2),
   ),
+  now: defineRoute("Now", "screen", breakAt(-1.5, -4.6)),
   slip: defineRoute("Slip", "screen", curveAt(2, -3.6), breakAt(7, -3)),
 };
 

@@ -195,9 +195,9 @@ describe("lines", () => {
 
   it("keeps the lines but not the name of a concept that no longer fits", () => {
     const { name, lines } = change(create({ formationId: "trips", conceptId: "flood" }), {
-      formationId: "doubles",
+      formationId: "diamond",
     });
-    expect([name, lines.length]).toEqual(["Doubles Rt", 11]);
+    expect([name, lines.length]).toEqual(["Diamond Rt", 11]);
   });
 });
 

@@ -107,13 +107,13 @@ describe("listConcepts", () => {
       ({ id }) => id === conceptId,
     );
 
-  it("offers Flood only with three receivers on one side", () => {
-    expect(findConcept("flood", { formationId: "doubles" })).toBeUndefined();
+  it("offers Flood only with two receivers and a third route runner on one side", () => {
+    expect(findConcept("flood", { formationId: "diamond" })).toBeUndefined();
   });
 
-  it("offers Toss only toward the tight end", () => {
+  it("offers Buck Sweep only toward the tight end", () => {
     expect(
-      findConcept("toss", { formationId: "i-pro", direction: "left" })?.playDirections,
+      findConcept("buck-sweep", { formationId: "i-pro", direction: "left" })?.playDirections,
     ).toEqual(["left"]);
   });
 

@@ -129,9 +129,9 @@ describe("assignments", () => {
 
 describe("a call that needs drawing", () => {
   it("has the formation and no lines when the play does not fit", () => {
-    const card = drawText("Doubles Rt Flood vs Over Cover 2");
+    const card = drawText("Diamond Rt Flood vs Over Cover 2");
     expect(card).toMatchObject({
-      name: "Doubles Rt Flood vs 4-3 Over Cover 2",
+      name: "Diamond Rt Flood vs 4-3 Over Cover 2",
       lines: [],
       zones: [],
     });

@@ -10,11 +10,11 @@ import type { CallContext, CallParts } from "@/src/domain/play-calls/call.types"
 import { getBaseFormation, getWholeCard } from "@/src/domain/play-calls/drawing/base-formation";
 import {
   alignMotionPlayer,
-  fitConcepts,
   fitMotion,
   fitRoutes,
-  type Fitting,
 } from "@/src/domain/play-calls/drawing/fit-assignments";
+import { fitConcepts } from "@/src/domain/play-calls/drawing/fit-concepts";
+import type { Fitting } from "@/src/domain/play-calls/drawing/fitting";
 import {
   applyModifier,
   EXCLUSIVE_MODIFIER_GROUPS,

@@ -124,9 +124,14 @@ function createBackfield(
     const orderedBacks = [...backs].sort(
       (first, second) => first.y - second.y || first.x - second.x,
     );
+    // A fullback who is offset to the left, as in Weak I, stays on the left.
+    const isLeadOnLeft = backs.length === 2 && orderedBacks[1]!.x < orderedBacks[0]!.x;
     return [
       [quarterback, { x: 0, y: quarterbackY }],
-      ...positions.map(([x, y], index): Move => [orderedBacks[index]!, { x, y }]),
+      ...positions.map(([x, y], index): Move => [
+        orderedBacks[index]!,
+        { x: isLeadOnLeft ? 0 - x : x, y },
+      ]),
     ];
   };
 }

@@ -7,7 +7,6 @@ import type {
   NameSection,
   ParsedCall,
 } from "@/src/domain/play-calls/call.types";
-
 import { getPressure } from "@/src/domain/presets/pressures";
 import type { Direction } from "@/src/types/document.types";
 
@@ -19,7 +18,13 @@ export type CollectedCall = Pick<ParsedCall, "words" | "parts" | "sourceIssues">
 /** What a direction at this point of a cell belongs to. */
 type DirectionTarget = "formation" | "motion" | "concept" | "play";
 
-type Cursor = { target: DirectionTarget; letter?: string; conceptSide?: Direction };
+type Cursor = {
+  target: DirectionTarget;
+  /** The player of the next motion or route. It lasts through a motion, as in "H Orbit Wheel". */
+  letter?: string;
+  isAfterPlayer?: boolean;
+  conceptSide?: Direction;
+};
 
 /** Returns false if `target[field]` already has another value. */
 function setOnce<Target, Field extends keyof Target>(
@@ -43,16 +48,27 @@ function isPass(conceptId: string): boolean {
   return getConcept(conceptId)?.playType === "pass";
 }
 
+function isRun(conceptId: string | undefined): boolean {
+  return getConcept(conceptId)?.playType === "run";
+}
+
+/** Two passes share the sides of a formation, and any run can have a bubble screen attached. */
+function canCombineConcepts(firstId: string, secondId: string): boolean {
+  return isRun(firstId) ? secondId === "bubble-screen" : isPass(firstId) && isPass(secondId);
+}
+
 function addConcept(parts: CallParts, conceptId: string, cursor: Cursor): boolean {
   if (getPressure(conceptId)) return setOnce(parts, "pressureId", conceptId);
   const [first, second] = parts.concepts;
   const side = cursor.conceptSide;
+  const letter = cursor.isAfterPlayer ? cursor.letter : undefined;
   cursor.target = "concept";
   if (parts.concepts.some((concept) => concept.conceptId === conceptId && concept.side === side)) {
     return true;
   }
-  if (second || (first && !(isPass(first.conceptId) && isPass(conceptId)))) return false;
-  parts.concepts.push({ conceptId, ...(side && { side }) });
+  if (second || (first && !canCombineConcepts(first.conceptId, conceptId))) return false;
+  if (parts.dropName && isRun(conceptId)) return false;
+  parts.concepts.push({ conceptId, ...(side && { side }), ...(letter && { letter }) });
   return true;
 }
 
@@ -90,6 +106,8 @@ function addMeaning(parts: CallParts, { kind, id }: Meaning, cursor: Cursor): bo
     case "route":
       return addRoute(parts, id, cursor.letter ?? "");
     case "drop":
+      // "Iso Pass" is a fake of the run, with routes that the call does not name.
+      if (isRun(parts.concepts[0]?.conceptId)) return false;
       parts.dropName ??= id;
       return true;
     default:
@@ -131,8 +149,8 @@ function addCell(call: CollectedCall, cell: CallCell): void {
       addUndrawnWord(call, word, cursor);
     }
     if (meaning?.kind === "formation") cursor.target = "formation";
-    if (meaning?.kind !== "motion")
-      cursor.letter = meaning?.kind === "player" ? meaning.id : undefined;
+    cursor.isAfterPlayer = meaning?.kind === "player";
+    if (meaning?.kind !== "motion") cursor.letter = cursor.isAfterPlayer ? meaning?.id : undefined;
   }
 }
 

@@ -16,6 +16,8 @@ import {
 import {
   DROP_NAMES,
   FORMATION_SYNONYMS,
+  JET_SWEEP_SYNONYMS,
+  KICKING_SYNONYMS,
   MODIFIER_SYNONYMS,
   PLAY_SYNONYMS,
   PLAYER_SYNONYMS,
@@ -32,6 +34,7 @@ const LINEUP_KINDS = ["formation", "front", "coverage"] as const;
 
 const DIRECTION_SYNONYMS: SynonymTable = {
   exact: { right: ["Rt", "Right", "R", "Rgt"], left: ["Lt", "Left", "L", "Lft"] },
+  assumed: { right: ["Rip"], left: ["Liz"] },
   contextual: { strong: ["Strong", "Str"], weak: ["Weak", "Wk"] },
 };
 
@@ -127,7 +130,10 @@ function listBuiltInEntries(catalog: Catalog): LexiconEntry[] {
     ...listNameEntries("modifier", FORMATION_MODIFIERS),
     ...listSynonymEntries("modifier", MODIFIER_SYNONYMS),
     ...listAllConcepts().map(({ id, name }) => createEntry({ kind: "concept", id }, name)),
+    // Precedes the plays, so that "Sweep" after a jet motion is not the toss.
+    ...listSynonymEntries("concept", JET_SWEEP_SYNONYMS),
     ...listSynonymEntries("concept", PLAY_SYNONYMS),
+    ...listSynonymEntries("concept", KICKING_SYNONYMS),
     ...listSynonymEntries("concept", PRESSURE_SYNONYMS),
     ...listSynonymEntries("front", FRONT_SYNONYMS),
     ...listSynonymEntries("coverage", COVERAGE_SYNONYMS),

@@ -1,24 +1,14 @@
-import type {
-  CallWord,
-  Lexicon,
-  LexiconEntry,
-  MeaningKind,
-} from "@/src/domain/play-calls/call.types";
+import type { CallWord, Lexicon } from "@/src/domain/play-calls/call.types";
 import { COLUMN_TEAMS, isEntryOfColumn } from "@/src/domain/play-calls/parser/column-entries";
 import { joinTokens, tokenize, type Token } from "@/src/domain/play-calls/parser/tokenize";
+import {
+  hasCandidate,
+  isInContext,
+  isWordOfKind,
+  type Candidate,
+  type MatchState,
+} from "@/src/domain/play-calls/parser/word-context";
 import type { AliasColumnKind, Team } from "@/src/types/document.types";
-
-/** One meaning of the phrase that ends before the token `endIndex`. */
-type Candidate = { entry: LexiconEntry; endIndex: number };
-
-type MatchState = {
-  columnKind: AliasColumnKind;
-  /** The candidates that start at each token, the longest first. */
-  candidates: Candidate[][];
-  words: CallWord[];
-  team: Team;
-  hasVersus: boolean;
-};
 
 function listCandidates(
   tokens: Token[],
@@ -35,14 +25,6 @@ function listCandidates(
     candidates.unshift(...columnEntries.map((entry) => ({ entry, endIndex })));
   }
   return candidates;
-}
-
-function hasCandidate(candidates: Candidate[] | undefined, ...kinds: MeaningKind[]): boolean {
-  return (candidates ?? []).some(({ entry }) => kinds.includes(entry.meaning.kind));
-}
-
-function isWordOfKind(word: CallWord | undefined, ...kinds: MeaningKind[]): boolean {
-  return word?.entry !== undefined && kinds.includes(word.entry.meaning.kind);
 }
 
 function getOtherTeam(team: Team): Team {
@@ -68,47 +50,9 @@ function findFirstTeam(candidates: Candidate[][], versusIndex: number): Team {
   return findSegmentTeam(candidates.slice(0, versusIndex)) ?? getOtherTeam(secondTeam);
 }
 
-/** Whether the words around `candidate` allow its meaning. */
-function isInContext({ entry, endIndex }: Candidate, state: MatchState): boolean {
-  const { columnKind, words, team } = state;
-  const previousWord = words[words.length - 1];
-  const nextCandidates = state.candidates[endIndex];
-  const { kind } = entry.meaning;
-  if (isWordOfKind(previousWord, "player")) return kind === "route" || kind === "motion";
-  switch (kind) {
-    case "player":
-      return hasCandidate(nextCandidates, "route", "motion");
-    case "route":
-      return (
-        isWordOfKind(previousWord, "motion") && isWordOfKind(words[words.length - 2], "player")
-      );
-    case "direction":
-      if (team === "defense" && columnKind === "call" && state.hasVersus) return false;
-      return !entry.needsContext || columnKind === "play" || isWordOfKind(previousWord, "concept");
-    case "personnel":
-      return (
-        !entry.needsContext ||
-        (team === "offense" &&
-          words.every((word) => word.team === "defense" || isWordOfKind(word, "versus")) &&
-          hasCandidate(nextCandidates, "formation", "modifier"))
-      );
-    case "concept":
-      // "Jet" is the sweep in a play column, and "Sweep" is the jet sweep in "H Jet Sweep".
-      if (!entry.needsContext) return true;
-      return entry.text === "Sweep"
-        ? previousWord?.entry?.meaning.id === "jet"
-        : columnKind === "play";
-    default:
-      // A bare number is a front or coverage only among a defense's words.
-      if (entry.team === "defense" && columnKind === "call" && /^\d+$/.test(entry.text)) {
-        return team === "defense";
-      }
-      return !entry.needsContext || columnKind === kind;
-  }
-}
-
 /** "R" is the back in "Trips Rt R Stick" and "Trips R Swing", and right in "Trips R Stick". */
 function isPlayerPreferred({ endIndex }: Candidate, state: MatchState): boolean {
+  if (!hasCandidate(state.candidates[endIndex], "route", "motion")) return false;
   return (
     state.columnKind === "play" ||
     state.words.some((word) => isWordOfKind(word, "direction")) ||
@@ -134,7 +78,10 @@ function chooseCandidate(startIndex: number, state: MatchState): Candidate | und
   return (
     longest.find(({ entry }) => entry.aliasColumnKind === state.columnKind) ??
     (player && isPlayerPreferred(player, state) ? player : undefined) ??
-    longest.find(({ entry }) => (entry.team ?? preferredTeam) === preferredTeam) ??
+    longest.find(
+      ({ entry }) =>
+        entry.meaning.kind !== "player" && (entry.team ?? preferredTeam) === preferredTeam,
+    ) ??
     longest[0]
   );
 }

@@ -1,4 +1,5 @@
 import type { SynonymTable } from "@/src/domain/play-calls/parser/synonyms.types";
+import type { RouteId } from "@/src/domain/presets/routes";
 
 export const FORMATION_SYNONYMS: SynonymTable = {
   exact: {
@@ -8,10 +9,10 @@ export const FORMATION_SYNONYMS: SynonymTable = {
     trips: ["Trip", "Trps", "Trips Open", "Triples"],
     stacks: ["Stack", "Double Stack"],
     singleback: ["Single Back", "One Back"],
-    trey: ["Tray", "Trey Open"],
+    trey: ["Tray", "Trey Open", "TE Trips", "Trips TE"],
     "nub-trips": ["Trips Nub", "Trips Closed", "Closed Trips"],
     "empty-trey": ["Trey Empty"],
-    "i-slot": ["Slot I"],
+    "i-slot": ["Slot I", "Twins Open", "I Twins Open"],
     "i-pro": ["Pro", "Pro I", "I Form", "I Formation"],
     "i-twins": ["Twins I", "Pro Twins"],
     "strong-i": ["I Strong", "Pro Strong", "Near I", "I Near"],
@@ -35,6 +36,12 @@ export const FORMATION_SYNONYMS: SynonymTable = {
     "i-twins": ["Twins", "Twin"],
     "strong-i": ["Strong"],
     "weak-i": ["Weak"],
+    "i-slot": ["Slot"],
+    "i-tight": ["Double Tight", "Double Tite", "Dbl Tight", "Dbl Tite"],
+    "y-off": ["Trips Wing", "Wing Trips"],
+    "ace-wing": ["Ace Pair"],
+    "wing-t": ["Wing"],
+    "gun-wing-t": ["Gun Wing"],
   },
 };
 
@@ -51,21 +58,36 @@ export const MODIFIER_SYNONYMS: SynonymTable = {
 
 export const PLAY_SYNONYMS: SynonymTable = {
   exact: {
-    "inside-zone": ["IZ", "ISZ", "In Zone", "Ins Zone", "I Zone", "Tight Zone", "Zone Inside"],
+    "inside-zone": [
+      "IZ",
+      "ISZ",
+      "In Zone",
+      "Ins Zone",
+      "I Zone",
+      "Tight Zone",
+      "Zone Inside",
+      "Zone Lead",
+      "Lead Zone",
+    ],
     "outside-zone": ["OZ", "OSZ", "Stretch", "Out Zone", "O Zone", "Wide Zone", "Zone Outside"],
     "zone-read": ["ZR", "IZ Read", "IZR", "Inside Zone Read", "Read Option"],
-    iso: ["Isolation", "Lead Iso"],
-    dive: ["FB Dive"],
+    iso: ["Isolation", "Lead Iso", "Insert"],
+    draw: ["Lead Draw", "Delay"],
     power: ["Pwr", "Power O"],
     "split-zone": ["Zone Split", "IZ Split", "Split IZ", "Zone Slice"],
     sneak: ["QB Sneak", "Q Sneak"],
     counter: ["Ctr", "Cntr", "GT", "Counter GT", "GT Counter", "Counter Trey"],
-    trap: ["FB Trap"],
-    toss: ["Toss Sweep"],
+    "counter-gh": ["GH Counter", "Counter GY", "GY Counter", "Counter GF", "GF Counter"],
+    toss: ["Toss Sweep", "Toss Lead", "Lead Toss"],
+    "rocket-toss": ["Rocket", "Rocket Sweep"],
     "buck-sweep": ["Buck", "Bucksweep"],
     "jet-sweep": ["Fly Sweep"],
-    veer: ["Inside Veer", "ISV", "Triple Option"],
+    veer: ["Inside Veer", "ISV", "Triple Option", "Triple"],
     "q-power": ["QB Power"],
+    "q-counter": ["QB Counter", "QB Ctr", "Q Ctr", "QB GT", "Q GT"],
+    "q-sweep": ["QB Sweep"],
+    "q-draw": ["QB Draw"],
+    "power-read": ["Inverted Veer", "Pwr Read"],
     verticals: [
       "Verts",
       "Vert",
@@ -77,31 +99,74 @@ export const PLAY_SYNONYMS: SynonymTable = {
     ],
     hitches: ["All Hitch", "All Hitches"],
     slants: ["Double Slant", "Double Slants", "Dbl Slant", "Dbl Slants", "All Slant", "All Slants"],
-    "slant-flat": ["Slant Arrow"],
+    "slant-flat": ["Slant Arrow", "Dragon"],
+    "curl-flat": ["Hank"],
+    "fade-out": ["Ohio"],
+    smash: ["Hitch Corner"],
+    mills: ["Post Dig"],
+    curls: ["All Curl", "All Curls"],
+    outs: ["All Out", "All Outs", "Double Out", "Double Outs"],
+    "double-post": ["Dbl Post", "Double Posts"],
     snag: ["Spot"],
     shallow: ["Shallow Cross"],
-    cross: ["Y Cross"],
-    bootleg: ["Boot", "Naked", "PA Boot"],
+    bootleg: ["Boot", "Naked", "PA Boot", "Boot Pass", "Naked Boot"],
     "power-pass": ["PA Power"],
     "bubble-screen": ["Bubble"],
     "tunnel-screen": ["Tunnel", "Jailbreak"],
-    "slip-screen": ["Slip", "RB Screen", "Slow Screen"],
+    "now-screen": ["Now", "Smoke Screen", "Quick Screen", "Hitch Screen"],
+    "slip-screen": ["Slip", "RB Screen", "HB Screen", "TB Screen", "Slow Screen"],
     "rpo-bubble": ["Bubble RPO", "IZ Bubble", "Zone Bubble", "Inside Zone Bubble"],
-    "rpo-glance": ["Glance RPO", "IZ Glance", "Zone Glance"],
+    "rpo-glance": ["Glance RPO", "IZ Glance", "Zone Glance", "RPO Slant", "Slant RPO"],
     "rpo-stick": ["Stick RPO", "IZ Stick", "Zone Stick"],
-    "field-goal": ["Field Goal", "FG", "PAT", "XP", "Extra Point", "Extra Pt"],
-    "hands-team": ["Hands"],
   },
   assumed: {
     "inside-zone": ["Zone"],
     iso: ["Lead", "Blast"],
-    toss: ["Pitch"],
+    "outside-zone": ["Mid Zone"],
+    power: ["Off Tackle"],
+    counter: ["Counter Read", "GT Read"],
+    toss: ["Pitch", "Sweep"],
+    "buck-sweep": ["Pin Pull", "Pin and Pull"],
+    "slip-screen": ["Screen"],
+    "now-screen": ["WR Screen"],
+    smash: ["China"],
+    "sluggo-seam": ["Sluggo"],
+    curls: ["Curl"],
     bootleg: ["Waggle"],
     slants: ["Slant"],
     hitches: ["Hitch"],
     comebacks: ["Comeback"],
   },
+};
+
+export const JET_SWEEP_SYNONYMS: SynonymTable = {
+  exact: {},
   contextual: { "jet-sweep": ["Jet", "Sweep"] },
+};
+
+export const KICKING_SYNONYMS: SynonymTable = {
+  exact: {
+    "field-goal": ["Field Goal", "FG", "PAT", "XP", "Extra Point", "Extra Pt"],
+    "hands-team": ["Hands"],
+    "kickoff-squib": ["Squib", "Squib Kick"],
+    "punt-return-safe": ["Punt Safe"],
+  },
+  assumed: {
+    "kickoff-deep": ["Kickoff", "Kick Off", "KO"],
+    "kick-return-middle": ["Kick Return", "Kickoff Return", "KOR", "KO Rec"],
+    "onside-high-hop": ["Onside", "Onside Kick"],
+    "spread-punt": ["Punt"],
+    "punt-return-middle": ["Punt Return", "Punt Rec"],
+    "punt-block-middle": ["Punt Block"],
+    "field-goal-block-middle": ["FG Block", "Field Goal Block", "PAT Block", "Extra Pt Block"],
+  },
+};
+
+/** The concepts that coaches name after the tight end's route, as in "Y Stick", with that route. */
+export const FEATURED_ROUTES: Record<string, RouteId> = {
+  stick: "stick",
+  cross: "over",
+  shallow: "shallow",
 };
 
 export const ROUTE_SYNONYMS: SynonymTable = {

@@ -51,7 +51,20 @@ function joinSplitFormation(words: CallWord[], lexicon: Lexicon): CallWord[] {
     ?.find(({ meaning, aliasColumnKind }) => meaning.kind === "formation" && !aliasColumnKind);
   const hasFormation = halves[0]?.columnKind === "call" || halves[0]?.columnKind === "formation";
   if (!entry || !hasFormation) return words;
-  return words.map((word) => (halves.includes(word) ? { ...word, entry } : word));
+  // In "Pro Rt Weak Iso", "Weak" may be the side of the play instead.
+  const isAssumed = (word: CallWord): boolean =>
+    word === halves[1] && findSecondEntry(word, "direction", lexicon) !== undefined;
+  return words.map((word) =>
+    halves.includes(word)
+      ? {
+          ...word,
+          entry: {
+            ...entry,
+            isAssumed: isAssumed(word) || (word === halves[0] && entry.isAssumed),
+          },
+        }
+      : word,
+  );
 }
 
 /** "Bunch" is a formation alone and a modifier in "Trips Bunch". "Jet" is a motion in "Jet Power". */

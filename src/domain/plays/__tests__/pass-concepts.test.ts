@@ -15,6 +15,24 @@ it("gives Flood's routes to the receivers from the sideline in", () => {
   });
 });
 
+it("sends the back to the flat when Snag has only two receivers", () => {
+  expect(getAssignments(createPass("doubles", "snag"))).toMatchObject({
+    Z: "route:snag",
+    Y: "route:corner",
+    R: "route:arrow",
+  });
+});
+
+it("gives the crossing route of Cross to #3 in trips", () => {
+  expect(getLine(createPass("trips", "cross"), "Y").presetKey).toBe("route:over");
+});
+
+it("blocks the corner with the tackle on a tunnel screen to a lone receiver", () => {
+  expect(getLine(createPass("diamond", "tunnel-screen", "4-3-over"), "RT").targetSlotId).toBe(
+    "CB1",
+  );
+});
+
 it("gives a tight end a stick in place of a slant", () => {
   expect(getLine(createPass("i-pro", "slants"), "Y").presetKey).toBe("route:stick");
 });

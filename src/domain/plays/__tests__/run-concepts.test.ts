@@ -39,6 +39,13 @@ describe("Power", () => {
     });
   });
 
+  it("turns the end out with the tackle and wraps the guard from a one-back spread set", () => {
+    expect(getAssignments(createRun("trips", "power", "3-3-stack"))).toMatchObject({
+      RT: "DE1",
+      LG: "SAM",
+    });
+  });
+
   it("still draws every block without a front", () => {
     expect(listUnassignedSlotIds(createRun("i-pro", "power"), "offense")).toEqual([]);
   });
@@ -54,6 +61,34 @@ it("leaves the back-side end to the quarterback on Zone Read", () => {
 
 it("traps the first lineman past the center", () => {
   expect(getLine(createRun("wing-t", "trap", "4-3-over"), "LG").targetSlotId).toBe("DT1");
+});
+
+it("sends the play-side tackle of a trap to the Sam and not to the end", () => {
+  expect(getLine(createRun("gun-split", "trap", "4-3-over"), "RT").targetSlotId).toBe("SAM");
+});
+
+it("kicks out a walked-out Sam on Counter, and leaves the safety to the slot", () => {
+  expect(getAssignments(createRun("trey", "counter", "3-4-okie"))).toMatchObject({
+    LG: "SAM",
+    H: "SS",
+  });
+});
+
+it("keeps the tackle on the end on a toss without a tight end", () => {
+  expect(getLine(createRun("trips", "toss", "nickel-over"), "RT").targetSlotId).toBe("DE1");
+});
+
+it("tosses to the back-side wing in the flexbone", () => {
+  expect(getLine(createRun("flexbone", "toss"), "R").purpose).toBe("carry");
+});
+
+it("leaves the play-side end to the quarterback on Power Read", () => {
+  expect(listTargets(createRun("doubles", "power-read", "nickel-over"))).not.toContain("DE1");
+});
+
+it("takes Inside Zone through the line on the play side", () => {
+  const { points } = getLine(createRun("wing-t", "inside-zone", "4-4-stack"), "R");
+  expect(points.find(({ y }) => y === -1)!.x).toBeGreaterThan(0);
 });
 
 it("starts a jet sweep where the motion ends", () => {
@@ -99,7 +134,7 @@ describe("every run to either side against every front", () => {
     ).toEqual([]);
   });
 
-  it("blocks every lineman next to the carrier's path, unless the play is an option", () => {
+  it("blocks every lineman next to the carrier's path, unless it reads him or is outnumbered", () => {
     const hasFreeLineman = (card: CardContent, { action }: RunConcept) => {
       const carry = card.lines.find(({ purpose }) => purpose === "carry")!;
       const freeLinemen = card.players.filter(
@@ -108,10 +143,15 @@ describe("every run to either side against every front", () => {
       );
       return (
         !action.endsWith("Option") &&
+        action !== "powerRead" &&
         freeLinemen.some((player) => getDistanceToLine(player, carry) < 2)
       );
     };
-    expect(listNames(hasFreeLineman)).toEqual([]);
+    // Gap 8 has four linemen on the split end's side, against the three blockers of these plays.
+    expect(listNames(hasFreeLineman)).toEqual([
+      "I Pro Rt Belly Lt vs 6-2 Gap 8",
+      "Trey Rt Power Lt vs 6-2 Gap 8",
+    ]);
   });
 
   it("double-teams only in the schemes that have double teams", () => {

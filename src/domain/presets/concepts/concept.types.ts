@@ -1,25 +1,25 @@
 import type { RouteId } from "@/src/domain/presets/routes";
+import type { Direction } from "@/src/types/document.types";
 
 /** What a concept needs of a formation. The play side of a pass is the passing strength. */
 export type FormationNeed =
   | "detachedReceiver"
   | "twoReceivers"
   | "threeReceivers"
-  | "twoReceiversEachSide"
-  | "fourReceivers"
+  | "threeRouteRunners"
+  | "backsideReceiver"
   | "slot"
   | "wideReceiver"
   | "wideReceiverEachSide"
   | "back"
-  | "twoBacks"
   | "gun"
   | "underCenter"
   | "tightEnd"
+  | "attachedReceiver"
   | "tightEndEachSide"
-  | "wing"
   | "backsideWing"
-  | "kickOutBlocker"
-  | "crossingBlocker"
+  | "leadBlocker"
+  | "backsideLeadBlocker"
   | "jetRunner"
   | "tripleOptionBackfield";
 
@@ -40,6 +40,8 @@ export type PassConcept = ConceptBase & {
   weakRoutes: RouteId[];
   /** Replaces `strongRoutes` with three or more receivers on that side. */
   tripsRoutes?: RouteId[];
+  /** Replaces `strongRoutes` on a side with only this many receivers. A back then takes the flat. */
+  backToFlatRoutes?: RouteId[];
   /** Replaces `weakRoutes` with one receiver on that side. */
   loneRoute?: RouteId;
   /** Run by the deepest back who does not carry out a fake. Without it he protects. */
@@ -50,7 +52,7 @@ export type PassConcept = ConceptBase & {
 
 export type ScreenConcept = ConceptBase & {
   playType: "screen";
-  route: "bubble" | "tunnel" | "slip";
+  route: "bubble" | "tunnel" | "now" | "slip";
 };
 
 /** The rule by which the linemen who do not pull divide the front. */
@@ -62,10 +64,24 @@ export type KeyBlock = "kickOut" | "trap" | "linebacker" | "alley" | "backsideEn
 export type LinePosition = "playsideTackle" | "playsideGuard" | "backsideGuard" | "backsideTackle";
 
 export type Carrier =
-  "deepestBack" | "shallowestBack" | "backsideBack" | "quarterback" | "jetRunner" | "backsideWing";
+  | "deepestBack"
+  | "tailback"
+  | "shallowestBack"
+  | "backsideBack"
+  | "quarterback"
+  | "jetRunner"
+  | "backsideWing";
 
 export type BackfieldAction =
-  "handoff" | "counter" | "toss" | "draw" | "keep" | "zoneRead" | "speedOption" | "tripleOption";
+  | "handoff"
+  | "counter"
+  | "toss"
+  | "draw"
+  | "keep"
+  | "zoneRead"
+  | "powerRead"
+  | "speedOption"
+  | "tripleOption";
 
 export type RunConcept = ConceptBase & {
   playType: "run" | "rpo";
@@ -78,8 +94,8 @@ export type RunConcept = ConceptBase & {
   pulls?: Partial<Record<LinePosition, KeyBlock>>;
   /** The block of the shallowest back who does not carry. */
   leadBlock?: KeyBlock;
-  /** A wing makes `leadBlock` when the formation has no back for it. */
-  canWingLead?: boolean;
+  /** The wing of this side makes `leadBlock` when no back is free. The play side is the right. */
+  leadWingSide?: Direction;
   /** The pass of a run-pass option, in which no lineman may climb downfield. */
   passOption?: { receiver: "innermostSlot" | "first" | "third"; route: RouteId };
 };
