@@ -72,6 +72,7 @@ export function CardsScreen(): ReactElement {
   if (callPreview && !hasResults) {
     return (
       <Screen header={header}>
+        {search.filter !== "all" && <CardFilterBar search={search} />}
         <ScrollContent>{callPreview}</ScrollContent>
       </Screen>
     );

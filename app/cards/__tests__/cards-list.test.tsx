@@ -47,7 +47,7 @@ it("searches the cards", async () => {
 
 it("offers to show all cards when none match", async () => {
   await renderApp({ documents });
-  await enterText("Search, or type a call", "wishbone");
+  await enterText("Search, or type a call", "statue");
   await pressControl("Show all cards");
   expect(listCardNames()).toHaveLength(3);
 });

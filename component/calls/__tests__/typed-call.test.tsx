@@ -27,6 +27,13 @@ describe("in the library's search field", () => {
     expect(screen.queryByRole("img", { name: /^Preview of/ })).toBeNull();
   });
 
+  it("keeps an active filter in view when it hides every result", async () => {
+    await renderApp({ documents: [buildTypedCard("Trips Rt Flood")] });
+    await pressControl("Defense", "radio");
+    await enterText(FIELD, "Trips Rt");
+    expect(screen.getByRole("radio", { name: "Defense" })).toBeChecked();
+  });
+
   it("says what an abbreviation was taken as", async () => {
     await typeCall("Dbls Rt IZ");
     expect(screen.getByLabelText("IZ, Play: Inside Zone")).toBeOnTheScreen();
