@@ -8,7 +8,7 @@ import { AddCardsSheet } from "@/component/library/AddCardsSheet";
 import { CollectionFooter } from "@/component/library/CollectionFooter";
 import { CollectionHeader } from "@/component/library/CollectionHeader";
 import { CollectionLoader } from "@/component/library/CollectionLoader";
-import { DeletedCardsNotice } from "@/component/library/DeletedCardsNotice";
+import { CollectionNotices } from "@/component/library/CollectionNotices";
 import { ReorderableList, type ReorderableListHandle } from "@/component/library/ReorderableList";
 import { NameSheet } from "@/component/modal/NameSheet";
 import { Screen } from "@/component/Screen";
@@ -87,7 +87,7 @@ function PlaybookDetail({ playbook }: { playbook: Playbook }): ReactElement {
         />
       }
     >
-      <DeletedCardsNotice collection={playbook} onRemove={actions.removeCards} />
+      <CollectionNotices collection={playbook} onRemoveCards={actions.removeCards} />
       {sectionCount === 0 ? (
         <EmptyState
           icon="book-outline"

@@ -14,7 +14,7 @@ import { AddCardsSheet } from "@/component/library/AddCardsSheet";
 import { CollectionFooter } from "@/component/library/CollectionFooter";
 import { CollectionHeader } from "@/component/library/CollectionHeader";
 import { CollectionLoader } from "@/component/library/CollectionLoader";
-import { DeletedCardsNotice } from "@/component/library/DeletedCardsNotice";
+import { CollectionNotices } from "@/component/library/CollectionNotices";
 import { ReorderableList, type ReorderableListHandle } from "@/component/library/ReorderableList";
 import { Screen } from "@/component/Screen";
 import { getVisibleRows } from "@/src/domain/scripts/visible-rows";
@@ -65,7 +65,7 @@ function ScriptDetail({ script }: { script: PlayScript }): ReactElement {
     >
       <ScriptCallField text={callText} onChangeText={setCallText} onAdd={addCards}>
         <ImportUndoBanner scriptId={script.id} />
-        <DeletedCardsNotice collection={script} onRemove={actions.removeCards} />
+        <CollectionNotices collection={script} onRemoveCards={actions.removeCards} />
         {rows.length === 0 ? (
           <EmptyState
             icon="list-outline"

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { ScriptRevisionRows } from "@/app/settings/ScriptRevisionRows";
 import { AppText } from "@/component/AppText";
 import { CardDiagram } from "@/component/card/CardDiagram";
-import { useDocumentsById } from "@/src/hooks/use-documents";
 import type { CardDrawing } from "@/src/types/card.types";
-import type { PlayerSlot, ScriptRow, StoredDocument, Team } from "@/src/types/document.types";
+import type { PlayerSlot, StoredDocument, Team } from "@/src/types/document.types";
 import { formatCount, formatNameList } from "@/src/utils/format.util";
 
 function createAlignmentDrawing(slots: PlayerSlot[], team: Team): CardDrawing {
@@ -78,38 +78,12 @@ export function RevisionPreview({ document }: { document: StoredDocument }): Rea
           />
         </View>
       )}
-      {document.kind === "script" && <ScriptRowsPreview rows={document.rows} />}
+      {document.kind === "script" && <ScriptRevisionRows script={document} />}
       {description !== "" && (
         <AppText variant="bodySmall" tone="secondary" numberOfLines={4}>
           {description}
         </AppText>
       )}
-    </View>
-  );
-}
-
-const PREVIEW_ROW_COUNT = 8;
-
-function ScriptRowsPreview({ rows }: { rows: ScriptRow[] }): ReactElement {
-  const previewRows = rows.slice(0, PREVIEW_ROW_COUNT);
-  const cards = useDocumentsById(
-    "card",
-    previewRows.map((row) => row.cardId),
-  );
-  return (
-    <View>
-      <AppText variant="labelSmall" tone="secondary">
-        {formatCount(rows.length, "play")}
-      </AppText>
-      {cards.data &&
-        previewRows.map(({ id, cardId, hash, situation, notes }, index) => (
-          <AppText key={id} variant="bodySmall" tone="secondary" numberOfLines={1}>
-            {index + 1}.{" "}
-            {[cards.data.get(cardId)?.name ?? "Deleted card", hash, situation, notes]
-              .filter(Boolean)
-              .join(" · ")}
-          </AppText>
-        ))}
     </View>
   );
 }

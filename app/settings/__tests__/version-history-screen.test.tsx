@@ -1,25 +1,36 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakeServices, startSession } from "@/test-support/fakes/fake-services";
-import { buildCard } from "@/test-support/fakes/sample-documents";
+import { buildCard, buildCards } from "@/test-support/fakes/sample-documents";
+import { buildScriptOfCards } from "@/test-support/print-fixtures";
 import { launchApp, pressControl, renderApp } from "@/test-support/render-app";
 
-async function renameCard(services, name) {
+async function editDocument(services, kind, change) {
   const session = await startSession(services);
   const { documents, sync } = session.getAccount();
-  await documents.updateDocument("card", "card-1", (card) => ({ ...card, name }));
+  await documents.updateDocument(kind, `${kind}-1`, (document) => ({ ...document, ...change }));
   await sync.syncNow();
   await session.close();
 }
 
-/** The phone renames a card offline, and a laptop renames it a minute later. */
-async function renderAfterConflict() {
-  const phone = await createFakeServices({ documents: [buildCard()] });
+/** The phone edits a document offline, and a laptop edits it a minute later. */
+async function createConflict(documents, kind, phoneChange, laptopChange) {
+  const phone = await createFakeServices({ documents });
   phone.network.isOnline = false;
-  await renameCard(phone, "Phone edit");
+  await editDocument(phone, kind, phoneChange);
   await phone.clock.advance(60_000);
-  await renameCard(await createFakeServices({ server: phone.server }), "Laptop edit");
+  await editDocument(await createFakeServices({ server: phone.server }), kind, laptopChange);
   phone.network.isOnline = true;
+  return phone;
+}
+
+async function renderAfterConflict() {
+  const phone = await createConflict(
+    [buildCard()],
+    "card",
+    { name: "Phone edit" },
+    { name: "Laptop edit" },
+  );
   await launchApp(phone);
   return phone;
 }
@@ -41,4 +52,43 @@ it("restores the version that lost a conflict", async () => {
 it("explains an empty history", async () => {
   await renderApp({ path: "/history/card-1", documents: [buildCard()] });
   expect(await screen.findByText("No earlier versions")).toBeOnTheScreen();
+});
+
+describe("a script that was changed on two devices", () => {
+  const LAPTOP_CALL_NUMBERS = { "card:card-2": 1, "card:card-1": 2 };
+
+  async function openScript() {
+    const cards = buildCards(12);
+    const script = buildScriptOfCards(cards);
+    const rows = script.rows.map((row) => (row.seq === 10 ? { ...row, ownCall: "Eagle" } : row));
+    const phone = await createConflict(
+      [...cards, script],
+      "script",
+      { rows },
+      { callNumbers: LAPTOP_CALL_NUMBERS },
+    );
+    await launchApp(phone, "/scripts/script-1");
+    return phone;
+  }
+
+  it("says so on its own screen", async () => {
+    await openScript();
+    expect(await screen.findByText(/“Tuesday Team” was changed on two devices/)).toBeOnTheScreen();
+  });
+
+  it("previews the rows that differ from the current version", async () => {
+    await openScript();
+    await pressControl("Review");
+    expect(
+      await screen.findByText("10. Card 10 · M · 1st & 10 · Our call: Eagle"),
+    ).toBeOnTheScreen();
+  });
+
+  it("keeps the numbers of its printed wristbands when a version is restored", async () => {
+    const phone = await openScript();
+    await pressControl("Review");
+    fireEvent.press((await screen.findAllByRole("button", { name: "Restore this version" }))[0]);
+    await screen.findByText("Version restored.");
+    expect(phone.listDeviceDocuments("script")[0].callNumbers).toEqual(LAPTOP_CALL_NUMBERS);
+  });
 });

@@ -114,3 +114,9 @@ it.each(["Trio", "Reset Trio to Trips"])(
     expect(await screen.findByText("National")).toBeOnTheScreen();
   },
 );
+
+it("says so when a new name is already another formation's", async () => {
+  await renderApp({ path });
+  await renameTerm("Quads", "bunch");
+  expect(await screen.findByText(/Another formation is also called “bunch”/)).toBeOnTheScreen();
+});

@@ -4,12 +4,16 @@ import {
   type SectionReference,
 } from "@/src/domain/playbooks/edit-playbook";
 import { appendRows } from "@/src/domain/scripts/edit-script";
-import type { Playbook, PlayScript } from "@/src/types/document.types";
+import type { Playbook, PlayScript, StoredDocument } from "@/src/types/document.types";
 import type { DocumentInput } from "@/src/types/storage.types";
 
 /** A document that lists cards. */
 export type Collection = PlayScript | Playbook;
 export type CollectionKind = Collection["kind"];
+
+export function isCollection(document: StoredDocument | undefined): document is Collection {
+  return document?.kind === "script" || document?.kind === "playbook";
+}
 
 /** Returns the id of each entry's card in order, with repeats and deleted cards. */
 export function getCollectionCardIds(collection: Collection): string[] {

@@ -32,3 +32,13 @@ export function getChangedDetails(initial: RowDetails, current: RowDetails): Par
   const changedFields = fields.filter((field) => current[field] !== initial[field]);
   return Object.fromEntries(changedFields.map((field) => [field, current[field]]));
 }
+
+/** Returns the `rows` that `currentRows` lacks, or holds with other details. Order is ignored. */
+export function listChangedRows(rows: ScriptRow[], currentRows: ScriptRow[]): ScriptRow[] {
+  const currentRowsById = new Map(currentRows.map((row) => [row.id, row]));
+  return rows.filter((row) => {
+    const currentRow = currentRowsById.get(row.id);
+    if (!currentRow) return true;
+    return Object.keys(getChangedDetails(getRowDetails(currentRow), getRowDetails(row))).length > 0;
+  });
+}

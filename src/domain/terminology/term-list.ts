@@ -31,3 +31,10 @@ export function listTerms(catalog: Catalog, kind: TermKind, query = ""): Term[] 
     .map((item) => createTerm(catalog, kind, item))
     .filter((term) => matchesQuery(normalizeText(`${term.displayName} ${term.defaultName}`)));
 }
+
+/** Reports whether another item of the kind of `term` is displayed as `name`, in any case. */
+export function isNameTaken(catalog: Catalog, term: Term, name: string): boolean {
+  return listTerms(catalog, term.kind).some(
+    ({ id, displayName }) => id !== term.id && normalizeText(displayName) === normalizeText(name),
+  );
+}
