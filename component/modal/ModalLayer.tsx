@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { NestedModalQueue, useModalQueue } from "@/component/modal/modal-queue";
 import { useModalDismissal } from "@/component/modal/use-modal-dismissal";
-import { COLORS } from "@/src/constants/theme.constants";
 
 const PLACEMENTS = {
   bottom: { classes: "justify-end", animationIn: "slideInUp", animationOut: "slideOutDown" },
@@ -75,7 +74,8 @@ export function ModalLayer({
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={1}
-      backdropColor={COLORS.night}
+      // The default backdrop reads `element.ref` in a browser, which React 19 reports as an error.
+      customBackdrop={<View className="flex-1 bg-night" />}
       backdropOpacity={0.5}
       deviceWidth={width}
       deviceHeight={height}
