@@ -33,12 +33,28 @@ const COMMON_SITUATIONS = [
   "4th & 1",
   "Red zone",
   "Goal line",
-].map((situation) => ({ value: situation, label: situation }));
+];
+
+type QuickPicksProps = { texts: string[]; value: string; onChange: (text: string) => void };
+
+/** Chips that fill the text field above them. */
+function QuickPicks({ texts, value, onChange }: QuickPicksProps): ReactElement {
+  const options = texts.map((text) => ({ value: text, label: text }));
+  return (
+    <View className="-mx-4 -mb-3 -mt-1">
+      <ChipBar options={options} value={value} onChange={onChange} />
+    </View>
+  );
+}
 
 type ScriptRowFieldsProps = {
   cardId: string;
   control: Control<RowDetails>;
   isReadOnly: boolean;
+  /** Offered as chips under the "Our call" field. */
+  ownCalls: string[];
+  /** Return was pressed in the "Our call" field, which keeps the focus. */
+  onSubmit: () => void;
   onOpenCard: () => void;
 };
 
@@ -46,10 +62,13 @@ export function ScriptRowFields({
   cardId,
   control,
   isReadOnly,
+  ownCalls,
+  onSubmit,
   onOpenCard,
 }: ScriptRowFieldsProps): ReactElement {
   const hash = useController({ control, name: "hash" }).field;
   const situation = useController({ control, name: "situation" }).field;
+  const ownCall = useController({ control, name: "ownCall" }).field;
   return (
     <>
       <View className="flex-row items-center">
@@ -77,24 +96,30 @@ export function ScriptRowFields({
           maxLength={MAX_SITUATION_LENGTH}
           autoCorrect={false}
         />
-        <View className="-mx-4 -mb-3 -mt-1">
-          <ChipBar
-            options={COMMON_SITUATIONS}
-            value={situation.value}
-            onChange={situation.onChange}
-          />
-        </View>
+        <QuickPicks
+          texts={COMMON_SITUATIONS}
+          value={situation.value}
+          onChange={situation.onChange}
+        />
       </View>
-      <FormTextField
-        control={control}
-        name="ownCall"
-        label="Our call"
-        placeholder="What your unit runs against this card"
-        readOnly={isReadOnly}
-        maxLength={MAX_OWN_CALL_LENGTH}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <View>
+        <FormTextField
+          control={control}
+          name="ownCall"
+          label="Our call"
+          placeholder="What your unit runs against this card"
+          readOnly={isReadOnly}
+          maxLength={MAX_OWN_CALL_LENGTH}
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="next"
+          blurOnSubmit={false}
+          onSubmitEditing={onSubmit}
+        />
+        {ownCalls.length > 0 && (
+          <QuickPicks texts={ownCalls} value={ownCall.value} onChange={ownCall.onChange} />
+        )}
+      </View>
       <FormTextField
         control={control}
         name="notes"

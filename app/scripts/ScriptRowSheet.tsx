@@ -12,6 +12,7 @@ import { Sheet } from "@/component/modal/Sheet";
 import {
   getChangedDetails,
   getRowDetails,
+  listOwnCalls,
   rowDetailsSchema,
 } from "@/src/domain/scripts/row-details";
 import { useEditGuard } from "@/src/hooks/use-edit-guard";
@@ -20,37 +21,55 @@ import { getSaveErrorMessage } from "@/src/hooks/use-save-change";
 
 type ScriptRowSheetProps = {
   isVisible: boolean;
-  /** The row as it was when the sheet opened. Mount the sheet anew for each opening. */
+  /** The row as it was when the sheet showed it. Mount the sheet anew for each opening. */
   row: ScriptRowSummary;
+  rows: readonly ScriptRowSummary[];
   actions: ScriptActions;
+  onShowRow: (row: ScriptRowSummary) => void;
   onClose: () => void;
   onHidden: () => void;
 };
 
 export function ScriptRowSheet(props: ScriptRowSheetProps): ReactElement {
-  const { isVisible, row, actions, onClose, onHidden } = props;
+  const { isVisible, row, rows, actions, onShowRow, onClose, onHidden } = props;
   const guardEdit = useEditGuard();
   const { canEdit } = useEntitlement();
   const initialDetails = getRowDetails(row);
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, reset, setError } = useForm({
     resolver: zodResolver(rowDetailsSchema),
     defaultValues: initialDetails,
   });
   const nextAction = useRef<(row: ScriptRowSummary) => void>(undefined);
+  const rowIndex = rows.findIndex(({ id }) => id === row.id);
+  const nextRow = rowIndex === -1 ? undefined : rows[rowIndex + 1];
 
-  /** Every button saves what was typed, and `action` runs once the sheet has closed. */
-  function saveAndClose(action?: (row: ScriptRowSummary) => void): void {
+  function saveDetails(onSaved: () => void): void {
     void handleSubmit(async (details) => {
       const changes = getChangedDetails(initialDetails, details);
       try {
         if (Object.keys(changes).length > 0)
           await guardEdit(() => actions.updateDetails(row.id, changes));
-        nextAction.current = action;
-        onClose();
+        onSaved();
       } catch (error) {
         setError("root", { message: getSaveErrorMessage(error) });
       }
     })();
+  }
+
+  /** `action` runs once the sheet has closed. */
+  function saveAndClose(action?: (row: ScriptRowSummary) => void): void {
+    saveDetails(() => {
+      nextAction.current = action;
+      onClose();
+    });
+  }
+
+  function saveAndAdvance(): void {
+    if (!nextRow) return saveAndClose();
+    saveDetails(() => {
+      reset(getRowDetails(nextRow));
+      onShowRow(nextRow);
+    });
   }
 
   function handleHidden(): void {
@@ -67,6 +86,7 @@ export function ScriptRowSheet(props: ScriptRowSheetProps): ReactElement {
         onPress={() => saveAndClose(actions.remove)}
       />
       <Button variant="secondary" label="Repeat" onPress={() => saveAndClose(actions.repeat)} />
+      {nextRow && <Button variant="secondary" label="Next" onPress={saveAndAdvance} />}
       <Button
         label="Save"
         isBusy={formState.isSubmitting}
@@ -93,6 +113,8 @@ export function ScriptRowSheet(props: ScriptRowSheetProps): ReactElement {
         cardId={row.cardId}
         control={control}
         isReadOnly={!canEdit}
+        ownCalls={listOwnCalls(rows)}
+        onSubmit={saveAndAdvance}
         onOpenCard={() => saveAndClose(actions.openCard)}
       />
     </Sheet>

@@ -95,7 +95,9 @@ function ScriptDetail({ script }: { script: PlayScript }): ReactElement {
       {rowSheet && (
         <ScriptRowSheet
           {...rowSheet}
+          rows={rows}
           actions={actions}
+          onShowRow={(row) => setRowSheet((current) => current && { ...current, row })}
           onClose={() => setRowSheet({ ...rowSheet, isVisible: false })}
           onHidden={() => setRowSheet(undefined)}
         />

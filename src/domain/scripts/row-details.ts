@@ -7,6 +7,8 @@ import {
 } from "@/src/generated/limits.gen";
 import type { ScriptRow } from "@/src/types/document.types";
 
+const MAX_LISTED_OWN_CALL_COUNT = 20;
+
 function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
 }
@@ -24,6 +26,12 @@ export type RowDetails = z.infer<typeof rowDetailsSchema>;
 export function getRowDetails(row: ScriptRow): RowDetails {
   const { hash, situation, ownCall = "", notes } = row;
   return { hash, situation, ownCall, notes };
+}
+
+/** Returns the first distinct `ownCall` values of `rows`, in script order. */
+export function listOwnCalls(rows: readonly ScriptRow[]): string[] {
+  const ownCalls = new Set(rows.flatMap((row) => row.ownCall ?? []));
+  return [...ownCalls].slice(0, MAX_LISTED_OWN_CALL_COUNT);
 }
 
 /** Keeps only the fields that differ, so that a save never overwrites a field changed elsewhere. */

@@ -1,0 +1,39 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { buildNamedCards, buildScriptOfCards } from "@/test-support/library-fixtures";
+import { enterText, pressControl, renderApp } from "@/test-support/render-app";
+
+const DOCUMENTS = [...buildNamedCards("Power", "Flood"), buildScriptOfCards("power", "flood")];
+
+async function enterFirstCall() {
+  const services = await renderApp({ path: "/scripts/script-1", documents: DOCUMENTS });
+  await pressControl("Play 1: Power");
+  await enterText("Our call", "Eagle Sky");
+  return services;
+}
+
+function listStoredCalls(services) {
+  return services.listDeviceDocuments("script")[0].rows.map((row) => row.ownCall);
+}
+
+it("saves a play on Next, and leaves the following play as it was", async () => {
+  const services = await enterFirstCall();
+  await pressControl("Next");
+  await screen.findByRole("heading", { name: "2. Flood" });
+  await pressControl("Save");
+  expect(listStoredCalls(services)).toEqual(["Eagle Sky", undefined]);
+});
+
+it("shows the following play on Return in Our call", async () => {
+  await enterFirstCall();
+  fireEvent(screen.getByLabelText("Our call"), "submitEditing");
+  expect(await screen.findByRole("heading", { name: "2. Flood" })).toBeOnTheScreen();
+});
+
+it("offers a call that the script already uses", async () => {
+  const services = await enterFirstCall();
+  await pressControl("Next");
+  await pressControl("Eagle Sky", "radio");
+  await pressControl("Save");
+  expect(listStoredCalls(services)).toEqual(["Eagle Sky", "Eagle Sky"]);
+});
