@@ -113,6 +113,8 @@ export function ScriptRowFields({
           autoCapitalize="words"
           autoCorrect={false}
           enterKeyHint="next"
+          submitBehavior="submit"
+          // react-native-web ignores `submitBehavior`.
           blurOnSubmit={false}
           onSubmitEditing={onSubmit}
         />
