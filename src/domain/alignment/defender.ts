@@ -18,7 +18,7 @@ export type Defender = PlayerSlot & {
   unit: DefensiveUnit;
   /** Set as soon as he is known to rush, which can be before his gap is chosen. */
   isRushing: boolean;
-  /** The coach aligned him against this very formation, so he does not walk out. */
+  /** The coach chose his position, against this formation or in a gap, so he does not walk out. */
   isFixed?: boolean;
   assignment?: Assignment;
 };

@@ -73,8 +73,11 @@ function listPossibleWalkers(
   available: Defender[],
 ): Defender[] {
   const { formation, isPressure } = request;
-  // The last inside linebacker stays, unless blitzers fill the box.
-  const canEmptyBox = isPressure || countInsideLinebackers(formation, available) > 1;
+  // The last inside linebacker stays, unless blitzers or a fixed player fill the box.
+  const canEmptyBox =
+    isPressure ||
+    available.some((player) => player.isFixed) ||
+    countInsideLinebackers(formation, available) > 1;
   return available.filter((player) => {
     const isOnSide = getWidth(request, side, player) > 0;
     // A rusher who drops stays on the line, from where he reaches only a lone slot on his side.

@@ -11,7 +11,7 @@ const TEAMS: Team[] = ["offense", "defense"];
 const UNMATCHED_COST = 1000;
 
 /** A player who stays succeeds himself; the nearest newcomer succeeds one who leaves. */
-export function findSuccessors(oldPlayers: CardPlayer[], newPlayers: CardPlayer[]): Successors {
+function findSuccessors(oldPlayers: CardPlayer[], newPlayers: CardPlayer[]): Successors {
   const successors: Successors = new Map();
   const oldSlotIds = new Set(oldPlayers.map((player) => player.slotId));
   for (const player of newPlayers) {

@@ -81,6 +81,12 @@ function hasWalkedOut(formation: FormationAnalysis, defender: Defender): boolean
   );
 }
 
+/** A linebacker whom the coach put on the line between the tackles belongs to the front's look. */
+function isMugging({ left, right }: FormationAnalysis, defender: Defender): boolean {
+  const isBetweenTackles = defender.x > left.tackleX && defender.x < right.tackleX;
+  return defender.role === "linebacker" && isAtLineDepth(defender) && isBetweenTackles;
+}
+
 /** A player outside the box becomes an overhang to the same receivers, and may walk out again. */
 function mapUnderPosition(transfer: Transfer, defender: Defender): Point {
   const { source, target } = transfer;
@@ -162,6 +168,7 @@ export function mapDefenders(transfer: Transfer, players: PlayerSlot[]): Defende
   const isTwoHigh = hasTwoHigh(defenders);
   const restoredPositions = restoreLinebackers(transfer, defenders);
   for (const defender of defenders) {
+    defender.isFixed = isMugging(transfer.source, defender);
     moveDefender(
       defender,
       restoredPositions.get(defender) ?? mapPosition(transfer, defender, isTwoHigh),

@@ -31,10 +31,16 @@ function sortLetters(text: string): string {
   return [...text].sort().join("");
 }
 
-/** Two swapped letters count as one edit. */
+function removeVowels(text: string): string {
+  return text.replace(/[aeiou]/g, "");
+}
+
+/** Two swapped letters count as one edit, and so do the wrong vowels of "Flud". */
 function countEdits(token: string, phrase: string): number {
   const editCount = distance(token, phrase);
-  return editCount === 2 && sortLetters(token) === sortLetters(phrase) ? 1 : editCount;
+  if (editCount !== 2) return editCount;
+  const hasSameConsonants = token[0] === phrase[0] && removeVowels(token) === removeVowels(phrase);
+  return hasSameConsonants || sortLetters(token) === sortLetters(phrase) ? 1 : 2;
 }
 
 function getMatchCost(token: string, phrase: string): number {

@@ -32,7 +32,7 @@ export function getSnapPosition(lines: ActionLine[], player: CardPlayer): Point 
 }
 
 /** The side toward which `choice` is drawn unless it is reversed. It mirrors with the card. */
-export function getDefaultSide(card: MenuCard, player: CardPlayer, choice: MenuChoice): SideSign {
+function getDefaultSide(card: MenuCard, player: CardPlayer, choice: MenuChoice): SideSign {
   const alignedSide = getPointSide(player, card.flipped ? -1 : 1);
   if (choice.menu === "motion") return alignedSide;
   const start = getSnapPosition(card.lines, player);

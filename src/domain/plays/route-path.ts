@@ -72,7 +72,7 @@ function moveOffMarkers(point: LinePoint, teammates: Point[]): LinePoint {
 }
 
 /** Connects `context.start` to each of `waypoints` in turn, around the markers of teammates. */
-export function connectWaypoints(waypoints: LinePoint[], context: PathContext): LinePoint[] {
+function connectWaypoints(waypoints: LinePoint[], context: PathContext): LinePoint[] {
   const points: LinePoint[] = [{ x: context.start.x, y: context.start.y }];
   for (const waypoint of waypoints) {
     const to = moveOffMarkers(waypoint, context.teammates);

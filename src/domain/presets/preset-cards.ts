@@ -112,7 +112,7 @@ export function getPresetCard(id: string): PresetCard | undefined {
 }
 
 /** The play type, and the personnel or special-teams unit in the team's terminology. */
-export function getPresetTags({ request, playType }: PresetCard, catalog: Catalog): string[] {
+function getPresetTags({ request, playType }: PresetCard, catalog: Catalog): string[] {
   const item =
     request.side === "defense"
       ? catalog.getFront(request.frontId)

@@ -47,6 +47,14 @@ describe("a filled front", () => {
     expect(getPosition(drawFilledFront(frontCard, "empty"), "DT1")).toEqual([3.5, 2.5]);
   });
 
+  it.each([["trips"], ["empty"], ["stacks"]])(
+    "keeps a mugged linebacker in his gap against %s",
+    (formationId) => {
+      const mugCard = movePlayer(drawDefenseCard("doubles", "4-3-over"), "MIKE", { x: 1, y: 2 });
+      expect(getPosition(drawFilledFront(mugCard, formationId), "MIKE")).toEqual([1, 2]);
+    },
+  );
+
   it("sets the box to the run strength", () => {
     const leftCard = { ...frontCard, players: frontCard.players.map(mirrorPoint) };
     expect(getPosition(drawFilledFront(leftCard, "trey"), "DT1")).toEqual([3.5, 2.5]);

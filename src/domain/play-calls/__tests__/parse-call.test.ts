@@ -133,6 +133,7 @@ describe("suggestSpellings", () => {
   it.each([
     ["Trips Rt Floood", ["Flood"]],
     ["Trips vs Okei", ["Okie"]],
+    ["Deuce Rt Flud", ["Flood"]],
     ["Wishb", ["Wishbone"]],
     ["Mammoth", []],
   ])("suggests for %s", (text, suggestions) => {

@@ -72,6 +72,13 @@ it("runs Y Cross from the tight end's side, although the passing strength is awa
   expect(listRouteKeys("Gun Deuce Rt Y Cross", ["Y"])).toEqual(["route:over"]);
 });
 
+it("gives the ball to the quarterback when a run is called without a back", () => {
+  expect(drawText("Quads Rt Counter Lt")).toMatchObject({
+    conceptId: "q-counter",
+    needsDrawing: false,
+  });
+});
+
 it("runs the trips routes after a motion to trips", () => {
   expect(listRouteKeys("Doubles Rt H Across Flood", ["Z", "Y", "H"])).toEqual([
     "route:go",

@@ -20,6 +20,15 @@ import type { OffensiveConcept } from "@/src/domain/presets/concepts/concept.typ
 import { getOffensiveConcept } from "@/src/domain/presets/concepts/offensive-concepts";
 import type { Direction } from "@/src/types/document.types";
 
+/** The run that the quarterback makes of each of these when the formation has no back. */
+const QUARTERBACK_RUN_IDS: Record<string, string> = {
+  "inside-zone": "q-zone",
+  duo: "q-zone",
+  "outside-zone": "q-sweep",
+  power: "q-power",
+  counter: "q-counter",
+};
+
 /** The letter of the player who carries the ball, or who runs the route that names `concept`. */
 function findFeaturedLetter(
   fitting: Fitting,
@@ -111,8 +120,18 @@ function findReceiverSide(
   return player && (player.x < 0 ? "left" : "right");
 }
 
+function chooseConcept(fitting: Fitting, conceptId: string): OffensiveConcept | undefined {
+  const concept = getOffensiveConcept(conceptId);
+  const quarterbackRun = getOffensiveConcept(QUARTERBACK_RUN_IDS[conceptId]);
+  if (!quarterbackRun || analyzeToward(fitting, "right").backs.length > 0) return concept;
+  fitting.assumptions.push(
+    `${fitting.formationName} has no back, so the play is drawn as ${quarterbackRun.name}.`,
+  );
+  return quarterbackRun;
+}
+
 export function fitConcepts(fitting: Fitting, [first, second]: CalledConcept[]): void {
-  const concept = getOffensiveConcept(first?.conceptId);
+  const concept = first && chooseConcept(fitting, first.conceptId);
   const secondConcept = getOffensiveConcept(second?.conceptId);
   if (!first || !concept) return;
   const secondSide = resolveSide(fitting, second?.side);

@@ -43,7 +43,7 @@ const TITLE_PATTERNS: Record<ColumnRole, RegExp> = {
   call: /^((play|full|whole|scout) )?call$/,
   formation: /^(form( name)?|set|form (tag|var|variation|modifier))$/,
   formationDirection: /^((form )?strength|form (dir|side|left right|right left|strength dir))$/,
-  motion: /^(motion|mot|motion (name|type))$/,
+  motion: /^(motion|mot|(motion|mot) (name|type|dir))$/,
   play: /^(play( name)?|(route |pass |run )?concept( \d)?|routes?( \d)?|run scheme|(front|back) ?side( concept| routes?)?)$/,
   leftConcept: /^(left (concept|routes?)|(route concept|concept|routes?) left)$/,
   rightConcept: /^(right (concept|routes?)|(route concept|concept|routes?) right)$/,

@@ -48,15 +48,15 @@ export function addFormationDirection(
 }
 
 /**
- * A play direction column says where the ball went. That is the side of a run or a screen, but not
- * of a pass concept, whose picture is the same whoever catches it.
+ * A play direction column says where the ball went. That is the side of a run, a screen or a
+ * bootleg, but not of another pass, whose picture is the same whoever catches it.
  */
 export function addPlayDirection({ parts, sourceIssues }: CollectedCall, side: CalledSide): void {
   const [concept] = parts.concepts;
   const playType = getConcept(concept?.conceptId)?.playType;
   const hasUnknownPlay = parts.undrawnWords.some(({ section }) => section === "play");
   const isDirected = playType
-    ? ["run", "screen", "specialTeams"].includes(playType)
+    ? ["run", "screen", "specialTeams"].includes(playType) || concept?.conceptId === "bootleg"
     : hasUnknownPlay || parts.cardId !== undefined;
   if (!isDirected) return;
   const labelSide = concept?.side ?? parts.playSide;

@@ -7,6 +7,7 @@ import type {
   NameSection,
   ParsedCall,
 } from "@/src/domain/play-calls/call.types";
+import { createEntry } from "@/src/domain/play-calls/parser/lexicon";
 import { getPressure } from "@/src/domain/presets/pressures";
 import type { Direction } from "@/src/types/document.types";
 
@@ -132,11 +133,18 @@ function addUndrawnWord(call: CollectedCall, word: CallWord, cursor: Cursor): vo
   }
 }
 
+/** "Sweep" is the toss by default, but the jet sweep after a jet motion, also one in another cell. */
+function rereadSweep(word: CallWord, { motion }: CallParts): CallWord {
+  if (word.token !== "sweep" || !word.entry?.isAssumed || motion?.motionId !== "jet") return word;
+  return { ...word, entry: createEntry({ kind: "concept", id: "jet-sweep" }, word.text) };
+}
+
 function addCell(call: CollectedCall, cell: CallCell): void {
   const columnKind = cell.words[0]?.columnKind;
   const target = columnKind === "play" || columnKind === "motion" ? columnKind : "formation";
   const cursor: Cursor = { target, conceptSide: cell.conceptSide };
-  for (const word of cell.words) {
+  for (const cellWord of cell.words) {
+    const word = rereadSweep(cellWord, call.parts);
     const meaning = word.entry?.meaning;
     // A motion column that gives only a direction says nothing about the play's.
     const isStray = meaning?.kind === "direction" && columnKind === "motion" && !call.parts.motion;

@@ -16,7 +16,6 @@ import {
 import {
   DROP_NAMES,
   FORMATION_SYNONYMS,
-  JET_SWEEP_SYNONYMS,
   KICKING_SYNONYMS,
   MODIFIER_SYNONYMS,
   PLAY_SYNONYMS,
@@ -41,7 +40,10 @@ const DIRECTION_SYNONYMS: SynonymTable = {
 const VERSUS_SYNONYMS: SynonymTable = { exact: { versus: ["vs", "v", "versus", "against"] } };
 
 /** What a breakdown holds in place of a blank cell. */
-const PLACEHOLDERS: SynonymTable = { exact: { "": ["N/A", "NA", "None", "Unknown", "Unk"] } };
+const PLACEHOLDERS: SynonymTable = {
+  exact: { "": ["N/A", "NA", "None", "Unknown", "Unk", "No Motion", "No Blitz"] },
+  contextual: { "": ["No", "N"] },
+};
 
 function getMeaningTeam({ kind, id }: Meaning): Team | undefined {
   if (kind === "versus" || kind === "ignored" || kind === "card") return undefined;
@@ -130,8 +132,6 @@ function listBuiltInEntries(catalog: Catalog): LexiconEntry[] {
     ...listNameEntries("modifier", FORMATION_MODIFIERS),
     ...listSynonymEntries("modifier", MODIFIER_SYNONYMS),
     ...listAllConcepts().map(({ id, name }) => createEntry({ kind: "concept", id }, name)),
-    // Precedes the plays, so that "Sweep" after a jet motion is not the toss.
-    ...listSynonymEntries("concept", JET_SWEEP_SYNONYMS),
     ...listSynonymEntries("concept", PLAY_SYNONYMS),
     ...listSynonymEntries("concept", KICKING_SYNONYMS),
     ...listSynonymEntries("concept", PRESSURE_SYNONYMS),

@@ -85,6 +85,7 @@ export const PLAY_SYNONYMS: SynonymTable = {
     veer: ["Inside Veer", "ISV", "Triple Option", "Triple"],
     "q-power": ["QB Power"],
     "q-counter": ["QB Counter", "QB Ctr", "Q Ctr", "QB GT", "Q GT"],
+    "q-zone": ["QB Zone", "QB IZ", "QB Inside Zone"],
     "q-sweep": ["QB Sweep"],
     "q-draw": ["QB Draw"],
     "power-read": ["Inverted Veer", "Pwr Read"],
@@ -137,11 +138,7 @@ export const PLAY_SYNONYMS: SynonymTable = {
     hitches: ["Hitch"],
     comebacks: ["Comeback"],
   },
-};
-
-export const JET_SWEEP_SYNONYMS: SynonymTable = {
-  exact: {},
-  contextual: { "jet-sweep": ["Jet", "Sweep"] },
+  contextual: { "jet-sweep": ["Jet"] },
 };
 
 export const KICKING_SYNONYMS: SynonymTable = {

@@ -73,11 +73,11 @@ function isOnWrongTeam({ entry, endIndex }: Candidate, state: MatchState): boole
   );
 }
 
-/** "Jet" and "Sweep" are the jet sweep only in some positions. */
-function isJetSweep({ entry, endIndex }: Candidate, state: MatchState): boolean {
-  const { columnKind, words } = state;
-  if (entry.text === "Sweep") return words[words.length - 1]?.entry?.meaning.id === "jet";
-  return columnKind === "play" || (!hasPlayWord(state) && isLastOffensiveWord(endIndex, state));
+/** "Jet" is the sweep where no other play is called, and the motion elsewhere. */
+function isJetSweep({ endIndex }: Candidate, state: MatchState): boolean {
+  return (
+    state.columnKind === "play" || (!hasPlayWord(state) && isLastOffensiveWord(endIndex, state))
+  );
 }
 
 export function isInContext(candidate: Candidate, state: MatchState): boolean {
@@ -112,6 +112,9 @@ export function isInContext(candidate: Candidate, state: MatchState): boolean {
       );
     case "concept":
       return !entry.needsContext || isJetSweep(candidate, state);
+    case "ignored":
+      // "No" is a blank only as a whole cell.
+      return !entry.needsContext || (columnKind !== "call" && state.candidates.length === 1);
     default:
       // A bare number is a front or coverage only among a defense's words.
       if (entry.team === "defense" && columnKind === "call" && /^\d+$/.test(entry.text)) {

@@ -94,6 +94,17 @@ export const QUARTERBACK_RUNS: Omit<RunConcept, "playType">[] = [
     leadBlock: "backsideEnd",
   },
   {
+    id: "q-zone",
+    name: "Q Zone",
+    needs: ["gun"],
+    holeX: 1,
+    scheme: "zone",
+    hasDoubleTeams: true,
+    carrier: "quarterback",
+    action: "keep",
+    leadBlock: "linebacker",
+  },
+  {
     id: "q-sweep",
     name: "Q Sweep",
     needs: ["gun"],

@@ -64,6 +64,18 @@ describe("columns", () => {
   });
 });
 
+describe("a breakdown's own wording", () => {
+  it.each([
+    ["OFF FORM,MOTION,OFF PLAY,PLAY DIR", "DOUBLES RT,JET,SWEEP,L", "Doubles Rt Jet Sweep Lt"],
+    ["OFF FORM,MOTION,MOTION DIR", "DOUBLES RT,ORBIT,L", "Doubles Rt Orbit Motion Lt"],
+    ["OFF FORM,OFF PLAY,PLAY DIR", "PRO RT,BOOT,L", "I Pro Rt Bootleg Lt"],
+    ["OFF FORM,MOTION,OFF PLAY,BLITZ", "TRIPS RT,NO,STICK,N", "Trips Rt Stick"],
+    ["OFF FORM,MOTION,OFF PLAY", "TRIPS RT,NO MOTION,STICK", "Trips Rt Stick"],
+  ])("reads %s of %s as %s", (header, line, name) => {
+    expect(parseRow(header, line).call).toMatchObject({ name, issues: [] });
+  });
+});
+
 describe("filters", () => {
   const table = readTable("ODK,OPP,FORM", "D,East,Ace", "d,West,Trey", "O,East,Pro", ",East,Bone");
 
