@@ -83,6 +83,7 @@ describe("issues", () => {
   it.each([
     ["Mammoth Lt Power", "“Mammoth” isn't a known word."],
     ["Trips Rt 22 Smoke", "“22 Smoke” isn't a known word."],
+    ["Trips Rt 22\ud83cZebra", "“22 Zebra” isn't a known word."],
     ["Trips Rt Flood 3", "“3” isn't a known word."],
     ["Trips Rt Ace", "“Ace” conflicts with an earlier part of the call."],
     ["Trips Rt Lt", "“Lt” conflicts with an earlier part of the call."],

@@ -1,6 +1,11 @@
 import type { CallWord, Lexicon } from "@/src/domain/play-calls/call.types";
 import { COLUMN_TEAMS, isEntryOfColumn } from "@/src/domain/play-calls/parser/column-entries";
-import { joinTokens, tokenize, type Token } from "@/src/domain/play-calls/parser/tokenize";
+import {
+  joinTokens,
+  tokenize,
+  toStorableText,
+  type Token,
+} from "@/src/domain/play-calls/parser/tokenize";
 import {
   hasCandidate,
   isInContext,
@@ -114,7 +119,7 @@ export function matchWords(
     else if (!hasVersus && entry?.team && entry.meaning.kind !== "direction")
       state.team = entry.team;
     state.words.push({
-      text: text.slice(start, end),
+      text: toStorableText(text.slice(start, end)),
       token: joinTokens(tokens.filter((token) => token.start >= start && token.end <= end)),
       start,
       end,

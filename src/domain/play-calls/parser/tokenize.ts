@@ -14,6 +14,11 @@ export function tokenize(text: string): Token[] {
   })).filter((token) => token.value !== "");
 }
 
+/** Replaces the separators that a document cannot store: control characters and unpaired surrogates. */
+export function toStorableText(text: string): string {
+  return text.replace(/[\0-\x1f\ud800-\udfff]/gu, " ");
+}
+
 export function joinTokens(tokens: Token[]): string {
   return tokens.map((token) => token.value).join(" ");
 }
