@@ -25,7 +25,8 @@ export function RailLayout({ startRail, endRail, children }: RailLayoutProps): R
     paddingLeft: Math.max(insets.left, EDGE_MARGIN),
     paddingRight: Math.max(insets.right, EDGE_MARGIN),
   };
-  const railClasses = isLandscape ? "w-14 gap-0.5" : "flex-row gap-0.5";
+  // In portrait the negative margin leaves 44 points for each of eight buttons in a 360-point window.
+  const railClasses = isLandscape ? "w-14 gap-0.5" : "-mx-0.5 flex-row";
   return (
     <View className={`flex-1 gap-1.5 bg-night ${isLandscape ? "flex-row" : ""}`} style={padding}>
       {isFocused && <StatusBar style="light" hidden={isShort} />}
