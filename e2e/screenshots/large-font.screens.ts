@@ -1,0 +1,46 @@
+import { test } from "@playwright/test";
+import type { TextProps } from "react-native";
+
+import { captureScreen } from "@/e2e/screenshots/capture-screen";
+import { forEachMainRoute } from "@/e2e/support/main-routes";
+
+const FONT_SCALE = 1.5;
+
+type ReactFiber = { return: ReactFiber | null; memoizedProps: TextProps | null };
+
+/**
+ * Runs in the page, and scales each text element as it mounts. Unlike on a phone,
+ * `useWindowDimensions` still reports a `fontScale` of 1, so fixed-height list rows do not grow.
+ */
+function simulateFontScale(fontScale: number) {
+  // react-native-web drops the scaling props, so only React's tree has them.
+  function getMaxFontScale(fiber: ReactFiber | null): number {
+    if (!fiber) return Infinity;
+    if (fiber.memoizedProps?.allowFontScaling === false) return 1;
+    return fiber.memoizedProps?.maxFontSizeMultiplier ?? getMaxFontScale(fiber.return);
+  }
+
+  function scaleText(element: HTMLElement) {
+    const fiber = Object.entries(element).find(([key]) => key.startsWith("__reactFiber"))?.[1];
+    const scale = Math.min(fontScale, getMaxFontScale(fiber));
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.style.fontSize = `calc(${fontSize} * ${scale})`;
+    element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+    element.dataset.isScaled = "true";
+  }
+
+  new MutationObserver(() => {
+    const selector = '[class*="font-"]:not([data-is-scaled])';
+    // Nested text comes first, before it can inherit a scaled size.
+    [...document.querySelectorAll<HTMLElement>(selector)].reverse().forEach(scaleText);
+  }).observe(document, { childList: true, subtree: true });
+}
+
+test("large system font", async ({ page }) => {
+  test.slow();
+  await page.addInitScript(simulateFontScale, FONT_SCALE);
+  await page.goto("/");
+  await page.getByLabel("Email", { exact: true }).waitFor();
+  await captureScreen(page, "large-font-sign-in");
+  await forEachMainRoute(page, (name) => captureScreen(page, `large-font-${name}`));
+});
