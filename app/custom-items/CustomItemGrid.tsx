@@ -39,7 +39,8 @@ export function CustomItemGrid({ kind }: { kind: CustomKind }): ReactElement {
   if (items.length === 0) {
     return (
       <ScrollView contentContainerClassName="grow">
-        <View className="px-4">
+        {/* Without a focusable child, a keyboard cannot scroll to the rest of the message. */}
+        <View tabIndex={0} className="px-4">
           <UsagePanel kind={kind} />
         </View>
         <EmptyState

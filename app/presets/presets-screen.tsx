@@ -2,7 +2,7 @@ import { useCallback, useDeferredValue, useState, type ReactElement } from "reac
 import { Keyboard } from "react-native";
 
 import { PresetPreviewSheet } from "@/app/presets/PresetPreviewSheet";
-import { Header } from "@/component/Header";
+import { SearchHeader } from "@/component/library/SearchHeader";
 import { PresetCardGrid } from "@/component/presets/PresetCardGrid";
 import { Screen } from "@/component/Screen";
 import { SearchField } from "@/component/SearchField";
@@ -22,9 +22,11 @@ export function PresetsScreen({ navigation }: RootScreenProps<"Presets">): React
   return (
     <Screen
       header={
-        <Header title="Preset Cards" onBack={navigation.goBack}>
-          <SearchField label="Search presets" value={query} onChangeText={setQuery} />
-        </Header>
+        <SearchHeader
+          title="Preset Cards"
+          onBack={navigation.goBack}
+          searchField={<SearchField label="Search presets" value={query} onChangeText={setQuery} />}
+        />
       }
     >
       <PresetCardGrid

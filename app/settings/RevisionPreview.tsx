@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { ScriptRevisionRows } from "@/app/settings/ScriptRevisionRows";
 import { AppText } from "@/component/AppText";
 import { CardDiagram } from "@/component/card/CardDiagram";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import type { CardDrawing } from "@/src/types/card.types";
 import type { PlayerSlot, StoredDocument, Team } from "@/src/types/document.types";
 import { formatCount, formatNameList } from "@/src/utils/format.util";
@@ -62,6 +63,7 @@ function describeContent(document: StoredDocument): string {
 
 /** What one version of a document holds: its picture, or its rows. */
 export function RevisionPreview({ document }: { document: StoredDocument }): ReactElement {
+  const { isShort } = useWindowLayout();
   const drawing = getDrawing(document);
   const description = describeContent(document);
   return (
@@ -70,7 +72,9 @@ export function RevisionPreview({ document }: { document: StoredDocument }): Rea
         {getDocumentTitle(document)}
       </AppText>
       {drawing && (
-        <View className="w-full max-w-md self-center overflow-hidden rounded-lg border border-border">
+        <View
+          className={`w-full self-center overflow-hidden rounded-lg border border-border ${isShort ? "max-w-60" : "max-w-md"}`}
+        >
           <CardDiagram
             drawing={drawing}
             aspectRatio={5 / 3}

@@ -6,7 +6,7 @@ import { AliasList } from "@/component/calls/AliasList";
 import { useAliasSearch } from "@/component/calls/use-alias-search";
 import { ChipBar } from "@/component/ChipBar";
 import { EmptyState } from "@/component/EmptyState";
-import { Header } from "@/component/Header";
+import { SearchHeader } from "@/component/library/SearchHeader";
 import { TERM_KIND_LABELS } from "@/component/lineup/term-kind-labels";
 import { Screen } from "@/component/Screen";
 import { SearchField } from "@/component/SearchField";
@@ -41,15 +41,14 @@ export function TerminologyScreen({ navigation }: RootScreenProps<"Terminology">
   return (
     <Screen
       header={
-        <Header
+        <SearchHeader
           title="Terminology"
           subtitle={
             renamedCount > 0 ? `${formatCount(renamedCount, "name")} changed` : "Your team's names"
           }
           onBack={navigation.goBack}
-        >
-          <SearchField label="Search names" value={query} onChangeText={setQuery} />
-        </Header>
+          searchField={<SearchField label="Search names" value={query} onChangeText={setQuery} />}
+        />
       }
     >
       <View className="w-full max-w-3xl self-center">

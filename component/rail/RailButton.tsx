@@ -51,7 +51,13 @@ export function RailButton(props: RailButtonProps): ReactElement {
       className={`flex-1 items-center justify-center gap-px rounded-xl ${size} ${container} ${isDisabled ? "opacity-40" : "active:opacity-60"}`}
     >
       <ToolIcon name={icon} size={24} color={tone} />
-      <AppText variant="labelTiny" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      <AppText
+        variant="labelTiny"
+        tone={tone}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.15}
+      >
         {label}
       </AppText>
     </Pressable>
