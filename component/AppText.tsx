@@ -33,6 +33,9 @@ const TONE_CLASSES = {
 /** The largest system font scale that the layouts are built for; WCAG asks for 200%. */
 export const MAX_FONT_SCALE = 2;
 
+/** The largest font scale in headers and segmented controls, whose text can neither wrap nor scroll. */
+export const MAX_BAR_FONT_SCALE = 1.2;
+
 export type TextTone = keyof typeof TONE_CLASSES;
 
 type AppTextProps = TextProps & { variant?: keyof typeof VARIANT_CLASSES; tone?: TextTone };

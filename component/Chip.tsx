@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Pressable } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { AppText } from "@/component/AppText";
 import { Icon, type IconName } from "@/component/Icon";
@@ -30,13 +30,17 @@ export function Chip({
       aria-label={label}
       aria-checked={role === "button" ? undefined : isSelected}
       onPress={() => onPress()}
-      hitSlop={{ top: 3, bottom: 3 }}
-      className={`min-h-[38px] min-w-11 flex-row items-center justify-center gap-1 rounded-full border px-4 active:opacity-70 ${container}`}
+      // The padding makes a 44-point target, and the margin keeps it out of the layout.
+      className="-my-[3px] py-[3px] active:opacity-70"
     >
-      <AppText variant="labelSmall" tone={tone} numberOfLines={1}>
-        {label}
-      </AppText>
-      {trailingIcon && <Icon name={trailingIcon} size={16} color={tone} />}
+      <View
+        className={`min-h-[38px] min-w-11 flex-row items-center justify-center gap-1 rounded-full border px-4 ${container}`}
+      >
+        <AppText variant="labelSmall" tone={tone} numberOfLines={1}>
+          {label}
+        </AppText>
+        {trailingIcon && <Icon name={trailingIcon} size={16} color={tone} />}
+      </View>
     </Pressable>
   );
 }

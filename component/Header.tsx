@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/component/AppText";
+import { AppText, MAX_BAR_FONT_SCALE } from "@/component/AppText";
 import { IconButton } from "@/component/IconButton";
 import { useScreenInsets } from "@/src/hooks/use-screen-insets";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
@@ -32,11 +32,22 @@ export function Header({ title, subtitle, onBack, actions, children }: HeaderPro
             </View>
           )}
           <View className="flex-1">
-            <AppText role="heading" variant="title" tone="paper" numberOfLines={1}>
+            <AppText
+              role="heading"
+              variant="title"
+              tone="paper"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {title}
             </AppText>
             {subtitle !== undefined && (
-              <AppText variant="bodySmall" tone="headerMuted" numberOfLines={1}>
+              <AppText
+                variant="bodySmall"
+                tone="headerMuted"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {subtitle}
               </AppText>
             )}

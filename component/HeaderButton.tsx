@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
 
-import { AppText } from "@/component/AppText";
+import { AppText, MAX_BAR_FONT_SCALE } from "@/component/AppText";
 import { Icon, type IconName } from "@/component/Icon";
 
 type HeaderButtonProps = {
@@ -26,7 +26,7 @@ export function HeaderButton({
     >
       <Icon name={icon} size={20} color="paper" />
       {isLabelVisible && (
-        <AppText variant="labelSmall" tone="paper" maxFontSizeMultiplier={1.2}>
+        <AppText variant="labelSmall" tone="paper" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {label}
         </AppText>
       )}

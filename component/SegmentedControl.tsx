@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
-import { AppText } from "@/component/AppText";
+import { AppText, MAX_BAR_FONT_SCALE } from "@/component/AppText";
 import type { Option } from "@/component/ChipBar";
 
 type SegmentedControlProps<Value> = {
@@ -37,6 +37,7 @@ export function SegmentedControl<Value>({
             <AppText
               variant="labelSmall"
               tone={isSelected ? "primary" : "secondary"}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               className="text-center"
             >
               {option.label}

@@ -8,8 +8,8 @@ import { COLORS } from "@/src/constants/theme.constants";
 const SURFACE_STYLES = {
   paper: {
     input: "bg-paper text-ink",
-    border: "border-borderStrong",
-    invalidBorder: "border-danger",
+    border: "border-borderStrong web:outline-primary",
+    invalidBorder: "border-danger web:outline-danger",
     label: "secondary",
     hint: "muted",
     error: "danger",

@@ -65,7 +65,7 @@ function CardLoader({ cardId }: { cardId: string }): ReactElement {
         {cardQuery.isError || draftQuery.isError ? (
           <ErrorState title="Could not open this card" onRetry={handleRetry} />
         ) : (
-          <Skeleton shape="rows" count={1} />
+          <Skeleton shape="card" />
         )}
       </View>
     </EditorLayout>

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/component/AppText";
+import { AppText, MAX_BAR_FONT_SCALE } from "@/component/AppText";
 import { Icon } from "@/component/Icon";
 import { IconButton } from "@/component/IconButton";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
@@ -18,7 +18,13 @@ export function PaywallHero({ onClose }: { onClose: () => void }): ReactElement 
     <View className="bg-header">
       <View className={`w-full max-w-3xl gap-1.5 self-center px-4 ${isShort ? "py-2" : "py-5"}`}>
         <View className="mb-1 flex-row items-start">
-          <AppText role="heading" variant="hero" tone="paper" className="flex-1">
+          <AppText
+            role="heading"
+            variant="hero"
+            tone="paper"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            className="flex-1"
+          >
             Every plan has every feature
           </AppText>
           <View className="-mr-2">

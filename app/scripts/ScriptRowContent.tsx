@@ -14,6 +14,8 @@ export const SCRIPT_ROW_HEIGHT = 100;
 const RESERVED_WIDTH = 284;
 const MIN_THUMBNAIL_WIDTH = 72;
 const MAX_THUMBNAIL_WIDTH = 128;
+/** From this font scale, a row that is too narrow for both omits its thumbnail to fit its text. */
+const LARGE_FONT_SCALE = 1.3;
 
 export type ScriptRowSummary = VisibleRow<CardSummary>;
 
@@ -28,11 +30,9 @@ export const ScriptRowContent = memo(function ScriptRowContent(props: ScriptRowC
   const { row, sequenceNumber, onPress } = props;
   const { card, hash, situation, ownCall, notes } = row;
   const { width, fontScale } = useWindowDimensions();
-  const thumbnailWidth = clamp(
-    width - RESERVED_WIDTH * fontScale,
-    MIN_THUMBNAIL_WIDTH,
-    MAX_THUMBNAIL_WIDTH,
-  );
+  const availableWidth = width - RESERVED_WIDTH * fontScale;
+  const hasThumbnail = fontScale < LARGE_FONT_SCALE || availableWidth >= MIN_THUMBNAIL_WIDTH;
+  const thumbnailWidth = clamp(availableWidth, MIN_THUMBNAIL_WIDTH, MAX_THUMBNAIL_WIDTH);
   const details = [HASH_LABELS[hash], situation, ownCall && `Our call ${ownCall}`, notes];
   return (
     <Pressable
@@ -45,7 +45,7 @@ export const ScriptRowContent = memo(function ScriptRowContent(props: ScriptRowC
       <AppText variant="cardTitle" tone="primary" className="min-w-9 px-0.5 text-center">
         {sequenceNumber}
       </AppText>
-      <RowThumbnail cardId={card.id} hash={hash} width={thumbnailWidth} />
+      {hasThumbnail && <RowThumbnail cardId={card.id} hash={hash} width={thumbnailWidth} />}
       <View className="flex-1 gap-[3px] pl-2.5">
         <AppText variant="labelSmall" numberOfLines={2}>
           {card.name}

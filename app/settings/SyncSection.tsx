@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { ActivityIndicator } from "react-native";
 
-import { Button } from "@/component/Button";
 import { ListRow } from "@/component/ListRow";
 import { ListSection } from "@/component/ListSection";
+import { COLORS } from "@/src/constants/theme.constants";
 import { useServices } from "@/src/context/ServicesContext";
 import { useSyncActions, useSyncStatus } from "@/src/hooks/use-sync-status";
 import { getRejectionMessage } from "@/src/services/error-messages";
@@ -46,15 +47,6 @@ export function SyncSection(): ReactElement {
             ? `Last synced ${formatRelativeTime(lastSyncedAt, clock.now())}`
             : "Not synced yet"
         }
-        trailing={
-          <Button
-            variant="text"
-            label="Sync now"
-            isBusy={status.isSyncing}
-            onPress={syncNow}
-            className="-mr-3"
-          />
-        }
       />
       {rejectedDocuments.slice(0, MAX_LISTED_REJECTIONS).map(({ id, name, rejectionCode }) => (
         <ListRow
@@ -68,6 +60,15 @@ export function SyncSection(): ReactElement {
           }
         />
       ))}
+      <ListRow
+        icon="sync-outline"
+        title="Sync now"
+        isDisabled={status.isSyncing}
+        trailing={
+          status.isSyncing ? <ActivityIndicator color={COLORS.primary} aria-hidden /> : null
+        }
+        onPress={syncNow}
+      />
     </ListSection>
   );
 }

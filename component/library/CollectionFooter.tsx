@@ -26,14 +26,14 @@ export function CollectionFooter(props: CollectionFooterProps): ReactElement {
         icon="add"
         label={addLabel}
         onPress={() => guardEdit(onAdd)}
-        className="flex-1"
+        className="flex-1 self-stretch"
       />
       <Button
         icon="play"
         label="Practice"
         isDisabled={!hasCards}
         onPress={() => practiceCollection(collection.id)}
-        className="flex-1"
+        className="flex-1 self-stretch"
       />
     </StickyFooter>
   );

@@ -1,4 +1,4 @@
-import { test } from "@playwright/test";
+import { test, type Page } from "@playwright/test";
 import type { TextProps } from "react-native";
 
 import { captureScreen } from "@/e2e/screenshots/capture-screen";
@@ -8,11 +8,8 @@ const FONT_SCALE = 1.5;
 
 type ReactFiber = { return: ReactFiber | null; memoizedProps: TextProps | null };
 
-/**
- * Runs in the page, and scales each text element as it mounts. Unlike on a phone,
- * `useWindowDimensions` still reports a `fontScale` of 1, so fixed-height list rows do not grow.
- */
-function simulateFontScale(fontScale: number) {
+/** Runs in the page, and scales each text element as it mounts. */
+function scaleMountedText(fontScale: number) {
   // react-native-web drops the scaling props, so only React's tree has them.
   function getMaxFontScale(fiber: ReactFiber | null): number {
     if (!fiber) return Infinity;
@@ -36,9 +33,20 @@ function simulateFontScale(fontScale: number) {
   }).observe(document, { childList: true, subtree: true });
 }
 
+/** A browser has no system font scale, and react-native-web always reports a `fontScale` of 1. */
+async function simulateFontScale(page: Page, fontScale: number) {
+  await page.addInitScript(scaleMountedText, fontScale);
+  await page.route("**/index-*.js", async (route) => {
+    const response = await route.fetch();
+    const script = await response.text();
+    const body = script.replaceAll("fontScale:1,height:", `fontScale:${fontScale},height:`);
+    await route.fulfill({ body, contentType: "text/javascript" });
+  });
+}
+
 test("large system font", async ({ page }) => {
   test.slow();
-  await page.addInitScript(simulateFontScale, FONT_SCALE);
+  await simulateFontScale(page, FONT_SCALE);
   await page.goto("/");
   await page.getByLabel("Email", { exact: true }).waitFor();
   await captureScreen(page, "large-font-sign-in");
