@@ -24,10 +24,12 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactElement {
   const { isShort } = useWindowLayout();
+  // Keeps the action above a floating button, which in a short window is beside it.
+  const bottomPadding = action && !isShort ? "pb-20" : "pb-6";
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow items-center justify-center gap-2 p-6"
+      contentContainerClassName={`grow items-center justify-center gap-2 px-6 pt-6 ${bottomPadding}`}
     >
       {!isShort && <ToneIcon tone={tone} icon={icon} />}
       <AppText role="heading" variant="heading" className="mt-2 max-w-sm text-center">

@@ -32,7 +32,7 @@ export function SegmentedControl<Value>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 shrink items-center justify-center rounded-[10px] border px-3 active:opacity-70 ${container} ${isCompact ? "" : "grow"}`}
+            className={`min-h-11 min-w-11 shrink items-center justify-center rounded-[10px] border active:opacity-70 ${container} ${isCompact ? "px-3" : "grow px-1"}`}
           >
             <AppText
               variant="labelSmall"
