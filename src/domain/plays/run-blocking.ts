@@ -42,9 +42,10 @@ function addReads(plan: BlockingPlan, { action }: RunConcept): void {
       defensiveLine.find(({ x }) => x <= left.tackleX + 0.5),
     );
   }
-  if (action === "speedOption" || action === "powerRead") {
-    addRead(plan, defensiveLine[defensiveLine.length - 1]);
-  }
+  const end = defensiveLine[defensiveLine.length - 1];
+  // An end inside the tackle is too close to the quarterback's path to be read on Power Read.
+  const isEndReadable = end !== undefined && end.x >= right.tackleX;
+  if (action === "speedOption" || (action === "powerRead" && isEndReadable)) addRead(plan, end);
   if (action === "tripleOption") {
     // The first lineman on or outside the tackle is the dive key, and the next is the pitch key.
     const keys = defensiveLine.filter((defender) => defender.x >= right.tackleX - 0.5);
@@ -58,13 +59,18 @@ function addReads(plan: BlockingPlan, { action }: RunConcept): void {
  */
 function getInitialHoleX(
   sketch: PlaySketch,
-  { holeX, scheme }: RunConcept,
+  { holeX, scheme, action }: RunConcept,
   roles: RunRoles,
 ): number {
   const defensiveLine = listDefensiveLine(sketch);
   const endX = defensiveLine[defensiveLine.length - 1]?.x ?? 0;
   if (holeX >= OUTSIDE_HOLE_X) {
     return Math.max(holeX, Math.max(sketch.formation.right.edgeX, endX) + EDGE_CLEARANCE);
+  }
+  if (action === "powerRead") {
+    // The quarterback stays well inside an end whom he reads, and goes outside one who is blocked down.
+    const { tackleX } = sketch.formation.right;
+    return endX >= tackleX ? clampValue(endX - 3, 1, holeX) : tackleX + 1;
   }
   if (scheme === "gap" && roles.keyBlockers.every(({ keyBlock }) => keyBlock !== "kickOut")) {
     // Without a kick-out the last man on the line turns the end out, and the run goes inside him.

@@ -86,6 +86,10 @@ it("leaves the play-side end to the quarterback on Power Read", () => {
   expect(listTargets(createRun("doubles", "power-read", "nickel-over"))).not.toContain("DE1");
 });
 
+it("blocks an end who is inside the tackle on Power Read", () => {
+  expect(getLine(createRun("doubles", "power-read", "3-3-mint"), "RT").targetSlotId).toBe("DE1");
+});
+
 it("takes Inside Zone through the line on the play side", () => {
   const { points } = getLine(createRun("wing-t", "inside-zone", "4-4-stack"), "R");
   expect(points.find(({ y }) => y === -1)!.x).toBeGreaterThan(0);
