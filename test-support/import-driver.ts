@@ -15,7 +15,7 @@ const STEP_TITLES = [
   "Name the script",
 ] as const;
 
-export const BREAKDOWN = readFileSync(join(__dirname, "import-samples/breakdown.csv"), "utf8");
+const BREAKDOWN = readFileSync(join(__dirname, "import-samples/breakdown.csv"), "utf8");
 
 const OFFENSE_PERSPECTIVE = {
   id: "settings",

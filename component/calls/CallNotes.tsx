@@ -6,7 +6,7 @@ import { Icon } from "@/component/Icon";
 import { TONE_STYLES, type Tone } from "@/component/tone-styles";
 import type { CallFindings } from "@/src/domain/play-calls/call.types";
 
-export function CallNote({ text, tone }: { text: string; tone: Tone }): ReactElement {
+function CallNote({ text, tone }: { text: string; tone: Tone }): ReactElement {
   const { icon, foreground } = TONE_STYLES[tone];
   return (
     <View className="flex-row gap-1.5">

@@ -16,6 +16,7 @@ import type {
   TermKind,
   TermOverride,
 } from "@/src/types/document.types";
+import { getNameSortKey, sortByKey } from "@/src/utils/sort.util";
 
 export type { Formation, Personnel };
 export type Front = PresetFront | CustomFront;
@@ -78,9 +79,10 @@ function indexItems<Item extends NamedItem>(
   customs: readonly (Item & { deleted: boolean })[] = [],
 ): ItemIndex<Item> {
   const itemsById = new Map([...customs, ...presets].map((item) => [item.id, item]));
-  const listedCustoms = customs
-    .filter((custom) => !custom.deleted)
-    .sort((first, second) => first.name.localeCompare(second.name));
+  const listedCustoms = sortByKey(
+    customs.filter((custom) => !custom.deleted),
+    (custom) => getNameSortKey(custom.name),
+  );
   return {
     items: [...presets, ...listedCustoms],
     getItem: (id) => (id === undefined ? undefined : itemsById.get(id)),

@@ -17,7 +17,7 @@ function getFittingPrefix(text: string, { font, fontSize }: Typeface, maxWidth: 
   return prefix;
 }
 
-export function truncateText(text: string, typeface: Typeface, maxWidth: number): string {
+function truncateText(text: string, typeface: Typeface, maxWidth: number): string {
   const { font, fontSize } = typeface;
   if (measureText(text, font, fontSize) <= maxWidth) return text;
   const prefixWidth = maxWidth - measureText(ELLIPSIS, font, fontSize);

@@ -76,3 +76,10 @@ describe("getTermOverrideId", () => {
     expect(getTermOverrideId("formation", "trips")).toBe("term-formation-trips");
   });
 });
+
+it("lists Custom 2 before Custom 10", () => {
+  const catalog = createCatalogOf(
+    ...["Custom 10", "Custom 2"].map((name) => createFormation({ id: name, name })),
+  );
+  expect(catalog.formations.slice(-2).map(({ name }) => name)).toEqual(["Custom 2", "Custom 10"]);
+});

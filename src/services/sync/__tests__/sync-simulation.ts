@@ -5,7 +5,7 @@ import { FakeServer } from "@/test-support/fakes/fake-server";
 import { buildCard } from "@/test-support/fakes/sample-documents";
 import { type Device, restartDevice, startDevice } from "@/test-support/fakes/start-device";
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 
 const ACTION_WEIGHTS = {
   edit: 8,
