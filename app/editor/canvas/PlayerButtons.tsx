@@ -53,6 +53,8 @@ const PlayerButton = memo(function PlayerButton({
   const applyEdit = useApplyEdit();
   const target = { type: "player", id: player.slotId } as const;
   const { x, y } = toScreenPoint(camera, size, player);
+  // While zoomed in, a button outside the canvas would take the focus without being visible.
+  if (x < 0 || x > size.width || y < 0 || y > size.height) return null;
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const action = NUDGE_ACTIONS.find(({ name }) => name === nativeEvent.actionName);
