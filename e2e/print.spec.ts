@@ -11,7 +11,8 @@ import {
 } from "@/e2e/support/pdf";
 import type { PlayCard } from "@/src/types/document.types";
 import { buildCard, buildCards } from "@/test-support/fakes/sample-documents";
-import { buildPlaybookOfCards, buildScriptOfCards } from "@/test-support/print-fixtures";
+import { buildScriptOfCards, listIds } from "@/test-support/library-fixtures";
+import { buildPlaybookOfCards } from "@/test-support/print-fixtures";
 
 const PLAIN_FIELD = {
   hashMarks: false,
@@ -25,7 +26,7 @@ const HASH_MARK_PAINT = /fill(:|=")rgb\(81\./;
 const YARD_LINE_PAINT = /stroke(:|=")rgb\(89\./;
 
 async function openScript(page: Page, cards: PlayCard[]) {
-  const account = await createAccount([...cards, buildScriptOfCards(cards)]);
+  const account = await createAccount([...cards, buildScriptOfCards(...listIds(cards))]);
   await signIn(page, account, "/print?scriptId=script-1");
 }
 
@@ -108,7 +109,11 @@ for (const paper of ["Letter", "A4"]) {
 
 test("a reload keeps the chosen script", async ({ page }) => {
   const cards = buildCards(5);
-  await signIn(page, await createAccount([...cards, buildScriptOfCards(cards)]), "/print");
+  await signIn(
+    page,
+    await createAccount([...cards, buildScriptOfCards(...listIds(cards))]),
+    "/print",
+  );
   await page.getByRole("button", { name: "Tuesday Team" }).click();
   await expect(page).toHaveURL(/scriptId=script-1/);
   await page.reload();

@@ -23,6 +23,11 @@ export function buildRows(cardIds: string[], fields: Partial<ScriptRow> = {}): S
   }));
 }
 
+export function listIds(documents: { id: string }[]) {
+  return documents.map(({ id }) => id);
+}
+
+/** The script "script-1", with a row for each of `cardIds`. */
 export function buildScriptOfCards(...cardIds: string[]) {
   return buildScript({ rows: buildRows(cardIds) });
 }

@@ -1,22 +1,7 @@
 import { PRESET_CATALOG } from "@/src/domain/catalog/catalog";
 import { buildPresetCard, listPresetCards } from "@/src/domain/presets/preset-cards";
 import type { Playbook, PlayCard } from "@/src/types/document.types";
-import { buildCard, buildScript, completeDocument } from "@/test-support/fakes/sample-documents";
-
-const SITUATIONS = ["1st & 10", "2nd & 7", "3rd & 4"];
-
-/** The script "script-1", with a row for each of `cards`. */
-export function buildScriptOfCards(cards: PlayCard[]) {
-  const rows = cards.map((card, index) => ({
-    id: `row-${index + 1}`,
-    seq: index + 1,
-    cardId: card.id,
-    hash: (["M", "L", "R"] as const)[index % 3]!,
-    situation: SITUATIONS[index % 3]!,
-    notes: "",
-  }));
-  return buildScript({ rows });
-}
+import { buildCard, completeDocument } from "@/test-support/fakes/sample-documents";
 
 /** The playbook "playbook-1", with a section for each title. */
 export function buildPlaybookOfCards(cardsByTitle: Record<string, PlayCard[]>) {

@@ -4,20 +4,18 @@ import { captureScreen } from "@/e2e/screenshots/capture-screen";
 import { createAccount, signIn } from "@/e2e/support/account";
 import { WIDE_LAYOUT_MIN_WIDTH } from "@/src/constants/theme.constants";
 import { buildScript } from "@/test-support/fakes/sample-documents";
-import {
-  buildDrawnCards,
-  buildPlaybookOfCards,
-  buildScriptOfCards,
-} from "@/test-support/print-fixtures";
+import { buildRows, listIds } from "@/test-support/library-fixtures";
+import { buildDrawnCards, buildPlaybookOfCards } from "@/test-support/print-fixtures";
 
 async function openPrint(page: Page, path: string, cardCount = 12) {
   const cards = buildDrawnCards(cardCount);
+  const script = buildScript({ rows: buildRows(listIds(cards), { situation: "1st & 10" }) });
   const playbook = buildPlaybookOfCards({ Runs: cards.slice(0, 4), Passes: cards.slice(4) });
   const emptyScript = buildScript({
     id: "script-2",
     name: "Week 9 Thursday Red Zone and Two-Minute Walk-Through Period",
   });
-  const account = await createAccount([...cards, buildScriptOfCards(cards), emptyScript, playbook]);
+  const account = await createAccount([...cards, script, emptyScript, playbook]);
   await signIn(page, account, path);
 }
 

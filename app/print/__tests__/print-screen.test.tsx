@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { buildCards, buildScript } from "@/test-support/fakes/sample-documents";
-import { buildPlaybookOfCards, buildScriptOfCards } from "@/test-support/print-fixtures";
+import { buildScriptOfCards, listIds } from "@/test-support/library-fixtures";
+import { buildPlaybookOfCards } from "@/test-support/print-fixtures";
 import {
   enterText,
   flushUpdates,
@@ -11,7 +12,7 @@ import {
 } from "@/test-support/render-app";
 
 const CARDS = buildCards(5);
-const SCRIPT = buildScriptOfCards(CARDS);
+const SCRIPT = buildScriptOfCards(...listIds(CARDS));
 const DOCUMENTS = [...CARDS, SCRIPT, buildPlaybookOfCards({ Runs: CARDS })];
 const SCRIPT_PATH = "/print?scriptId=script-1";
 const LAPSED_PLAN = { tier: "world", expiresInDays: -10 };
@@ -95,7 +96,7 @@ describe("preview and options", () => {
 
   it("draws only the first pages of a long script", async () => {
     const cards = buildCards(200);
-    await openScript({ documents: [...cards, buildScriptOfCards(cards)] });
+    await openScript({ documents: [...cards, buildScriptOfCards(...listIds(cards))] });
     expect(await screen.findAllByLabelText(/^Page \d+ of 50$/)).toHaveLength(2);
   });
 
@@ -154,7 +155,9 @@ describe("wristbands", () => {
     const services = await openScript({ plan: LAPSED_PLAN });
     await printBands(services);
     const updatedAt = new Date(services.clock.now() + 1000).toISOString();
-    services.server.storeDocuments([{ ...buildScriptOfCards([...CARDS].reverse()), updatedAt }]);
+    services.server.storeDocuments([
+      { ...buildScriptOfCards(...listIds(CARDS).reverse()), updatedAt },
+    ]);
     await launchApp(services, SCRIPT_PATH);
     expect(await printText(services)).toContain("1|Card 5");
     expect(await printBands(services)).toContain("1|Card 1|2|Card 2");
@@ -191,7 +194,7 @@ describe("wristbands", () => {
 
   it("blocks printing while the calls do not fit", async () => {
     const cards = buildCards(120);
-    await openScript({ documents: [...cards, buildScriptOfCards(cards)] });
+    await openScript({ documents: [...cards, buildScriptOfCards(...listIds(cards))] });
     await pressControl("Wristbands", "radio");
     expect(screen.getByText("The calls do not fit this band")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Print" })).toBeDisabled();

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakeServices, startSession } from "@/test-support/fakes/fake-services";
-import { buildCard, buildCards } from "@/test-support/fakes/sample-documents";
-import { buildScriptOfCards } from "@/test-support/print-fixtures";
+import { buildCard, buildCards, buildScript } from "@/test-support/fakes/sample-documents";
+import { buildRows, listIds } from "@/test-support/library-fixtures";
 import { launchApp, pressControl, renderApp } from "@/test-support/render-app";
 
 async function editDocument(services, kind, change) {
@@ -59,7 +59,7 @@ describe("a script that was changed on two devices", () => {
 
   async function openScript() {
     const cards = buildCards(12);
-    const script = buildScriptOfCards(cards);
+    const script = buildScript({ rows: buildRows(listIds(cards), { situation: "1st & 10" }) });
     const rows = script.rows.map((row) => (row.seq === 10 ? { ...row, ownCall: "Eagle" } : row));
     const phone = await createConflict(
       [...cards, script],
