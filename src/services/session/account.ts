@@ -20,6 +20,7 @@ import {
   type DocumentStore,
   getDatabaseName,
   openRecordStore,
+  type OpenStoreOptions,
 } from "@/src/services/storage/document-store.service";
 import { createUserStorage, removeAllItems } from "@/src/services/storage/user-storage";
 import { createSyncEngine, type SyncEngine } from "@/src/services/sync/sync-engine";
@@ -46,7 +47,7 @@ export type Account = {
   close(retention: DataRetention): Promise<void>;
 };
 
-type AccountListeners = {
+export type AccountListeners = {
   onAccountDeleted(): void;
   onTokenRejected(): void;
   onTokenRenewed(credentials: Credentials): void;
@@ -70,6 +71,7 @@ export async function openAccount(
   services: Services,
   initialCredentials: Credentials,
   listeners: AccountListeners,
+  storeOptions?: OpenStoreOptions,
 ): Promise<Account> {
   const { api, clock } = services;
   const { user } = initialCredentials;
@@ -79,8 +81,8 @@ export async function openAccount(
     try {
       return await request(credentials.token);
     } catch (error) {
-      if (error instanceof ApiError && error.code === "account_deleted")
-        listeners.onAccountDeleted();
+      const isAccountDeleted = error instanceof ApiError && error.code === "account_deleted";
+      if (isAccountDeleted) listeners.onAccountDeleted();
       else if (hasHttpStatus(error, 401)) listeners.onTokenRejected();
       throw error;
     }
@@ -93,7 +95,7 @@ export async function openAccount(
     listeners.onTokenRenewed(credentials);
   }
 
-  const records = await openRecordStore(services, user.id);
+  const records = await openRecordStore(services, user.id, storeOptions);
   const documents = createDocumentStore(records);
   const catalog = await openCatalog(documents);
   const settings = await openSettingsService(documents);

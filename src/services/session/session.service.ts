@@ -1,13 +1,18 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { replaceDeviceId } from "@/src/services/storage/document-store.service";
 import type { SessionResponse } from "@/src/generated/types.gen";
-import { type Account, type DataRetention, openAccount } from "@/src/services/session/account";
+import {
+  type Account,
+  type AccountListeners,
+  type DataRetention,
+  openAccount,
+} from "@/src/services/session/account";
 import {
   type Credentials,
   readCredentials,
   writeCredentials,
 } from "@/src/services/session/credentials";
+import type { OpenStoreOptions } from "@/src/services/storage/document-store.service";
 import type { Services } from "@/src/types/services.types";
 import { createTaskQueue } from "@/src/utils/task-queue.util";
 
@@ -62,23 +67,27 @@ export function createSessionService(services: Services): SessionService {
     await closeAccount({ status: "signedOut", wasExpired }, retention);
   }
 
-  async function startAccount(credentials: Credentials): Promise<Account> {
+  async function startAccount(
+    credentials: Credentials,
+    storeOptions?: OpenStoreOptions,
+  ): Promise<Account> {
     /** A response may arrive after its account has closed, and must not affect the next one. */
     function runWhileOpen(task: () => Promise<void>): void {
       enqueue(async () => currentAccount === account && task()).catch(reportError);
     }
-    const account = await openAccount(services, credentials, {
+    const listeners: AccountListeners = {
       onAccountDeleted: () => runWhileOpen(() => endSession("erase")),
       onTokenRejected: () => runWhileOpen(() => endSession("keep", true)),
       onTokenRenewed: (renewed) => runWhileOpen(() => writeCredentials(tokenStorage, renewed)),
-    });
+    };
+    const account = await openAccount(services, credentials, listeners, storeOptions);
     currentAccount = account;
     return account;
   }
 
-  function failSession(error: unknown): void {
+  async function failSession(error: unknown): Promise<void> {
     reportError(error);
-    state.setState({ status: "failed", error }, true);
+    await closeAccount({ status: "failed", error }, "keep");
   }
 
   async function restoreSession(): Promise<void> {
@@ -91,9 +100,9 @@ export function createSessionService(services: Services): SessionService {
   async function openSession({ token, user }: SessionResponse): Promise<void> {
     if (currentAccount) await closeAccount({ status: "restoring" }, "keep");
     const credentials = { token, user, issuedAt: clock.now() };
-    await replaceDeviceId(services, user.id);
+    const account = await startAccount(credentials, { shouldReplaceDeviceId: true });
+    // Written second, so that a crash cannot leave a session that restores with the old device id.
     await writeCredentials(tokenStorage, credentials);
-    const account = await startAccount(credentials);
     // The entitlement decides the first screen. If this request fails, the next pull brings it.
     await account.entitlements.trackResponse(api.getAccount(token)).catch(() => undefined);
     state.setState({ status: "signedIn", account }, true);

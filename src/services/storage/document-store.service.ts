@@ -17,28 +17,26 @@ export function getDatabaseName(userId: string): string {
   return `${userId}.db`;
 }
 
+export type OpenStoreOptions = {
+  /** Keeps a database that was copied from another phone's backup from pushing as that phone. */
+  shouldReplaceDeviceId?: boolean;
+};
+
 /** Opens the user's database, and creates or migrates it if necessary. */
 export async function openRecordStore(
   { databases, clock, createId }: Pick<Services, "databases" | "clock" | "createId">,
   userId: string,
+  { shouldReplaceDeviceId = false }: OpenStoreOptions = {},
 ): Promise<RecordStore> {
   const connection = await databases.openDatabase(getDatabaseName(userId));
   const database = await openDeviceDatabase(connection);
   const records = createRecordStore(database, await openServerClock(database, clock));
   await records.write(async ({ sql, metadata }) => {
-    if (!metadata.deviceId) await writeMetadata(sql, { deviceId: createId() });
+    if (shouldReplaceDeviceId || !metadata.deviceId) {
+      await writeMetadata(sql, { deviceId: createId() });
+    }
   });
   return records;
-}
-
-/** Keeps a database that was copied from another phone's backup from pushing as that phone. */
-export async function replaceDeviceId(
-  services: Pick<Services, "databases" | "clock" | "createId">,
-  userId: string,
-): Promise<void> {
-  const records = await openRecordStore(services, userId);
-  await records.write(({ sql }) => writeMetadata(sql, { deviceId: services.createId() }));
-  await records.close();
 }
 
 export function createDocumentStore(records: RecordStore): DocumentStore {

@@ -51,6 +51,32 @@ describe("signing in", () => {
     expect(await signInAndPush("second")).not.toBe(firstDeviceId);
   });
 
+  it("opens the database once", async () => {
+    const { session, databases } = await startSignedOut();
+    const openDatabase = jest.spyOn(databases, "openDatabase");
+    await signIn(session);
+    expect(openDatabase).toHaveBeenCalledTimes(1);
+  });
+
+  it("stores no token while the device id cannot be replaced", async () => {
+    const { session, databases, tokenStorage } = await startSignedOut();
+    databases.failStatements(/INTO metadata/);
+    await session.actions.requestCode(TEST_EMAIL);
+    await session.actions.signInWithCode(TEST_EMAIL, TEST_CODE);
+    expect(tokenStorage.value).toBeNull();
+  });
+
+  it("does not keep syncing when the token cannot be stored", async () => {
+    const { session, network, clock, tokenStorage } = await startSignedOut();
+    jest.spyOn(tokenStorage, "write").mockRejectedValue(new Error("The keychain is locked."));
+    await session.actions.requestCode(TEST_EMAIL);
+    await session.actions.signInWithCode(TEST_EMAIL, TEST_CODE);
+    await flushPromises();
+    network.requests.length = 0;
+    await clock.advance(60_000);
+    expect(network.requests).toEqual([]);
+  });
+
   it("stays signed out after a wrong code", async () => {
     const { session } = await startSignedOut();
     await session.actions.requestCode(TEST_EMAIL);
