@@ -1,7 +1,9 @@
 import { expect, test } from "@playwright/test";
 
 import { findAccessibilityViolations } from "@/e2e/support/accessibility";
-import { forEachMainRoute } from "@/e2e/support/main-routes";
+import { createAccount, signIn } from "@/e2e/support/account";
+import { buildRouteDocuments } from "@/e2e/support/route-documents";
+import { forEachRoute } from "@/e2e/support/routes";
 
 test.use({ viewport: { width: 390, height: 844 }, contextOptions: { reducedMotion: "reduce" } });
 
@@ -11,9 +13,10 @@ test("sign-in has no accessibility violations", async ({ page }) => {
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
 
-test("the main routes have no accessibility violations", async ({ page }) => {
+test("no route has an accessibility violation", async ({ page }) => {
   test.slow();
-  await forEachMainRoute(page, async (name) => {
+  await signIn(page, await createAccount(buildRouteDocuments()));
+  await forEachRoute(page, async (name) => {
     expect.soft(await findAccessibilityViolations(page), name).toEqual([]);
   });
 });
