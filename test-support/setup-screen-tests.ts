@@ -1,4 +1,4 @@
-import { configure } from "@testing-library/react-native";
+import { cleanupAsync, configure } from "@testing-library/react-native/pure";
 import { Dimensions } from "react-native";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -36,3 +36,7 @@ beforeEach(() => {
   const phoneSize = { width: 390, height: 844, scale: 3, fontScale: 1 };
   Dimensions.set({ window: phoneSize, screen: phoneSize });
 });
+
+// The library's own hook, which its main entry registers after this one, yields to the event loop
+// before it unmounts. The tab navigator's 32 ms timer would then set state outside `act`.
+afterEach(cleanupAsync);
