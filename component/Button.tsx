@@ -4,6 +4,7 @@ import { ActivityIndicator, Pressable } from "react-native";
 import { AppText } from "@/component/AppText";
 import { Icon, type IconName } from "@/component/Icon";
 import { COLORS } from "@/src/constants/theme.constants";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 const VARIANT_STYLES = {
   primary: { container: "bg-primary", tone: "paper" },
@@ -36,6 +37,7 @@ export function Button({
   className = "",
 }: ButtonProps): ReactElement {
   const { container, tone } = VARIANT_STYLES[variant];
+  const height = useWindowLayout().isShort ? "min-h-11" : "min-h-[50px]";
   const opacity = isDisabled ? "opacity-40" : "hover:opacity-90 active:opacity-70";
   return (
     <Pressable
@@ -44,7 +46,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`min-h-[50px] flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 ${container} ${opacity} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 ${height} ${container} ${opacity} ${className}`}
     >
       {isBusy && <ActivityIndicator color={COLORS[tone]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} size={20} color={tone} />}

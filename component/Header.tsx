@@ -18,13 +18,15 @@ type HeaderProps = {
 
 export function Header({ title, subtitle, onBack, actions, children }: HeaderProps): ReactElement {
   const insets = useScreenInsets();
-  const { isShort } = useWindowLayout();
+  const { isShort, isLargeFont } = useWindowLayout();
   return (
     <View
       className="bg-header"
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <View className={isShort ? "gap-1 px-4 pb-2 pt-1" : "gap-2 px-4 py-3"}>
+      <View
+        className={isShort ? `gap-1 px-4 pt-1 ${children ? "pb-2" : "pb-1"}` : "gap-2 px-4 py-3"}
+      >
         <View className="min-h-11 flex-row items-center gap-2">
           {onBack && (
             <View className="-ml-3 -mr-1">
@@ -36,7 +38,7 @@ export function Header({ title, subtitle, onBack, actions, children }: HeaderPro
               role="heading"
               variant="title"
               tone="paper"
-              numberOfLines={1}
+              numberOfLines={isShort ? 1 : 2}
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {title}
@@ -45,7 +47,7 @@ export function Header({ title, subtitle, onBack, actions, children }: HeaderPro
               <AppText
                 variant="bodySmall"
                 tone="headerMuted"
-                numberOfLines={1}
+                numberOfLines={isLargeFont && !isShort ? 2 : 1}
                 maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
                 {subtitle}

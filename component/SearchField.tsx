@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { TextInput, View } from "react-native";
 
-import { MAX_FONT_SCALE } from "@/component/AppText";
+import { MAX_BAR_FONT_SCALE } from "@/component/AppText";
 import { Icon } from "@/component/Icon";
 import { IconButton } from "@/component/IconButton";
 import { COLORS } from "@/src/constants/theme.constants";
@@ -38,9 +38,10 @@ export function SearchField({
   surface = "header",
 }: SearchFieldProps): ReactElement {
   const { container, text, hint } = SURFACE_STYLES[surface];
+  const hasText = value !== "";
   return (
     <View className={`min-h-11 flex-row items-center rounded-xl ${container}`}>
-      <View className="absolute left-3">
+      <View className="pointer-events-none absolute left-3">
         <Icon name="search" size={18} color={hint} />
       </View>
       <TextInput
@@ -56,10 +57,10 @@ export function SearchField({
         enterKeyHint="search"
         disableFullscreenUI
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        className={`min-h-11 min-w-0 flex-1 rounded-xl py-2 pl-10 pr-11 font-body text-[16px] ${text}`}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        className={`min-h-11 min-w-0 flex-1 rounded-xl py-2 pl-10 font-body text-[16px] ${hasText ? "pr-11" : "pr-2"} ${text}`}
       />
-      {value !== "" && (
+      {hasText && (
         <View className="absolute right-0">
           <IconButton
             icon="close-circle"

@@ -21,6 +21,14 @@ function RowPlaceholder(): ReactElement {
   );
 }
 
+function TextRowPlaceholder(): ReactElement {
+  return (
+    <View className="m-1 gap-2.5 rounded-xl border border-border bg-paper p-4">
+      <TextPlaceholder />
+    </View>
+  );
+}
+
 function TilePlaceholder(): ReactElement {
   return (
     <View className="w-1/2 p-1 sm:w-1/3 md:w-1/4">
@@ -43,8 +51,11 @@ function CardPlaceholder(): ReactElement {
   );
 }
 
+const COLUMN_LAYOUT = "w-full max-w-3xl self-center";
+
 const SHAPES = {
-  rows: { Placeholder: RowPlaceholder, layout: "w-full max-w-3xl self-center", defaultCount: 6 },
+  rows: { Placeholder: RowPlaceholder, layout: COLUMN_LAYOUT, defaultCount: 6 },
+  textRows: { Placeholder: TextRowPlaceholder, layout: COLUMN_LAYOUT, defaultCount: 4 },
   tiles: { Placeholder: TilePlaceholder, layout: "flex-row flex-wrap", defaultCount: 12 },
   card: { Placeholder: CardPlaceholder, layout: "flex-1", defaultCount: 1 },
 };

@@ -4,36 +4,43 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/component/AppText";
 import { RAISED_SHADOW } from "@/src/constants/theme.constants";
+import { useBottomControlsHeight } from "@/src/hooks/use-toast-clearance";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import { hideToast, useToastStore } from "@/src/stores/toast.store";
 
-const MESSAGE_DURATION_MS = 3_000;
+const MESSAGE_DURATION_MILLISECONDS = 3_000;
 /** An error or an Undo offer needs time to read and to reach. */
-const EXTENDED_DURATION_MS = 10_000;
-/** Clears the tab bar and the floating button above it. */
-const BOTTOM_OFFSET = 144;
-const SHORT_WINDOW_BOTTOM_OFFSET = 12;
+const EXTENDED_DURATION_MILLISECONDS = 10_000;
+const CONTROL_GAP = 12;
+/** Clears the tools and playback controls of the dark screens in portrait. */
+const TALL_WINDOW_MIN_OFFSET = 144;
 
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
   const { isShort } = useWindowLayout();
+  const controlsHeight = useBottomControlsHeight();
 
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const isExtended = toast.action !== undefined || toast.tone === "danger";
-    const timer = setTimeout(hideToast, isExtended ? EXTENDED_DURATION_MS : MESSAGE_DURATION_MS);
+    const timer = setTimeout(
+      hideToast,
+      isExtended ? EXTENDED_DURATION_MILLISECONDS : MESSAGE_DURATION_MILLISECONDS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
   if (!toast) return null;
   const { message, tone, action } = toast;
+  const bottomOffset = Math.max(controlsHeight + CONTROL_GAP, isShort ? 0 : TALL_WINDOW_MIN_OFFSET);
   return (
     <View
+      testID="toast"
       pointerEvents={action ? "box-none" : "none"}
       className="absolute inset-x-4 items-center"
-      style={{ bottom: insets.bottom + (isShort ? SHORT_WINDOW_BOTTOM_OFFSET : BOTTOM_OFFSET) }}
+      style={{ bottom: insets.bottom + bottomOffset }}
     >
       <View
         style={RAISED_SHADOW}

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { CardsScreen } from "@/app/cards/cards-screen";
 import { DETACHES_INACTIVE_TABS, renderScreenFrame } from "@/app/navigation/covered-screens";
+import { Sidebar } from "@/app/navigation/Sidebar";
 import { TabBar } from "@/app/navigation/TabBar";
 import { PlaybooksScreen } from "@/app/playbooks/playbooks-screen";
 import { ScriptsScreen } from "@/app/scripts/scripts-screen";
@@ -16,7 +17,7 @@ export function TabNavigator(): ReactElement {
   const { isWide } = useWindowLayout();
   return (
     <Tab.Navigator
-      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+      tabBar={(barProps) => (isWide ? <Sidebar {...barProps} /> : <TabBar {...barProps} />)}
       backBehavior="history"
       screenLayout={renderScreenFrame}
       detachInactiveScreens={DETACHES_INACTIVE_TABS}

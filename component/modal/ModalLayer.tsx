@@ -18,7 +18,7 @@ const PLACEMENTS = {
   },
 } as const;
 
-const ANIMATION_DURATION_MS = 180;
+const ANIMATION_DURATION_MILLISECONDS = 180;
 const FILL_STYLE = { flex: 1, margin: 0 };
 
 export type ModalPlacement = keyof typeof PLACEMENTS;
@@ -56,7 +56,7 @@ export function ModalLayer({
   });
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const duration = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
+  const duration = useReducedMotion() ? 1 : ANIMATION_DURATION_MILLISECONDS;
   if (!isFirst) return null;
 
   const { classes, animationIn, animationOut } = PLACEMENTS[placement];

@@ -59,6 +59,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const placement = useSheetPlacement();
+  const { isShort } = useWindowLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
   const windowInsets = useSafeAreaInsets();
   const insets = isKeyboardVisible ? { ...windowInsets, bottom: 0 } : windowInsets;
@@ -107,7 +108,9 @@ export function Sheet({
           </ScrollView>
         )}
         {footer && !isFooterHidden ? (
-          <View className="flex-row items-center gap-2 border-t border-border px-4 py-3">
+          <View
+            className={`flex-row items-center gap-2 border-t border-border px-4 ${isShort ? "py-1.5" : "py-3"}`}
+          >
             {footer}
           </View>
         ) : null}
