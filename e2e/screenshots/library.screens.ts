@@ -2,10 +2,11 @@ import { expect, test, type Page } from "@playwright/test";
 
 import { captureScreen } from "@/e2e/screenshots/capture-screen";
 import { createAccount, setPlan, signIn } from "@/e2e/support/account";
+import { clickControl } from "@/e2e/support/controls";
 import { getHandleCenter, setUpdatedNow, startRowTouchDrag } from "@/e2e/support/library";
 import type { StoredDocument } from "@/src/types/document.types";
 import { buildScript } from "@/test-support/fakes/sample-documents";
-import { buildPlaybook, buildRows } from "@/test-support/library-fixtures";
+import { buildPlaybook, buildRows, listIds } from "@/test-support/library-fixtures";
 import { buildSampleCards } from "@/test-support/sample-library";
 
 const ROW_DETAILS = [
@@ -21,13 +22,15 @@ const ROW_DETAILS = [
   { hash: "R", situation: "4th & 1", notes: "On two" },
 ] as const;
 
+const UNMATCHED_QUERY = "xylophone";
+
 function buildLibrary(): StoredDocument[] {
   const cards = buildSampleCards(48).map((card, index) => ({
     ...card,
     needsDrawing: index === 4,
     deleted: index >= 46,
   }));
-  const cardIds = cards.map(({ id }) => id);
+  const cardIds = listIds(cards);
   const rows = buildRows(cardIds.slice(0, 6)).map((row, index) => ({
     ...row,
     ...ROW_DETAILS[index],
@@ -45,8 +48,14 @@ function buildLibrary(): StoredDocument[] {
   return [...cards, ...collections.map(setUpdatedNow)];
 }
 
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole("button", { name, exact: true }).locator("visible=true").last().click();
+async function openLibrary(page: Page, path?: string) {
+  await signIn(page, await createAccount(buildLibrary()), path);
+}
+
+/** Waits for `expectedText`, then captures the screen as `name`. */
+async function captureWithText(page: Page, name: string, expectedText: string) {
+  await page.getByText(expectedText).waitFor();
+  await captureScreen(page, name);
 }
 
 async function captureDialog(page: Page, name: string) {
@@ -55,77 +64,96 @@ async function captureDialog(page: Page, name: string) {
 }
 
 async function closeDialog(page: Page, buttonName = "Close") {
-  await pressButton(page, buttonName);
+  await clickControl(page, buttonName);
   await expect(page.getByRole("dialog")).toBeHidden();
 }
 
-test("empty library", async ({ page }) => {
+async function createCollection(page: Page, buttonName: string, name: string) {
+  await clickControl(page, buttonName);
+  await page.getByLabel("Name", { exact: true }).fill(name);
+  await closeDialog(page, "Create");
+}
+
+test("empty cards", async ({ page }) => {
   await signIn(page, await createAccount());
-  await page.getByText("No play cards yet").waitFor();
-  await captureScreen(page, "cards-empty");
+  await captureWithText(page, "cards-empty", "No play cards yet");
 
-  await page.getByRole("tab", { name: "Scripts" }).click();
-  await page.getByText("No scripts yet").waitFor();
-  await captureScreen(page, "scripts-empty");
-
-  await page.getByRole("tab", { name: "Playbooks" }).click();
-  await pressButton(page, "New Playbook");
-  await page.getByLabel("Name", { exact: true }).fill("Varsity Offense");
-  await captureDialog(page, "playbook-new");
-
-  await pressButton(page, "Create");
-  await expect(page.getByRole("dialog")).toBeHidden();
-  await captureScreen(page, "playbook-empty");
+  await clickControl(page, "Select, sort and more");
+  await closeDialog(page, "Recently deleted");
+  await captureWithText(page, "recently-deleted-empty", "No deleted cards");
 });
 
-test("cards", async ({ page, context }) => {
-  await signIn(page, await createAccount(buildLibrary()));
-  await page.getByText("46 cards · Synced").waitFor();
-  await captureScreen(page, "cards");
+test("empty scripts", async ({ page }) => {
+  await signIn(page, await createAccount(), "/scripts");
+  await captureWithText(page, "scripts-empty", "No scripts yet");
+
+  await createCollection(page, "New Script", "Tuesday Team");
+  await captureWithText(page, "script-empty", "No plays yet");
+
+  await clickControl(page, "Add cards");
+  await captureWithText(page, "script-add-cards-empty", "You have no cards yet");
+});
+
+test("empty playbooks", async ({ page }) => {
+  await signIn(page, await createAccount(), "/playbooks");
+  await captureWithText(page, "playbooks-empty", "No playbooks yet");
+
+  await createCollection(page, "New Playbook", "Varsity Offense");
+  await captureWithText(page, "playbook-empty", "This playbook is empty");
+
+  await clickControl(page, "Add section");
+  await captureDialog(page, "playbook-new-section");
+});
+
+test("cards", async ({ page }) => {
+  await openLibrary(page);
+  await captureWithText(page, "cards", "46 cards · Synced");
 
   await page
     .getByRole("button", { name: /^Actions for/ })
     .first()
     .click();
   await captureDialog(page, "cards-menu");
-  await pressButton(page, "Delete");
-  await page.getByText("will also be removed").waitFor();
-  await captureScreen(page, "cards-delete");
+  await clickControl(page, "Delete");
+  await captureWithText(page, "cards-delete", "will also be removed");
   await closeDialog(page, "Cancel");
 
-  await pressButton(page, "Select, sort and more");
+  await clickControl(page, "Select, sort and more");
   await captureDialog(page, "cards-options");
   await closeDialog(page, "Select cards");
   await page.getByRole("checkbox").nth(0).click();
   await page.getByRole("checkbox").nth(1).click();
   await captureScreen(page, "cards-selection");
-  await pressButton(page, "Add to script");
+  await clickControl(page, "Add to script");
   await captureDialog(page, "cards-add-to-script");
   await closeDialog(page);
-  await pressButton(page, "Back");
+  await clickControl(page, "Back");
 
-  await context.setOffline(true);
-  await page.getByRole("searchbox").fill("xylophone");
-  await page.getByText("No cards match").waitFor();
-  await captureScreen(page, "cards-offline-no-results");
+  await page.getByRole("searchbox").fill(UNMATCHED_QUERY);
+  await captureWithText(page, "cards-no-results", "No cards match");
 
-  await pressButton(page, "Select, sort and more");
+  await clickControl(page, "Select, sort and more");
   await closeDialog(page, "Recently deleted");
-  await page
-    .getByRole("button", { name: /^Restore/ })
-    .first()
-    .waitFor();
+  await expect(page.getByRole("button", { name: /^Restore/ })).toHaveCount(2);
   await captureScreen(page, "recently-deleted");
 });
 
 test("scripts", async ({ page }) => {
-  await signIn(page, await createAccount(buildLibrary()), "/scripts");
-  await page.getByText("3 scripts · Synced").waitFor();
-  await captureScreen(page, "scripts");
+  await openLibrary(page, "/scripts");
+  await captureWithText(page, "scripts", "3 scripts · Synced");
 
-  await pressButton(page, "Tuesday Team");
-  await page.getByText("Guard stays tight").waitFor();
-  await captureScreen(page, "script");
+  await page.getByRole("searchbox").fill(UNMATCHED_QUERY);
+  await captureWithText(page, "scripts-no-results", "No scripts match");
+
+  await page.goto("/scripts/script-2");
+  await captureWithText(page, "script-deleted-cards", "deleted cards were removed");
+  await clickControl(page, "Review");
+  await captureDialog(page, "script-deleted-cards-review");
+});
+
+test("script", async ({ page }) => {
+  await openLibrary(page, "/scripts/script-1");
+  await captureWithText(page, "script", "Guard stays tight");
 
   const { y } = await getHandleCenter(page, 1);
   const endTouch = await startRowTouchDrag(page, 1, y + 80);
@@ -133,37 +161,43 @@ test("scripts", async ({ page }) => {
   await endTouch();
   await page.getByTestId("lifted-row").waitFor({ state: "detached" });
 
-  await pressButton(page, /^Play 2:/);
+  await page.getByRole("button", { name: /^Play 2:/ }).click();
   await captureDialog(page, "script-row");
   await closeDialog(page);
 
-  await pressButton(page, "Add cards");
+  await clickControl(page, "Add cards");
   await page.getByRole("checkbox").nth(1).click();
   await captureDialog(page, "script-add-cards");
-  await page.getByRole("radio", { name: "Presets" }).click();
+  await page.getByLabel("Search my cards").fill(UNMATCHED_QUERY);
+  await captureWithText(page, "script-add-cards-no-results", "No cards match");
+
+  await clickControl(page, "Presets", "radio");
   await page.getByRole("checkbox").first().click();
   await captureDialog(page, "script-add-presets");
-
-  await page.goto("/scripts/script-2");
-  await page.getByText("deleted cards were removed").waitFor();
-  await captureScreen(page, "script-deleted-cards");
-  await pressButton(page, "Review");
-  await captureDialog(page, "script-deleted-cards-review");
+  await page.getByLabel("Search presets").fill(UNMATCHED_QUERY);
+  await captureWithText(page, "script-add-presets-no-results", "No preset cards match");
 });
 
-test("playbook", async ({ page }) => {
-  await signIn(page, await createAccount(buildLibrary()), "/playbooks/playbook-1");
-  await page.getByText("5 cards · 3 sections").waitFor();
-  await captureScreen(page, "playbook");
-  await pressButton(page, "Actions for section Runs");
+test("playbooks", async ({ page }) => {
+  await openLibrary(page, "/playbooks");
+  await captureWithText(page, "playbooks", "1 playbook · Synced");
+
+  await page.getByRole("searchbox").fill(UNMATCHED_QUERY);
+  await captureWithText(page, "playbooks-no-results", "No playbooks match");
+
+  await clickControl(page, "Show all playbooks");
+  await clickControl(page, "Varsity");
+  await captureWithText(page, "playbook", "5 cards · 3 sections");
+  await clickControl(page, "Actions for section Runs");
   await captureDialog(page, "playbook-section-menu");
 });
 
-test("read-only library", async ({ page }) => {
+test("script row without a plan", async ({ page }) => {
   const account = await createAccount(buildLibrary());
   await setPlan(account, "state", "dev:expired");
   await signIn(page, account);
-  await pressButton(page, "Close");
-  await page.getByText("46 cards · Synced").waitFor();
-  await captureScreen(page, "cards-read-only");
+  await page.getByText("Every plan has every feature").waitFor();
+  await page.goto("/scripts/script-1");
+  await page.getByRole("button", { name: /^Play 1:/ }).click();
+  await captureDialog(page, "script-row-read-only");
 });
