@@ -21,7 +21,6 @@ import { StatusBanners } from "@/component/StatusBanners";
 import { isLikelyCall } from "@/src/domain/play-calls/parse-call";
 import { useCardSearch } from "@/src/hooks/use-card-search";
 import { useCurrentTime } from "@/src/hooks/use-current-time";
-import { useDrafts } from "@/src/hooks/use-drafts";
 import { useEditGuard } from "@/src/hooks/use-edit-guard";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import type { CardSummary } from "@/src/types/storage.types";
@@ -34,7 +33,6 @@ export function CardsScreen(): ReactElement {
   const search = useCardSearch();
   const selection = useCardSelection(search.allCards);
   const actions = useCardActions(selection.endSelection);
-  const hasDraft = Boolean(useDrafts().data?.length);
   const { selectedIds, selectedCards } = selection;
   const typedCall = useTypedCall(selectedIds ? "" : search.query);
   const hasResults = search.cards.length > 0;
@@ -57,11 +55,7 @@ export function CardsScreen(): ReactElement {
   const toolbar = (
     <>
       <StatusBanners />
-      {hasDraft && (
-        <View className="px-4 pt-3">
-          <DraftBanner />
-        </View>
-      )}
+      <DraftBanner />
       {search.allCards.length > 0 && <CardFilterBar search={search} />}
     </>
   );

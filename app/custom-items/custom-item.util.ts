@@ -1,9 +1,7 @@
 import { isPresetCoverage, isPresetFront, type Catalog } from "@/src/domain/catalog/catalog";
 import { listOwnAlignments, type OwnAlignment } from "@/src/domain/customs/custom-alignments";
-import type { CustomKind } from "@/src/domain/customs/custom.types";
+import { CUSTOM_KINDS, type CustomKind } from "@/src/domain/customs/custom.types";
 import type { CustomCoverage, CustomFront } from "@/src/types/document.types";
-
-export const CUSTOM_KINDS: CustomKind[] = ["formation", "front", "coverage"];
 
 export type CustomItem = { kind: CustomKind; id: string; name: string };
 

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { CUSTOM_KINDS } from "@/app/custom-items/custom-item.util";
 import { CustomItemGrid } from "@/app/custom-items/CustomItemGrid";
 import {
   LineupStepsSheet,
   type LineupIds,
   type LineupSteps,
 } from "@/app/custom-items/LineupStepsSheet";
+import { DraftBanner } from "@/app/editor/DraftBanner";
 import { Button } from "@/component/Button";
 import { Header } from "@/component/Header";
 import { TERM_KIND_LABELS } from "@/component/lineup/term-kind-labels";
@@ -16,7 +16,7 @@ import { SegmentedControl } from "@/component/SegmentedControl";
 import { StatusBanners } from "@/component/StatusBanners";
 import { StickyFooter } from "@/component/StickyFooter";
 import { getCustomUsage } from "@/src/domain/customs/custom-limits";
-import type { CustomKind } from "@/src/domain/customs/custom.types";
+import { CUSTOM_KINDS, type CustomKind } from "@/src/domain/customs/custom.types";
 import { useCatalog } from "@/src/hooks/use-catalog";
 import { useEditGuard } from "@/src/hooks/use-edit-guard";
 import { useEntitlement } from "@/src/hooks/use-entitlement";
@@ -69,6 +69,7 @@ export function CustomItemsScreen({ navigation }: RootScreenProps<"CustomItems">
     >
       <View className="w-full max-w-3xl flex-1 self-center">
         <StatusBanners />
+        <DraftBanner isLimitedToCustoms />
         <View className="px-4 py-3">
           <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
         </View>

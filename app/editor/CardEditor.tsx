@@ -1,13 +1,8 @@
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { HistoryButtons, SaveButton, ToolButton } from "@/app/editor/bars/EditorButtons";
 import { CardPaper } from "@/app/editor/CardPaper";
-import {
-  useApplyEdit,
-  useEditorState,
-  useEditorStore,
-  useShowEditSheet,
-} from "@/app/editor/EditorContext";
+import { useApplyEdit, useEditorState, useShowEditSheet } from "@/app/editor/EditorContext";
 import { EditorLayout } from "@/app/editor/EditorLayout";
 import { PlayButton } from "@/app/editor/EditorPlayback";
 import { LeaveDialog } from "@/app/editor/LeaveDialog";
@@ -19,7 +14,7 @@ import { MoreSheet } from "@/app/editor/sheets/MoreSheet";
 import { SaveAsCopySheet } from "@/app/editor/sheets/SaveAsCopySheet";
 import { SaveAsCustomSheets } from "@/app/editor/sheets/SaveAsCustomSheets";
 import { useCardStorage } from "@/app/editor/use-card-storage";
-import { useDraftAutosave } from "@/app/editor/use-draft-autosave";
+import { useEditorDraft } from "@/app/editor/use-editor-draft";
 import { useEditorShortcuts } from "@/app/editor/use-editor-shortcuts";
 import { RailButton } from "@/component/rail/RailButton";
 import { EDITOR_TOOLS } from "@/src/constants/editor.constants";
@@ -27,20 +22,6 @@ import { getCardInfo } from "@/src/domain/card/card-info";
 import { flipCard } from "@/src/domain/card/flip-card";
 import { useCatalog } from "@/src/hooks/use-catalog";
 import { hasUnsavedChanges } from "@/src/stores/editor.store";
-import { showToast } from "@/src/stores/toast.store";
-
-/** Tells the coach when a saved card has opened with the changes of a leftover draft. */
-function useRestoredDraftNotice(): void {
-  const store = useEditorStore();
-  useEffect(() => {
-    const { card, savedCard, commitEdit } = store.getInitialState();
-    if (!savedCard || card === savedCard) return;
-    showToast({
-      message: "Your unsaved changes are back.",
-      action: { label: "Discard", onPress: () => commitEdit(savedCard) },
-    });
-  }, [store]);
-}
 
 export function CardEditor({ cardId }: { cardId: string }): ReactElement {
   const catalog = useCatalog();
@@ -53,8 +34,7 @@ export function CardEditor({ cardId }: { cardId: string }): ReactElement {
   const showEditSheet = useShowEditSheet();
   const applyEdit = useApplyEdit();
   const saveCard = useCardStorage(cardId);
-  useDraftAutosave(cardId);
-  useRestoredDraftNotice();
+  useEditorDraft(cardId);
   useEditorShortcuts(saveCard);
 
   return (

@@ -2,6 +2,7 @@ import { expect, test, type Page } from "@playwright/test";
 
 import { captureScreen } from "@/e2e/screenshots/capture-screen";
 import { createAccount, setPlan, signIn } from "@/e2e/support/account";
+import { clickControl } from "@/e2e/support/controls";
 import {
   clickField,
   clickPlayer,
@@ -13,10 +14,6 @@ import {
 } from "@/e2e/support/editor";
 import { createFloodCard, createLineupCard } from "@/test-support/editor-cards";
 
-async function press(page: Page, name: string | RegExp, role: "button" | "radio" = "button") {
-  await page.getByRole(role, { name, exact: true }).click();
-}
-
 /** Captures the open sheet whose heading is `title`. */
 async function captureSheet(page: Page, title: string, name: string) {
   await page.getByRole("heading", { name: title, exact: true }).waitFor();
@@ -24,7 +21,7 @@ async function captureSheet(page: Page, title: string, name: string) {
 }
 
 async function closeSheet(page: Page) {
-  await press(page, "Close");
+  await clickControl(page, "Close");
   await expect(page.getByRole("dialog")).toBeHidden();
 }
 
@@ -34,14 +31,14 @@ test("editor on offense", async ({ page }) => {
   await clickPlayer(page, "H");
   await captureScreen(page, "editor-player-selected");
 
-  await press(page, "Route", "radio");
+  await clickControl(page, "Route", "radio");
   await captureSheet(page, "Route for H", "editor-route-menu");
-  await press(page, "Block", "radio");
-  await press(page, "Close menu");
+  await clickControl(page, "Block", "radio");
+  await clickControl(page, "Close menu");
   await clickPlayer(page, "LG");
   await captureSheet(page, "Block for LG", "editor-block-menu");
 
-  await press(page, "Select", "radio");
+  await clickControl(page, "Select", "radio");
   await holdMouseAlong(page, [
     { x: 19, y: -1 },
     { x: 23, y: -3 },
@@ -49,7 +46,7 @@ test("editor on offense", async ({ page }) => {
   await page.screenshot({ path: `screenshots/${test.info().project.name}/editor-dragging.png` });
   await page.mouse.up();
 
-  await press(page, "Draw", "radio");
+  await clickControl(page, "Draw", "radio");
   await dragMouseAlong(page, [
     { x: -2, y: -5 },
     { x: -8, y: -4 },
@@ -61,13 +58,13 @@ test("editor on offense", async ({ page }) => {
   await captureScreen(page, "editor-draw");
 
   const { x, y } = await locatePlayer(page, "LT");
-  await press(page, "Select", "radio");
+  await clickControl(page, "Select", "radio");
   await page.mouse.move(x, y);
   await page.mouse.wheel(0, -500);
   await page.getByRole("button", { name: "Show the whole card" }).waitFor();
   await captureScreen(page, "editor-zoomed");
 
-  await press(page, "Back");
+  await clickControl(page, "Back");
   await captureSheet(page, "Save your changes?", "editor-unsaved-changes");
 });
 
@@ -79,13 +76,13 @@ test("editor on defense", async ({ page }) => {
   await clickField(page, { x: -22, y: 20 });
   await captureScreen(page, "editor-zone-selected");
 
-  await press(page, "Zone", "radio");
+  await clickControl(page, "Zone", "radio");
   await clickPlayer(page, "M", "defense");
   await captureSheet(page, "Zone for M", "editor-zone-menu");
-  await press(page, "Blitz", "radio");
+  await clickControl(page, "Blitz", "radio");
   await captureSheet(page, "Blitz for M", "editor-blitz-menu");
-  await press(page, "Stunt", "radio");
-  await press(page, "Close menu");
+  await clickControl(page, "Stunt", "radio");
+  await clickControl(page, "Close menu");
   await clickPlayer(page, "T", "defense");
   await captureSheet(page, "Stunt for T", "editor-stunt-menu");
 });
@@ -97,40 +94,40 @@ test("editor sheets", async ({ page }) => {
   );
   await clickField(page, { x: -14, y: 12 });
   await captureScreen(page, "editor-line-selected");
-  await press(page, "Style");
+  await clickControl(page, "Style");
   await captureSheet(page, "Line style", "editor-line-sheet");
   await closeSheet(page);
 
   await clickPlayer(page, "H");
-  await press(page, "Edit H");
+  await clickControl(page, "Edit H");
   await captureSheet(page, "Edit H", "editor-player-sheet");
   await closeSheet(page);
-  await press(page, "Remove H");
+  await clickControl(page, "Remove H");
 
-  await press(page, "Field");
+  await clickControl(page, "Field");
   await captureSheet(page, "Field options", "editor-field-sheet");
   await closeSheet(page);
 
-  await press(page, "Lineup");
+  await clickControl(page, "Lineup");
   await captureSheet(page, "Lineup", "editor-lineup");
-  await press(page, "Add a player");
+  await clickControl(page, "Add a player");
   await captureSheet(page, "Add a player", "editor-add-player");
-  await press(page, "Put H back");
-  await press(page, "Lineup");
-  await press(page, "Apply play");
+  await clickControl(page, "Put H back");
+  await clickControl(page, "Lineup");
+  await clickControl(page, "Apply play");
   await captureSheet(page, "Apply play", "editor-apply-play");
   await closeSheet(page);
 
-  await press(page, "More");
+  await clickControl(page, "More");
   await captureSheet(page, "More", "editor-more");
-  await press(page, "Name, notes and tags");
+  await clickControl(page, "Name, notes and tags");
   await captureSheet(page, "Name, notes and tags", "editor-details");
   await closeSheet(page);
 
-  await press(page, "More");
-  await press(page, "Save as custom");
+  await clickControl(page, "More");
+  await clickControl(page, "Save as custom");
   await captureSheet(page, "Save as custom", "editor-save-as-custom");
-  await press(page, "Save front as custom");
+  await clickControl(page, "Save front as custom");
   await captureSheet(page, "New custom front", "editor-new-custom");
 });
 
@@ -140,7 +137,7 @@ test("editor without a plan", async ({ page }) => {
   ]);
   await setPlan(account, "state", "dev:expired");
   await signIn(page, account, "/cards/card-1");
-  await press(page, "Close");
+  await clickControl(page, "Close");
   await page.getByText("Locked").waitFor();
   await captureScreen(page, "editor-read-only");
 });

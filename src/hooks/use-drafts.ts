@@ -18,3 +18,13 @@ export function useDrafts(): UseQueryResult<CardDraft[]> {
   );
   return useQuery({ queryKey: [user.id, "drafts"], queryFn: drafts.listDrafts, gcTime: 0 });
 }
+
+/** The draft of `cardId` as it was on mount, or `null`. It does not follow later writes. */
+export function useDraft(cardId: string): UseQueryResult<CardDraft | null> {
+  const { user, drafts } = useAccount();
+  return useQuery({
+    queryKey: [user.id, "draft", cardId],
+    queryFn: () => drafts.loadDraft(cardId),
+    gcTime: 0,
+  });
+}

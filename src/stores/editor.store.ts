@@ -59,6 +59,8 @@ export type EditorState = EditorData & {
   commitEdit(editedCard: CardContent): void;
   undo(): void;
   redo(): void;
+  /** Shows `savedCard` again, as one undo step. */
+  revertToSavedCard(): void;
   /** Shows a version that was stored from elsewhere. It never enters the undo history. */
   loadSavedCard(card: CardContent, updatedAt: string): void;
   /** Treats the card as having nothing to save, so that the editor can close without it. */
@@ -92,6 +94,11 @@ function showCard(card: CardContent, { selection }: EditorData): Partial<EditorD
   };
 }
 
+function showCardAsUndoStep(card: CardContent, state: EditorData): Partial<EditorData> {
+  const undoStack = [...state.undoStack, state.card].slice(-MAX_UNDO_STEP_COUNT);
+  return { ...showCard(card, state), undoStack, redoStack: [], isToolHintShown: false };
+}
+
 /** Opens `card`. If it differs from `savedCard`, as a draft does, one undo returns to that. */
 export function createEditorStore(source: EditorSource): EditorStore {
   const { card, savedCard } = source;
@@ -111,9 +118,7 @@ export function createEditorStore(source: EditorSource): EditorStore {
     commitEdit: (editedCard) =>
       set((state) => {
         if (JSON.stringify(editedCard) === JSON.stringify(state.card)) return state;
-        const undoStack = [...state.undoStack, state.card].slice(-MAX_UNDO_STEP_COUNT);
-        const nextCard = updateNeedsDrawing(state.card, editedCard);
-        return { ...showCard(nextCard, state), undoStack, redoStack: [], isToolHintShown: false };
+        return showCardAsUndoStep(updateNeedsDrawing(state.card, editedCard), state);
       }),
 
     undo: () =>
@@ -137,6 +142,13 @@ export function createEditorStore(source: EditorSource): EditorStore {
           redoStack: state.redoStack.slice(0, -1),
         };
       }),
+
+    revertToSavedCard: () =>
+      set((state) =>
+        state.savedCard && hasUnsavedChanges(state)
+          ? showCardAsUndoStep(state.savedCard, state)
+          : state,
+      ),
 
     loadSavedCard: (loadedCard, baseUpdatedAt) =>
       set((state) => ({

@@ -2,7 +2,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createCard } from "@/src/domain/card/create-card";
 import { PRESET_CATALOG } from "@/src/domain/catalog/catalog";
-import { listPlayerLabels, waitForEditor } from "@/test-support/editor-driver";
+import {
+  launchDuringFirstSync,
+  listPlayerLabels,
+  waitForEditor,
+} from "@/test-support/editor-driver";
 import { buildCard } from "@/test-support/fakes/sample-documents";
 import { enterText, launchApp, pressControl, renderApp } from "@/test-support/render-app";
 import { buildCustom, buildTermOverride } from "@/test-support/sample-customs";
@@ -136,7 +140,13 @@ it("adds a coverage's alignment for a formation and a front", async () => {
   expect(await screen.findByRole("button", { name: "3-4 Okie vs Doubles" })).toBeOnTheScreen();
 });
 
-it("shows a proper screen for an unknown id", async () => {
+it("shows a not-found screen for an unknown id", async () => {
   await renderApp({ path: "/custom-items/missing" });
   expect(screen.getByText("We could not find that custom item")).toBeOnTheScreen();
+});
+
+it("waits for the first sync before it calls an id unknown", async () => {
+  await launchDuringFirstSync("/custom-items/rhino");
+  expect(await screen.findByLabelText("Loading")).toBeOnTheScreen();
+  expect(screen.queryByText("We could not find that custom item")).toBeNull();
 });

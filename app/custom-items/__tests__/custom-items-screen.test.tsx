@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { launchDuringFirstSync } from "@/test-support/editor-driver";
 import { enterText, pressControl, renderApp } from "@/test-support/render-app";
 import { buildCustom, buildCustoms } from "@/test-support/sample-customs";
 
@@ -11,6 +12,20 @@ async function saveNewCustom(name: string) {
   await enterText("Name", name);
   await pressControl(/^Save \w+$/);
 }
+
+describe("during the first sync", () => {
+  it("shows a skeleton in place of the empty state", async () => {
+    await launchDuringFirstSync(path);
+    expect(await screen.findByLabelText("Loading")).toBeOnTheScreen();
+    expect(screen.queryByText("No custom formations yet")).toBeNull();
+  });
+
+  it("shows the customs when they arrive", async () => {
+    const { finishSync } = await launchDuringFirstSync(path, [buildCustom("formation", "Rhino")]);
+    await finishSync();
+    expect(await screen.findByRole("button", { name: "Rhino" })).toBeOnTheScreen();
+  });
+});
 
 describe("limits", () => {
   it("counts the customs against the plan's limit", async () => {

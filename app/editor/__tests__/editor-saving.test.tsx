@@ -1,10 +1,17 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { CARD_PAPER_ID } from "@/app/editor/CardPaper";
 import * as cardInfo from "@/src/domain/card/card-info";
 import { createLineupCard } from "@/test-support/editor-cards";
-import { renderEditor, saveCard, waitForEditor } from "@/test-support/editor-driver";
-import { TEST_CODE, TEST_EMAIL } from "@/test-support/fakes/fake-server";
+import {
+  advanceClock,
+  dragOnField,
+  expectEditorClosed,
+  launchDuringFirstSync,
+  listDraftNames,
+  renderEditor,
+  saveCard,
+  waitForEditor,
+} from "@/test-support/editor-driver";
 import {
   createFakeServices,
   startSession,
@@ -18,12 +25,6 @@ import {
   renderApp,
 } from "@/test-support/render-app";
 
-function listDraftNames(services: FakeServices): string[] {
-  return [...services.keyValueStorage.items]
-    .filter(([key]) => key.includes("draft:"))
-    .map(([, json]) => JSON.parse(json).content.name);
-}
-
 function listStoredNames(services: FakeServices) {
   return services.listDeviceDocuments("card").map((card) => card.name);
 }
@@ -33,15 +34,6 @@ async function renderEditedCard() {
   const services = await renderEditor(createLineupCard());
   await pressControl("Flip");
   return services;
-}
-
-async function advanceClock(services: FakeServices, milliseconds: number) {
-  await act(() => services.clock.advance(milliseconds));
-  await flushUpdates();
-}
-
-function expectEditorClosed() {
-  expect(screen.queryByTestId(CARD_PAPER_ID)).toBeNull();
 }
 
 describe("leaving", () => {
@@ -139,6 +131,14 @@ describe("drafts", () => {
     expect(screen.getByRole("button", { name: "Saved" })).toBeOnTheScreen();
   });
 
+  it("leaves nothing to save on Discard when the saved card needs drawing", async () => {
+    const services = await renderEditor(createLineupCard({}, { needsDrawing: true }));
+    await dragOnField({ x: 14, y: -2.5 }, { x: 12, y: -2.5 });
+    await launchApp(services, "/cards/card-1");
+    await pressControl("Discard");
+    expect(screen.getByRole("button", { name: "Saved" })).toBeOnTheScreen();
+  });
+
   it("offers back a card that was never saved", async () => {
     const services = await createFakeServices();
     const session = await startSession(services);
@@ -203,13 +203,17 @@ it("shows a not-found screen for an unknown card", async () => {
 });
 
 it("waits for the first sync before it calls a card unknown", async () => {
-  const services = await createFakeServices({ isSignedIn: false });
-  jest.spyOn(services.api, "pullDocuments").mockReturnValue(new Promise(() => undefined));
-  await launchApp(services, "/cards/card-1");
-  await enterText("Email", TEST_EMAIL);
-  await pressControl("Email me a code");
-  await enterText("Six-digit code", TEST_CODE);
+  await launchDuringFirstSync("/cards/card-1");
   expect(await screen.findByRole("button", { name: "Back" })).toBeOnTheScreen();
   expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
   expect(screen.queryByText("We could not find that card")).toBeNull();
+});
+
+it("offers Retry when the draft cannot be read", async () => {
+  const services = await renderApp({ documents: [createLineupCard()] });
+  jest.spyOn(services.keyValueStorage, "getItem").mockRejectedValueOnce(new Error("Read failed"));
+  await pressControl("Trips Rt");
+  expect(screen.getByText("Could not open this card")).toBeOnTheScreen();
+  await pressControl("Retry");
+  expect(await screen.findByRole("button", { name: "Saved" })).toBeOnTheScreen();
 });

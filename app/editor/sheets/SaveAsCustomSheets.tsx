@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from "react";
 
-import { CUSTOM_KINDS } from "@/app/custom-items/custom-item.util";
 import { useApplyEdit, useEditorState, useSheetProps } from "@/app/editor/EditorContext";
 import { NewCustomSheet } from "@/app/editor/sheets/NewCustomSheet";
 import { useUpdateCustom } from "@/app/editor/use-update-custom";
 import { ActionSheet, type SheetAction } from "@/component/modal/ActionSheet";
 import type { NamedItem } from "@/src/domain/catalog/catalog";
-import { findSaveProblem, type CustomKind } from "@/src/domain/customs/custom-items";
+import { findSaveProblem } from "@/src/domain/customs/custom-items";
 import { getCustomUsage, LIMIT_REACHED_MESSAGE } from "@/src/domain/customs/custom-limits";
+import { CUSTOM_KINDS, type CustomKind } from "@/src/domain/customs/custom.types";
 import { useCatalog } from "@/src/hooks/use-catalog";
 import { useEntitlement } from "@/src/hooks/use-entitlement";
 import type { EditorSheet } from "@/src/stores/editor.store";

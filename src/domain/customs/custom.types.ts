@@ -6,7 +6,9 @@ import type {
   PlayCard,
 } from "@/src/types/document.types";
 
-export type CustomKind = "formation" | "front" | "coverage";
+export const CUSTOM_KINDS = ["formation", "front", "coverage"] as const;
+
+export type CustomKind = (typeof CUSTOM_KINDS)[number];
 
 type Content<Document> = Omit<Document, "id" | "schemaVersion" | "updatedAt" | "deleted">;
 

@@ -13,7 +13,13 @@ export type CustomItemRequest = {
   coverageId?: string;
 };
 
-/** Returns the card on which a custom is drawn, or undefined if `catalog` lacks the item. */
+/** The id under which the editor keeps the draft of `request`. Each alignment has its own. */
+export function getCustomItemCardId(request: CustomItemRequest): string {
+  const { kind, itemId, formationId, frontId, coverageId } = request;
+  return ["custom", kind, itemId, formationId, frontId, coverageId].join("|");
+}
+
+/** Returns the card on which a custom is drawn, or undefined if `catalog` lacks a part of it. */
 export function createCustomItemCard(
   { kind, itemId, ...ids }: CustomItemRequest,
   catalog: Catalog,
@@ -23,6 +29,8 @@ export function createCustomItemCard(
   if (!source || (itemId !== undefined && !source.isCustom)) return undefined;
 
   const { formationId, frontId = SAMPLE_FRONT_ID } = ids;
+  // A card without its formation would be saved as the default alignment.
+  if (formationId !== undefined && !catalog.getFormation(formationId)) return undefined;
   if (kind === "formation") return createCard({ side: "offense", formationId: sourceId }, catalog);
   if (kind === "coverage") {
     return createCard({ side: "defense", formationId, frontId, coverageId: sourceId }, catalog);

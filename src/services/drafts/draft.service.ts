@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { CUSTOM_KINDS } from "@/src/domain/customs/custom.types";
+import type { CustomItemRequest } from "@/src/domain/editor/custom-item-card";
 import { cardContentSchema } from "@/src/services/storage/document-validation";
 import type { CardContent } from "@/src/types/card.types";
 import type { Clock, KeyValueStorage, Unsubscribe } from "@/src/types/services.types";
@@ -11,6 +13,8 @@ import { createTaskQueue } from "@/src/utils/task-queue.util";
 export type CardDraft = {
   cardId: string;
   content: CardContent;
+  /** Present when `content` is the card on which a custom item is drawn. */
+  customItem?: CustomItemRequest;
   /** The `updatedAt` of the saved card that the edits started from. Absent for a new card. */
   baseUpdatedAt?: string;
   savedAt: string;
@@ -29,9 +33,18 @@ export type DraftService = {
 
 const KEY_PREFIX = "draft:";
 
+const customItemSchema = z.object({
+  kind: z.enum(CUSTOM_KINDS),
+  itemId: z.string().optional(),
+  formationId: z.string().optional(),
+  frontId: z.string().optional(),
+  coverageId: z.string().optional(),
+});
+
 const draftSchema = z.object({
   cardId: z.string(),
   content: cardContentSchema,
+  customItem: customItemSchema.optional(),
   baseUpdatedAt: z.string().optional(),
   savedAt: z.string(),
 });

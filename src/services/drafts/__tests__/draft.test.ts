@@ -1,7 +1,8 @@
+import { toCardContent } from "@/src/domain/card/card-content";
 import { createDraftService } from "@/src/services/drafts/draft.service";
 import { createFakeClock } from "@/test-support/fakes/fake-clock";
 import { FakeKeyValueStorage } from "@/test-support/fakes/fake-device";
-import { buildCard } from "@/test-support/fakes/sample-documents";
+import { buildCard, completeDocument } from "@/test-support/fakes/sample-documents";
 
 function setUpDrafts() {
   const storage = new FakeKeyValueStorage();
@@ -24,6 +25,18 @@ it("lists the most recent draft first", async () => {
   await clock.advance(1000);
   await drafts.saveDraft({ cardId: "newer", content: buildCard() });
   expect((await drafts.listDrafts()).map((draft) => draft.cardId)).toEqual(["newer", "older"]);
+});
+
+it("reads a card's draft as version 1.0 stored it", async () => {
+  const { drafts, storage } = setUpDrafts();
+  const storedDraft = {
+    cardId: "card-1",
+    content: toCardContent(completeDocument(buildCard())),
+    baseUpdatedAt: "2026-08-30T08:00:00.000Z",
+    savedAt: "2026-08-31T08:00:00.000Z",
+  };
+  storage.items.set("draft:card-1", JSON.stringify(storedDraft));
+  expect(await drafts.loadDraft("card-1")).toEqual(storedDraft);
 });
 
 it("omits corrupt drafts", async () => {
