@@ -15,6 +15,23 @@ describe("createSearchMatcher", () => {
     expect(createSearchMatcher("trips mesh")("trips rt flood")).toBe(false);
   });
 
+  it.each([
+    ["cover 3", "4-3 over cover 2"],
+    ["cover 4", "4-3 over cover 2"],
+    ["cover 1", "cover 3 sky 11 personnel"],
+  ])("does not find the number of %j inside another number in %j", (query, text) => {
+    expect(createSearchMatcher(query)(text)).toBe(false);
+  });
+
+  it.each([
+    ["trips 11", "11 personnel trips"],
+    ["cover 3", "4-3 over cover-3"],
+    ["vs 4", "power vs 4-3 over"],
+    ["4", "4-3 over"],
+  ])("finds the number of %j in %j", (query, text) => {
+    expect(createSearchMatcher(query)(text)).toBe(true);
+  });
+
   it("matches every text when the query is blank", () => {
     expect(createSearchMatcher("  ")("trips rt flood")).toBe(true);
   });
