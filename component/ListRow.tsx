@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 
 import { AppText } from "@/component/AppText";
 import { Icon, type IconName } from "@/component/Icon";
+import { preventNumberBreaks } from "@/src/utils/format.util";
 
 type ListRowProps = {
   title: string;
@@ -35,7 +36,7 @@ export function ListRow({
       {icon && <Icon name={icon} color={isDestructive ? "dangerStrong" : "primary"} />}
       <View className="flex-1">
         <AppText variant="label" tone={isDestructive ? "danger" : "ink"} numberOfLines={2}>
-          {title}
+          {preventNumberBreaks(title)}
         </AppText>
         {subtitle !== undefined && (
           <AppText variant="bodySmall" tone="muted">

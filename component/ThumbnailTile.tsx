@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 
 import { AppText } from "@/component/AppText";
 import { Icon } from "@/component/Icon";
+import { preventNumberBreaks } from "@/src/utils/format.util";
 
 type ThumbnailTileProps = {
   title: string;
@@ -44,7 +45,7 @@ export function ThumbnailTile({
         <View className="border-b border-border bg-paper">{children}</View>
         <View className="grow justify-between gap-1 px-2.5 py-2">
           <AppText variant="labelSmall" numberOfLines={2}>
-            {title}
+            {preventNumberBreaks(title)}
           </AppText>
           {typeof detail === "string" ? (
             <AppText variant="caption" tone="secondary" numberOfLines={2}>

@@ -35,6 +35,14 @@ export function formatRelativeTime(time: string | number, now: number): string {
   return format(date, isSameYear(now, date) ? "MMM d" : "MMM d, yyyy");
 }
 
+/**
+ * Keeps "4-3" on one line, with U+2011. Use it only for display in Inter: Barlow Condensed lacks
+ * that glyph.
+ */
+export function preventNumberBreaks(text: string): string {
+  return text.replace(/(\d)-(?=\d)/g, "$1\u2011");
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

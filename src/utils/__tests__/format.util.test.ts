@@ -1,4 +1,9 @@
-import { formatCount, formatNameList, formatRelativeTime } from "@/src/utils/format.util";
+import {
+  formatCount,
+  formatNameList,
+  formatRelativeTime,
+  preventNumberBreaks,
+} from "@/src/utils/format.util";
 
 const NOW = new Date(2026, 8, 20, 15, 0).getTime();
 
@@ -28,4 +33,8 @@ it.each([
   [new Date(2025, 10, 2, 9, 0), "Nov 2, 2025"],
 ])("formats the time %s as %s", (date, expected) => {
   expect(formatRelativeTime(date.toISOString(), NOW)).toBe(expected);
+});
+
+it("makes only the hyphens between digits non-breaking", () => {
+  expect(preventNumberBreaks("Wing-T vs 3-3-5")).toBe("Wing-T vs 3\u20113\u20115");
 });
