@@ -11,11 +11,15 @@ export function drawPreset(pattern: RegExp, changes: Partial<CardRequest> = {}) 
   return createCard({ ...request, ...changes }, PRESET_CATALOG);
 }
 
-export function drawMeshAgainstCoverOne() {
-  return drawPreset(/doubles.*mesh/, {
-    frontId: PRESET_CATALOG.fronts.find(({ name }) => name === "Nickel Over")!.id,
-    coverageId: PRESET_CATALOG.coverages.find(({ name }) => name === "Cover 1")!.id,
+export function drawPresetAgainst(pattern: RegExp, frontName: string, coverageName: string) {
+  return drawPreset(pattern, {
+    frontId: PRESET_CATALOG.fronts.find(({ name }) => name === frontName)!.id,
+    coverageId: PRESET_CATALOG.coverages.find(({ name }) => name === coverageName)!.id,
   });
+}
+
+export function drawMeshAgainstCoverOne() {
+  return drawPresetAgainst(/doubles.*mesh/, "Nickel Over", "Cover 1");
 }
 
 /** A run, a pass, a blitz and a kickoff, in the script "script-1" and the playbook "playbook-1". */

@@ -3,7 +3,7 @@ import { buildAnimationTimeline } from "@/src/domain/animation/build-animation-t
 import { addHiddenCoverage } from "@/src/domain/animation/hidden-coverage";
 import { flipCard } from "@/src/domain/card/flip-card";
 import type { Catalog } from "@/src/domain/catalog/catalog";
-import { removeLinemen } from "@/src/domain/practice/remove-linemen";
+import { listLinemanSlotIds, removePlayers } from "@/src/domain/practice/seven-on-seven";
 import { buildCardScene } from "@/src/domain/scene/build-card-scene";
 import { getBallX, placeOnHash } from "@/src/domain/scene/place-on-hash";
 import type { CardScene, SceneDrawing, Viewport } from "@/src/domain/scene/scene.types";
@@ -14,8 +14,9 @@ import type { Hash } from "@/src/types/document.types";
 export type PracticeView = { isFlipped: boolean; isScoutDefense: boolean; isSevenOnSeven: boolean };
 
 export type PracticeDiagram = {
-  /** Flipped, thinned and placed on its hash, but not rotated for the scout defense. */
+  /** Flipped, reduced for 7-on-7 and placed on its hash, but not rotated for the scout defense. */
   drawing: SceneDrawing;
+  /** Has the players of `drawing`, in the same order. */
   timeline: AnimationTimeline;
   /** Holds the drawing, and every player throughout the animation. */
   bounds: Viewport;
@@ -47,12 +48,15 @@ export function buildPracticeDiagram(
 ): PracticeDiagram {
   const card = isFlipped ? flipCard(storedCard) : storedCard;
   const { fieldOptions } = card;
+  const animatedDrawing = addHiddenCoverage(card, catalog);
+  // A hidden coverage can drop a lineman, who must then be drawn as well as animated.
+  const removedSlotIds =
+    isSevenOnSeven && card.side !== "special" ? listLinemanSlotIds(animatedDrawing) : [];
   function arrangeDrawing(source: CardDrawing): CardDrawing {
-    const placedDrawing = placeOnHash(source, hash, fieldOptions.hashLevel);
-    return isSevenOnSeven && card.side !== "special" ? removeLinemen(placedDrawing) : placedDrawing;
+    return removePlayers(placeOnHash(source, hash, fieldOptions.hashLevel), removedSlotIds);
   }
   const drawing = { ...arrangeDrawing(card), fieldOptions };
-  const timeline = buildAnimationTimeline(arrangeDrawing(addHiddenCoverage(card, catalog)));
+  const timeline = buildAnimationTimeline(arrangeDrawing(animatedDrawing));
   const drawingBounds = getDrawingBounds(drawing, getBallX(hash, fieldOptions.hashLevel));
   return { drawing, timeline, bounds: includeTracks(drawingBounds, timeline) };
 }
