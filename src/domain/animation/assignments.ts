@@ -20,6 +20,8 @@ export type Assignment = {
 export type PlayerAssignments = {
   player: CardPlayer;
   motionPath: Point[];
+  /** The index of his last motion line in the drawing's `lines`, or -1. */
+  motionLineIndex: number;
   /** In the order in which they are run. */
   assignments: Assignment[];
 };
@@ -71,7 +73,7 @@ function groupLines({ lines }: CardDrawing): Map<string, ActionLine[]> {
 }
 
 /** Beside a real assignment, a fake shows only what the opponent is meant to believe. */
-function omitSpareFakes(assignments: Assignment[]): Assignment[] {
+function omitRedundantFakes(assignments: Assignment[]): Assignment[] {
   const realAssignments = assignments.filter(({ purpose }) => purpose !== "fake");
   return realAssignments.length > 0 ? realAssignments : assignments;
 }
@@ -80,9 +82,7 @@ export function listPlayerAssignments(drawing: CardDrawing): PlayerAssignments[]
   const linesBySlotId = groupLines(drawing);
   return drawing.players.map((player) => {
     const lines = linesBySlotId.get(player.slotId) ?? [];
-    const motionPath = lines
-      .filter(({ kind }) => kind === "motion")
-      .flatMap(({ points }) => sampleLine(points));
+    const motionLines = lines.filter(({ kind }) => kind === "motion");
     const assignments = lines
       .filter(({ kind }) => kind !== "motion")
       .map((line) => toAssignment(line, player, drawing.players));
@@ -90,6 +90,11 @@ export function listPlayerAssignments(drawing: CardDrawing): PlayerAssignments[]
     if (zone && assignments.length === 0) {
       assignments.push({ kind: "coverage", path: [{ x: zone.cx, y: zone.cy }] });
     }
-    return { player, motionPath, assignments: omitSpareFakes(assignments) };
+    return {
+      player,
+      motionPath: motionLines.flatMap(({ points }) => sampleLine(points)),
+      motionLineIndex: drawing.lines.findLastIndex((line) => motionLines.includes(line)),
+      assignments: omitRedundantFakes(assignments),
+    };
   });
 }

@@ -1,7 +1,7 @@
 import type { Track, TracksBySlotId } from "@/src/domain/animation/animation.types";
 import type { PlayerAssignments } from "@/src/domain/animation/assignments";
 import { createKeyframe, findNearestKeyframe } from "@/src/domain/animation/track";
-import { getDistance } from "@/src/domain/geometry/geometry.util";
+import { clampValue, getDistance } from "@/src/domain/geometry/geometry.util";
 
 /** A blocker who passes within this many yards of the hole leads through it. */
 const HOLE_RADIUS = 2;
@@ -13,7 +13,7 @@ const MAX_WAIT_SECONDS = 1.2;
 /** Makes the part of `track` from the snap to `endSeconds` take `extraSeconds` longer. */
 function stretchTrack(track: Track, endSeconds: number, extraSeconds: number): Track {
   return track.map((keyframe) => {
-    const ratio = Math.min(1, Math.max(0, keyframe.seconds / endSeconds));
+    const ratio = clampValue(keyframe.seconds / endSeconds, 0, 1);
     return createKeyframe(keyframe, keyframe.seconds + extraSeconds * ratio);
   });
 }

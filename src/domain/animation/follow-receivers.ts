@@ -45,10 +45,13 @@ function followReceiver(defender: CardPlayer, receiverTrack: Track): Track {
   const track = [createKeyframe(defender, startSeconds)];
   for (const seconds of times) {
     const previous = getLastKeyframe(track);
-    const goal = getCoverPosition(defender, receiverTrack, seconds);
-    const reach = getTopSpeed(defender) * (seconds - previous.seconds);
-    const distance = getDistance(previous, goal);
-    const position = distance <= reach ? goal : interpolatePoint(previous, goal, reach / distance);
+    const coverPosition = getCoverPosition(defender, receiverTrack, seconds);
+    const maxDistance = getTopSpeed(defender) * (seconds - previous.seconds);
+    const distance = getDistance(previous, coverPosition);
+    const position =
+      distance <= maxDistance
+        ? coverPosition
+        : interpolatePoint(previous, coverPosition, maxDistance / distance);
     // A faster receiver goes around him, not through him.
     const receiver = getTrackPosition(receiverTrack, seconds);
     const isOverlapping = getDistance(position, receiver) < ENGAGED_DISTANCE;

@@ -32,18 +32,22 @@ function runAssignments(runner: PlayerAssignments, motion: Track, snapSpeed: num
   return [...motion, ...runs.flat()];
 }
 
-/** Only one man may be moving at the snap: of several, the others shift first and are set. */
+/**
+ * Only one man may be moving at the snap. Of several, it is the one whose motion was drawn last,
+ * unless he is the quarterback. The others shift first and are set.
+ */
 export function buildPlayerTracks(runners: PlayerAssignments[]): TracksBySlotId {
-  const movers = runners.filter(
-    ({ player, motionPath }) => player.team === "offense" && motionPath.length > 0,
-  );
-  const motionMan = movers.findLast(({ player }) => player.role !== "quarterback") ?? movers[0];
+  const motionRunners = runners
+    .filter(({ player, motionPath }) => player.team === "offense" && motionPath.length > 0)
+    .sort((first, second) => first.motionLineIndex - second.motionLineIndex);
+  const motionMan =
+    motionRunners.findLast(({ player }) => player.role !== "quarterback") ?? motionRunners[0];
   const snapSpeed = motionMan?.assignments.length ? SNAP_SPEED : 0;
   const motionStartSeconds = motionMan ? runMotion(motionMan, 0, snapSpeed)[0]!.seconds : 0;
 
   return new Map(
     runners.map((runner) => {
-      const isShifting = runner !== motionMan && movers.includes(runner);
+      const isShifting = runner !== motionMan && motionRunners.includes(runner);
       const speed = runner === motionMan ? snapSpeed : 0;
       const motion = runMotion(runner, isShifting ? motionStartSeconds - SET_SECONDS : 0, speed);
       return [runner.player.slotId, runAssignments(runner, motion, speed)];

@@ -72,6 +72,12 @@ describe("motion", () => {
     const setSeconds = shiftPlay.getFinishSeconds("X") + 1;
     expect(shiftPlay.locatePlayer("H", setSeconds)).toEqual({ x: 12, y: -3 });
   });
+
+  it("takes the line drawn last as the motion, whatever the order of the players", () => {
+    const shiftPlay = animateDrawing([slotReceiver, receiver], [LINES.shift, LINES.motion]);
+    expect(shiftPlay.getFinishSeconds("H")).toBeCloseTo(0);
+    expect(shiftPlay.locatePlayer("X", -2)).toEqual({ x: -10, y: -1 });
+  });
 });
 
 describe("several lines", () => {

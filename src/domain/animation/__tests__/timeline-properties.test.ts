@@ -32,8 +32,8 @@ describe("every preset card", () => {
     const card = buildPresetCard(preset, PRESET_CATALOG);
     return { id: preset.id, card, timeline: buildAnimationTimeline(card) };
   });
-  const listFailingIds = (isSound: (play: (typeof plays)[number]) => boolean) =>
-    plays.filter((play) => !isSound(play)).map(({ id }) => id);
+  const listFailingIds = (isValid: (play: (typeof plays)[number]) => boolean) =>
+    plays.filter((play) => !isValid(play)).map(({ id }) => id);
 
   it("starts from its alignment", () => {
     const failingIds = listFailingIds(({ card, timeline }) =>
