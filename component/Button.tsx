@@ -37,7 +37,10 @@ export function Button({
   className = "",
 }: ButtonProps): ReactElement {
   const { container, tone } = VARIANT_STYLES[variant];
-  const height = useWindowLayout().isShort ? "min-h-11" : "min-h-[50px]";
+  const { isShort, isLargeFont } = useWindowLayout();
+  // A large label needs the icon's width to stay on one line in a footer of two buttons.
+  const isIconVisible = !isBusy && !isLargeFont;
+  const height = isShort ? "min-h-11" : "min-h-[50px]";
   const opacity = isDisabled ? "opacity-40" : "hover:opacity-90 active:opacity-70";
   return (
     <Pressable
@@ -49,7 +52,7 @@ export function Button({
       className={`flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 ${height} ${container} ${opacity} ${className}`}
     >
       {isBusy && <ActivityIndicator color={COLORS[tone]} aria-hidden />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={tone} />}
+      {icon && isIconVisible && <Icon name={icon} size={20} color={tone} />}
       <AppText variant="label" tone={tone} className="shrink text-center">
         {label}
       </AppText>

@@ -35,7 +35,11 @@ export function EmptyState({
       <AppText role="heading" variant="heading" className="mt-2 max-w-sm text-center">
         {title}
       </AppText>
-      <AppText variant="bodySmall" tone="muted" className="max-w-xs text-center">
+      <AppText
+        variant="bodySmall"
+        tone="muted"
+        className={`text-center ${isShort ? "max-w-md" : "max-w-xs"}`}
+      >
         {message}
       </AppText>
       {action && <Button className="mt-3 min-w-44" {...action} />}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { AppText } from "@/component/AppText";
 import { ListSection } from "@/component/ListSection";
 import { SegmentedControl } from "@/component/SegmentedControl";
 import { SwitchRow } from "@/component/SwitchRow";
@@ -42,7 +43,8 @@ export function FieldOptionsSection({
           onChange={(isOn) => onChange({ ...value, [key]: isOn })}
         />
       ))}
-      <View className="p-2">
+      <View className="gap-2 px-4 py-3">
+        <AppText variant="label">Hash width</AppText>
         <SegmentedControl
           label="Hash width"
           options={HASH_LEVELS}

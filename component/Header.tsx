@@ -27,7 +27,7 @@ export function Header({ title, subtitle, onBack, actions, children }: HeaderPro
       <View
         className={isShort ? `gap-1 px-4 pt-1 ${children ? "pb-2" : "pb-1"}` : "gap-2 px-4 py-3"}
       >
-        <View className="min-h-11 flex-row items-center gap-2">
+        <View className="min-h-12 flex-row items-center gap-2">
           {onBack && (
             <View className="-ml-3 -mr-1">
               <IconButton icon="arrow-back" label="Back" color="headerMuted" onPress={onBack} />

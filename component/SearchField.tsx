@@ -58,7 +58,7 @@ export function SearchField({
         disableFullscreenUI
         maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        className={`min-h-11 min-w-0 flex-1 rounded-xl py-2 pl-10 font-body text-[16px] ${hasText ? "pr-11" : "pr-2"} ${text}`}
+        className={`min-h-11 min-w-0 flex-1 rounded-xl py-2 pl-9 font-body text-[16px] web:text-ellipsis ${hasText ? "pr-11" : "pr-1"} ${text}`}
       />
       {hasText && (
         <View className="absolute right-0">

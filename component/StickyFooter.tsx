@@ -11,7 +11,7 @@ export function StickyFooter({ children, isStacked = false }: StickyFooterProps)
   const insets = useScreenInsets();
   const handleLayout = useToastClearance();
   const padding = useWindowLayout().isShort ? "py-1.5" : "py-3";
-  const direction = isStacked ? "gap-1" : "flex-row items-center gap-2";
+  const direction = isStacked ? "gap-1" : "flex-row gap-2";
   return (
     <View
       className="border-t border-border bg-paper"

@@ -16,13 +16,18 @@ const SURFACE_STYLES = {
   },
   night: {
     input: "bg-nightRaised text-paper",
-    border: "border-nightBorder",
-    invalidBorder: "border-nightDanger",
+    border: "border-nightBorder web:outline-progress",
+    invalidBorder: "border-nightDanger web:outline-nightDanger",
     label: "headerMuted",
     hint: "nightMuted",
     error: "nightDanger",
   },
 } as const;
+
+const VARIANT_CLASSES = {
+  text: "py-3 font-body text-[16px]",
+  code: "py-2 text-center font-label text-[24px] tracking-[8px]",
+};
 
 const MAX_VISIBLE_LINE_COUNT = 4;
 
@@ -31,6 +36,8 @@ export type TextFieldProps = Omit<TextInputProps, "className" | "style"> & {
   errorMessage?: string;
   icon?: IconName;
   surface?: keyof typeof SURFACE_STYLES;
+  /** "code" shows a few digits large and spaced. */
+  variant?: keyof typeof VARIANT_CLASSES;
   ref?: Ref<TextInput>;
 };
 
@@ -39,6 +46,7 @@ export function TextField({
   errorMessage,
   icon,
   surface = "paper",
+  variant = "text",
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = SURFACE_STYLES[surface];
@@ -58,7 +66,7 @@ export function TextField({
           numberOfLines={inputProps.multiline ? MAX_VISIBLE_LINE_COUNT : undefined}
           textAlignVertical={inputProps.multiline ? "top" : "center"}
           disableFullscreenUI
-          className={`rounded-xl border py-3 pr-3.5 font-body text-[16px] ${icon ? "pl-11" : "pl-3.5"} ${height} ${border} ${styles.input}`}
+          className={`rounded-xl border pr-3.5 ${VARIANT_CLASSES[variant]} ${icon ? "pl-11" : "pl-3.5"} ${height} ${border} ${styles.input}`}
           {...inputProps}
         />
         {icon && (

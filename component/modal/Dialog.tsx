@@ -49,7 +49,7 @@ export function Dialog({
           <AppText variant="bodySmall" tone="secondary" className="text-center">
             {message}
           </AppText>
-          {children}
+          {children ? <View className="mt-2 gap-2">{children}</View> : null}
           <View className={`mt-3 gap-2 ${isShort ? "flex-row-reverse" : ""}`}>
             {actions.map((action) => (
               <Button key={action.label} className={isShort ? "flex-1" : ""} {...action} />

@@ -109,7 +109,7 @@ export function Sheet({
         )}
         {footer && !isFooterHidden ? (
           <View
-            className={`flex-row items-center gap-2 border-t border-border px-4 ${isShort ? "py-1.5" : "py-3"}`}
+            className={`flex-row gap-2 border-t border-border px-4 ${isShort ? "py-1.5" : "py-3"}`}
           >
             {footer}
           </View>
