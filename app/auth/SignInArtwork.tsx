@@ -12,7 +12,7 @@ import { formatViewBox } from "@/src/domain/scene/scene-units";
 import type { CardScene, ScenePrimitive } from "@/src/domain/scene/scene.types";
 import type { CardDrawing } from "@/src/types/card.types";
 
-const VIEWPORT = { minX: -9, maxX: 26, minY: -10, maxY: 25 };
+const VIEWPORT = { minX: -8, maxX: 26, minY: -9, maxY: 25 };
 
 const ROUTES = { Y: "route:flat", H: "route:sail", Z: "route:go" };
 

@@ -1,24 +1,36 @@
 import { useMutation } from "@tanstack/react-query";
-import { useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { useEffect, useState, type ReactElement } from "react";
+import { BackHandler, Platform, View } from "react-native";
 
 import { AppText } from "@/component/AppText";
 import { Button } from "@/component/Button";
 import { TextField } from "@/component/TextField";
 import { useSession } from "@/src/context/SessionContext";
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES } from "@/src/generated/limits.gen";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import { getSignInErrorMessage } from "@/src/services/error-messages";
 
 type CodeStepProps = { email: string; onChangeEmail: () => void };
 
 export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement {
   const { requestCode, signInWithCode } = useSession();
+  const { isShort } = useWindowLayout();
   const [code, setCode] = useState("");
   const verification = useMutation({
     mutationFn: (digits: string) => signInWithCode(email, digits),
   });
   const resend = useMutation({ mutationFn: () => requestCode(email) });
   const error = verification.error ?? resend.error;
+
+  // Sign-in is outside the navigator, so Android's Back would otherwise leave the app.
+  useEffect(() => {
+    if (Platform.OS !== "android") return undefined;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onChangeEmail();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onChangeEmail]);
 
   function submitCode(digits: string): void {
     if (digits.length < SIGN_IN_CODE_LENGTH || verification.isPending) return;
@@ -41,18 +53,19 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
   }
 
   return (
-    <View className="gap-3">
-      <AppText aria-live="polite" tone="headerMuted">
-        We sent {resend.isSuccess ? "a new code" : "a code"} to{" "}
+    <View className={isShort ? "gap-2" : "gap-3"}>
+      <View aria-live="polite">
+        <AppText tone="headerMuted">
+          We sent {resend.isSuccess ? "a new code" : "a code"} to
+        </AppText>
         <AppText variant="label" tone="paper">
           {email}
         </AppText>
-        . It works for {SIGN_IN_CODE_MINUTES} minutes.
-      </AppText>
+      </View>
       <TextField
         label="Six-digit code"
         surface="night"
-        icon="keypad-outline"
+        variant="code"
         value={code}
         onChangeText={handleChangeText}
         onSubmitEditing={() => submitCode(code)}
@@ -61,6 +74,11 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
         autoComplete="one-time-code"
         autoFocus
       />
+      {!error && (
+        <AppText variant="bodySmall" tone="headerMuted">
+          The code works for {SIGN_IN_CODE_MINUTES} minutes.
+        </AppText>
+      )}
       <Button
         variant="night"
         label="Sign in"

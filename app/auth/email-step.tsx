@@ -11,6 +11,7 @@ import { FormTextField } from "@/component/FormTextField";
 import { useServices } from "@/src/context/ServicesContext";
 import { useSession } from "@/src/context/SessionContext";
 import { MAX_EMAIL_LENGTH } from "@/src/generated/limits.gen";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import { getPasskeySignInErrorMessage, getSignInErrorMessage } from "@/src/services/error-messages";
 
 const emailFormSchema = z.object({
@@ -22,6 +23,7 @@ type EmailStepProps = { initialEmail: string; onCodeSent: (email: string) => voi
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactElement {
   const { passkeys } = useServices();
   const { requestCode, signInWithPasskey } = useSession();
+  const { isShort } = useWindowLayout();
   const passkeySignIn = useMutation({ mutationFn: signInWithPasskey });
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(emailFormSchema),
@@ -39,7 +41,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   });
 
   return (
-    <View className="gap-3">
+    <View className={isShort ? "gap-2" : "gap-3"}>
       <FormTextField
         control={control}
         name="email"

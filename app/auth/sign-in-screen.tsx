@@ -5,16 +5,19 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { CodeStep } from "@/app/auth/code-step";
 import { EmailStep } from "@/app/auth/email-step";
 import { SignInArtwork } from "@/app/auth/SignInArtwork";
-import { AppText } from "@/component/AppText";
+import { AppText, MAX_BAR_FONT_SCALE } from "@/component/AppText";
 import { Logo } from "@/component/Logo";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 const FILL_STYLE = { flex: 1 };
 
 export function SignInScreen({ wasExpired }: { wasExpired: boolean }): ReactElement {
-  const { isLandscape } = useWindowLayout();
+  const { isLandscape, isShort } = useWindowLayout();
   const [email, setEmail] = useState("");
   const [isCodeSent, setIsCodeSent] = useState(false);
+
+  const formWidth = isLandscape ? "w-3/5" : "w-full";
+  const formSpacing = isShort ? "gap-2 px-6 py-3" : "gap-4 p-6";
 
   function handleCodeSent(recipient: string): void {
     setEmail(recipient);
@@ -31,12 +34,15 @@ export function SignInScreen({ wasExpired }: { wasExpired: boolean }): ReactElem
                 <SignInArtwork />
               </View>
             </View>
-            <View
-              className={`max-w-md gap-4 self-center p-6 ${isLandscape ? "w-1/2" : "w-full pt-0"}`}
-            >
+            <View className={`max-w-md self-center ${formWidth} ${formSpacing}`}>
               <View className="flex-row items-center gap-2">
-                <Logo size={48} />
-                <AppText role="heading" variant="hero" tone="paper">
+                <Logo size={isShort ? 40 : 48} />
+                <AppText
+                  role="heading"
+                  variant="hero"
+                  tone="paper"
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                >
                   Chalkdeck
                 </AppText>
               </View>

@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
 
 import { TEST_CODE, TEST_EMAIL } from "@/test-support/fakes/fake-server";
 import { enterText, pressControl, renderApp } from "@/test-support/render-app";
@@ -68,6 +69,17 @@ it("keeps the address when returning from the code step", async () => {
   await pressControl("Change email");
   expect(screen.getByLabelText("Email")).toHaveDisplayValue(TEST_EMAIL);
 });
+
+if (Platform.OS === "android") {
+  it("returns from the code step on the system's Back", async () => {
+    const addListener = jest.spyOn(BackHandler, "addEventListener");
+    await renderApp({ isSignedIn: false });
+    await requestCode();
+    const [, handleBack] = addListener.mock.lastCall;
+    await act(async () => handleBack());
+    expect(screen.getByLabelText("Email")).toBeOnTheScreen();
+  });
+}
 
 it("explains a passkey that the server does not know", async () => {
   await renderApp({ isSignedIn: false });
