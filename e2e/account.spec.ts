@@ -32,6 +32,16 @@ async function openWaitingTab(context: BrowserContext) {
   return tab;
 }
 
+/** Playwright gives every page the focus, where a browser gives it to one tab. */
+function setTabFocus(tab: Page, hasFocus: boolean) {
+  return tab.evaluate((type) => dispatchEvent(new Event(type)), hasFocus ? "focus" : "blur");
+}
+
+async function openLibrary(page: Page) {
+  await signIn(page, await createAccount([buildCard()]));
+  await page.getByText("Power Rt").first().waitFor();
+}
+
 test("signs in with a passkey added in Settings", async ({ page }) => {
   await addVirtualAuthenticator(page);
   await signIn(page, await createAccount([buildCard({ name: "Iso Rt" })]), "/passkeys");
@@ -69,8 +79,7 @@ test("moves the app past a waiting second tab to a third on Use here", async ({
   page,
   context,
 }) => {
-  await signIn(page, await createAccount([buildCard()]));
-  await page.getByText("Power Rt").first().waitFor();
+  await openLibrary(page);
   await openWaitingTab(context);
   const thirdTab = await openWaitingTab(context);
   await clickControl(thirdTab, "Use here");
@@ -78,10 +87,28 @@ test("moves the app past a waiting second tab to a third on Use here", async ({
 });
 
 test("opens the app in a waiting tab when the first tab closes", async ({ page, context }) => {
-  await signIn(page, await createAccount([buildCard()]));
-  await page.getByText("Power Rt").first().waitFor();
+  await openLibrary(page);
   const secondTab = await openWaitingTab(context);
   await page.close();
+  await expect(secondTab.getByText("Power Rt").first()).toBeVisible();
+});
+
+test("keeps the app in a reloaded tab while a background tab waits", async ({ page, context }) => {
+  await openLibrary(page);
+  await setTabFocus(await openWaitingTab(context), false);
+  await page.reload();
+  await expect(page.getByText("Power Rt").first()).toBeVisible();
+});
+
+test("opens the app in a background tab that gets the focus after the first closed", async ({
+  page,
+  context,
+}) => {
+  await openLibrary(page);
+  const secondTab = await openWaitingTab(context);
+  await setTabFocus(secondTab, false);
+  await page.close();
+  await setTabFocus(secondTab, true);
   await expect(secondTab.getByText("Power Rt").first()).toBeVisible();
 });
 

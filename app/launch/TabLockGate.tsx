@@ -8,13 +8,25 @@ type TabLockGateProps = { tabLock: TabLock; children: ReactNode };
 
 export function TabLockGate({ tabLock, children }: TabLockGateProps): ReactNode {
   const status = useStore(tabLock.status);
-  if (status === "held") return children;
-  if (status === "waiting") return null;
-  return (
-    <LaunchMessage
-      title="Chalkdeck is open in another tab"
-      message="It runs in one tab at a time, so that your cards stay safe offline."
-      action={{ label: "Use here", onPress: tabLock.takeOver }}
-    />
-  );
+  switch (status) {
+    case "held":
+      return children;
+    case "waiting":
+      return null;
+    case "heldElsewhere":
+      return (
+        <LaunchMessage
+          title="Chalkdeck is open in another tab"
+          message="It runs in one tab at a time, so that your cards stay safe offline."
+          action={{ label: "Use here", onPress: tabLock.takeOver }}
+        />
+      );
+    case "unsupported":
+      return (
+        <LaunchMessage
+          title="Chalkdeck cannot run here"
+          message="It needs an up-to-date browser and an address that starts with https, to keep your cards on this device."
+        />
+      );
+  }
 }

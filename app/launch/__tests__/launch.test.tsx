@@ -1,6 +1,9 @@
 import { render, screen } from "@testing-library/react-native";
+import { createStore } from "zustand";
 
 import { ErrorBoundary } from "@/app/launch/ErrorBoundary";
+import { TabLockGate } from "@/app/launch/TabLockGate";
+import type { TabLockStatus } from "@/src/services/platform/web/tab-lock";
 import { FakeCrashReporter } from "@/test-support/fakes/fake-device";
 import { createFakeServices } from "@/test-support/fakes/fake-services";
 import { launchApp, pressControl, renderApp } from "@/test-support/render-app";
@@ -33,4 +36,16 @@ it("opens the library on Retry after a storage failure", async () => {
 it("shows a not-found screen for an unknown link", async () => {
   await renderApp({ path: "/no-such-page" });
   expect(await screen.findByText("We could not find that page")).toBeOnTheScreen();
+});
+
+it.each<[TabLockStatus, string]>([
+  ["heldElsewhere", "Chalkdeck is open in another tab"],
+  ["unsupported", "Chalkdeck cannot run here"],
+])("explains the tab lock status %s instead of mounting the app", (status, expectedTitle) => {
+  render(
+    <TabLockGate tabLock={{ status: createStore(() => status), takeOver: jest.fn() }}>
+      <FailingView />
+    </TabLockGate>,
+  );
+  expect(screen.getByRole("heading", { name: expectedTitle })).toBeOnTheScreen();
 });
