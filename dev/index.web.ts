@@ -6,4 +6,7 @@ import { createWebServices } from "@/src/services/platform/web/web-services";
 const apiUrl = new URL(window.location.origin);
 apiUrl.port = process.env.EXPO_PUBLIC_API_PORT ?? apiUrl.port;
 
-registerDevApp(createWebServices({ apiUrl: apiUrl.origin }), acquireTabLock());
+registerDevApp(createWebServices({ apiUrl: apiUrl.origin }), {
+  tabLock: acquireTabLock(),
+  storeMode: new URLSearchParams(window.location.search).get("store"),
+});

@@ -1,26 +1,26 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { FeatureList } from "@/app/paywall/FeatureList";
 import { AppText, MAX_BAR_FONT_SCALE } from "@/component/AppText";
-import { Icon } from "@/component/Icon";
 import { IconButton } from "@/component/IconButton";
-import { useWindowLayout } from "@/src/hooks/use-window-layout";
+import { useScreenInsets } from "@/src/hooks/use-screen-insets";
 
-const FEATURES = [
-  "1,000+ preset cards for all three phases",
-  "Scripts, playbooks and printing",
-  "Works offline, syncs to every device",
-];
+type PaywallHeroProps = { isCompact: boolean; onClose: () => void };
 
-export function PaywallHero({ onClose }: { onClose: () => void }): ReactElement {
-  const { isShort } = useWindowLayout();
+/** A compact hero leaves out the features, and is low enough to be the screen's fixed header. */
+export function PaywallHero({ isCompact, onClose }: PaywallHeroProps): ReactElement {
+  const insets = useScreenInsets();
+  const sideInsets = isCompact && { paddingLeft: insets.left, paddingRight: insets.right };
   return (
-    <View className="bg-header">
-      <View className={`w-full max-w-3xl gap-1.5 self-center px-4 ${isShort ? "py-2" : "py-5"}`}>
-        <View className="mb-1 flex-row items-start">
+    <View className="bg-header" style={sideInsets}>
+      <View
+        className={`w-full max-w-3xl gap-2.5 self-center px-4 ${isCompact ? "py-1.5" : "py-5"}`}
+      >
+        <View className={`flex-row ${isCompact ? "items-center" : "items-start"}`}>
           <AppText
             role="heading"
-            variant="hero"
+            variant={isCompact ? "cardTitle" : "hero"}
             tone="paper"
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             className="flex-1"
@@ -31,15 +31,7 @@ export function PaywallHero({ onClose }: { onClose: () => void }): ReactElement 
             <IconButton icon="close" label="Close" color="headerMuted" onPress={onClose} />
           </View>
         </View>
-        {!isShort &&
-          FEATURES.map((feature) => (
-            <View key={feature} className="flex-row items-center gap-2">
-              <Icon name="checkmark" size={18} color="accent" />
-              <AppText tone="paper" className="flex-1">
-                {feature}
-              </AppText>
-            </View>
-          ))}
+        {!isCompact && <FeatureList surface="header" />}
       </View>
     </View>
   );

@@ -1,25 +1,27 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { CheckPlanFooter } from "@/app/paywall/CheckPlanFooter";
+import { FeatureList } from "@/app/paywall/FeatureList";
 import { PaywallHero } from "@/app/paywall/PaywallHero";
 import { PlanChooser, type PlanChoice } from "@/app/paywall/PlanChooser";
-import { describePurchaseProblem } from "@/app/paywall/purchase-messages";
+import { getPurchaseErrorMessage } from "@/app/paywall/purchase-messages";
+import { PurchaseFooter } from "@/app/paywall/PurchaseFooter";
 import { StoreUnavailable } from "@/app/paywall/StoreUnavailable";
 import { Banner } from "@/component/Banner";
-import { Button } from "@/component/Button";
+import { ErrorState } from "@/component/ErrorState";
 import { Screen } from "@/component/Screen";
 import { Skeleton } from "@/component/Skeleton";
-import { StickyFooter } from "@/component/StickyFooter";
 import { useProducts, usePurchase, useRestorePurchases } from "@/src/hooks/use-billing";
 import { useEntitlement } from "@/src/hooks/use-entitlement";
-import { useSyncActions, useSyncStatus } from "@/src/hooks/use-sync-status";
+import { useScreenInsets } from "@/src/hooks/use-screen-insets";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import type { RootScreenProps } from "@/src/types/navigation.types";
+import { TIER_NAMES } from "@/src/utils/plan-text.util";
 
 export function PaywallScreen({ navigation }: RootScreenProps<"Paywall">): ReactElement {
-  const insets = useSafeAreaInsets();
-  const { isShort } = useWindowLayout();
+  const insets = useScreenInsets();
+  const { isShort, isLargeFont } = useWindowLayout();
   const { canEdit, tier, period = "yearly" } = useEntitlement();
   const products = useProducts();
   const purchase = usePurchase();
@@ -33,7 +35,6 @@ export function PaywallScreen({ navigation }: RootScreenProps<"Paywall">): React
   });
 
   const outcome = purchase.data ?? restore.data;
-  const problem = describePurchaseProblem(outcome, purchase.error ?? restore.error);
   const product = products.data?.find(
     (item) => item.tier === choice.tier && item.period === choice.period,
   );
@@ -55,67 +56,67 @@ export function PaywallScreen({ navigation }: RootScreenProps<"Paywall">): React
     restore.mutate();
   }
 
-  const buttonClasses = isShort ? "flex-1" : "";
-  const footer = (
-    <StickyFooter isStacked>
-      {problem !== undefined && (
-        <View role="alert" className="pb-2">
-          <Banner tone="danger" message={problem} />
+  function renderPlans(): ReactElement {
+    if (products.isPending) {
+      return (
+        <View className="-m-4">
+          <Skeleton shape="textRows" />
         </View>
-      )}
-      <View className={isShort ? "flex-row-reverse" : ""}>
-        {isStoreUnavailable ? (
-          <CheckPlanButton className={buttonClasses} />
-        ) : (
-          <Button
-            label={
-              tier === "none" && product ? `Start 1-${product.trialPeriod} free trial` : "Buy plan"
-            }
-            isDisabled={!product || restore.isPending}
-            isBusy={purchase.isPending}
-            onPress={handleBuy}
-            className={buttonClasses}
-          />
-        )}
-        <Button
-          variant="text"
-          label="Restore purchase"
-          isDisabled={purchase.isPending}
-          isBusy={restore.isPending}
-          onPress={handleRestore}
-          className={buttonClasses}
+      );
+    }
+    if (products.isLoadingError) {
+      return (
+        <ErrorState
+          title="Could not load the plans"
+          message="The store did not answer. Check connection."
+          onRetry={products.refetch}
         />
-      </View>
-    </StickyFooter>
+      );
+    }
+    if (isStoreUnavailable) return <StoreUnavailable />;
+    return <PlanChooser products={products.data} choice={choice} onChange={setChoice} />;
+  }
+
+  // The full hero would push every plan out of view.
+  const isHeroCompact = isShort || isLargeFont;
+  const hero = <PaywallHero isCompact={isHeroCompact} onClose={navigation.goBack} />;
+  const header = (
+    <View className="bg-header" style={{ paddingTop: insets.top }}>
+      {isHeroCompact && hero}
+    </View>
+  );
+  const footer = isStoreUnavailable ? (
+    <CheckPlanFooter />
+  ) : (
+    <PurchaseFooter
+      product={product}
+      errorMessage={getPurchaseErrorMessage(outcome, purchase.error ?? restore.error)}
+      isBuying={purchase.isPending}
+      isRestoring={restore.isPending}
+      onBuy={handleBuy}
+      onRestore={handleRestore}
+    />
   );
 
   return (
-    <Screen header={<View className="bg-header" style={{ height: insets.top }} />} footer={footer}>
-      <ScrollView bounces={false}>
-        <PaywallHero onClose={navigation.goBack} />
-        <View className="w-full max-w-3xl gap-3 self-center p-4">
-          {products.isPending && <Skeleton shape="rows" count={4} />}
-          {products.isError && (
+    <Screen header={header} footer={footer}>
+      {/* Without a store the list holds no control, and a keyboard could not scroll it. */}
+      <ScrollView bounces={false} tabIndex={0}>
+        {!isHeroCompact && hero}
+        <View
+          className={`w-full max-w-3xl self-center px-4 ${isShort ? "gap-2 py-2" : "gap-3 py-4"}`}
+        >
+          {!canEdit && tier !== "none" && (
             <Banner
-              tone="danger"
-              message="Could not load the plans from the store. Check connection."
-              action={{ label: "Retry", onPress: products.refetch }}
+              tone="warning"
+              icon="lock-closed-outline"
+              message={`Your ${TIER_NAMES[tier]} plan has ended. Changes need a plan.`}
             />
           )}
-          {isStoreUnavailable && <StoreUnavailable />}
-          {products.data && !isStoreUnavailable && (
-            <PlanChooser products={products.data} choice={choice} onChange={setChoice} />
-          )}
+          {renderPlans()}
+          {isHeroCompact && products.isSuccess && <FeatureList surface="background" />}
         </View>
       </ScrollView>
     </Screen>
-  );
-}
-
-function CheckPlanButton({ className }: { className: string }): ReactElement {
-  const { syncNow } = useSyncActions();
-  const isSyncing = useSyncStatus((status) => status.isSyncing);
-  return (
-    <Button label="Check for my plan" isBusy={isSyncing} onPress={syncNow} className={className} />
   );
 }

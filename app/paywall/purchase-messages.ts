@@ -3,8 +3,8 @@ import type { PurchaseOutcome } from "@/src/services/entitlement/entitlement.ser
 const UNVERIFIED_MESSAGE =
   "Could not confirm your purchase. Check your connection, then tap Restore purchase.";
 
-/** Returns what to tell the coach, or `undefined` after a success or his own cancellation. */
-export function describePurchaseProblem(
+/** Returns what to tell the coach, or `undefined` after a success or a cancellation. */
+export function getPurchaseErrorMessage(
   outcome: PurchaseOutcome | undefined,
   error: Error | null,
 ): string | undefined {

@@ -1,7 +1,5 @@
 import { CUSTOM_LIMITS } from "@/src/generated/limits.gen";
-import type { Entitlement } from "@/src/types/account.types";
-
-type Tier = Entitlement["tier"];
+import type { BillingPeriod, Tier } from "@/src/types/account.types";
 
 export const TIER_NAMES: Record<Tier, string> = {
   none: "No plan",
@@ -9,6 +7,12 @@ export const TIER_NAMES: Record<Tier, string> = {
   state: "State",
   national: "National",
   world: "World",
+};
+
+/** Follows a price, as in "$72 a year". */
+export const PERIOD_SUFFIXES: Record<BillingPeriod, string> = {
+  monthly: "a month",
+  yearly: "a year",
 };
 
 export function describeCustomLimit(tier: Tier): string {

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
-import { createFakeServices } from "@/test-support/fakes/fake-services";
+import { createFakeServices, type FakeServicesOptions } from "@/test-support/fakes/fake-services";
 import { flushUpdates, launchApp, pressControl, renderApp } from "@/test-support/render-app";
 
 const HEADING = "Every plan has every feature";
@@ -72,16 +73,6 @@ it("lets a lapsed coach close it", async () => {
   expect(await screen.findByRole("tab", { name: "Cards" })).toBeSelected();
 });
 
-it("closes when an operator has granted a plan and there is no store", async () => {
-  const services = await createFakeServices({ plan: null });
-  services.billing.outcome = "unavailable";
-  await launchApp(services);
-  await screen.findByText(/The store is not available here/);
-  services.server.setPlan({ tier: "state" });
-  await pressControl("Check for my plan");
-  expect(await screen.findByRole("tab", { name: "Cards" })).toBeSelected();
-});
-
 it("closes when a plan that ended while it was open is granted again", async () => {
   const { server } = await renderApp({ path: "/plans" });
   server.setPlan({ tier: "state", expiresInDays: -4 });
@@ -89,4 +80,86 @@ it("closes when a plan that ended while it was open is granted again", async () 
   server.setPlan({ tier: "state" });
   await flushUpdates();
   expect(screen.queryByText(HEADING)).toBeNull();
+});
+
+it("states the price that follows the trial", async () => {
+  await renderApp({ plan: null });
+  expect(await screen.findByText(/Free for 1 month, then \$99.99 a year/)).toBeOnTheScreen();
+});
+
+it("does not sell the current plan again", async () => {
+  await renderApp({ path: "/plans" });
+  expect(await screen.findByRole("button", { name: "This is your plan" })).toBeDisabled();
+});
+
+it("sells the current plan again in its grace period", async () => {
+  await renderApp({ plan: { tier: "state", expiresInDays: -1 }, path: "/plans" });
+  expect(await screen.findByRole("button", { name: "Buy plan" })).toBeEnabled();
+});
+
+it("names the plan that has ended", async () => {
+  await renderApp({ plan: { tier: "state", expiresInDays: -4 }, path: "/plans" });
+  expect(await screen.findByText(/Your State plan has ended/)).toBeOnTheScreen();
+});
+
+it.each([
+  ["in landscape", { width: 640, height: 360, fontScale: 1 }],
+  ["at a large font", { width: 360, height: 640, fontScale: 2 }],
+])("lists the features %s", async (_layout, window) => {
+  Dimensions.set({ window: { ...window, scale: 2 } });
+  await renderApp({ plan: null });
+  expect(await screen.findByText("Scripts, playbooks and printing")).toBeOnTheScreen();
+});
+
+it("shows placeholders while the store lists its products", async () => {
+  const services = await createFakeServices({ plan: null });
+  jest.spyOn(services.billing, "getProducts").mockReturnValue(new Promise(() => undefined));
+  await launchApp(services);
+  expect(await screen.findByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
+});
+
+it("lists the plans on Retry after the store failed", async () => {
+  const services = await createFakeServices({ plan: null });
+  jest.spyOn(services.billing, "getProducts").mockRejectedValueOnce(new Error("Timeout"));
+  await launchApp(services);
+  await pressControl("Retry");
+  expect(await screen.findByRole("radio", { name: /National/ })).toBeOnTheScreen();
+});
+
+describe("without a store", () => {
+  async function renderWithoutStore(options: FakeServicesOptions) {
+    const services = await createFakeServices(options);
+    services.billing.outcome = "unavailable";
+    services.network.areSocketsBlocked = true;
+    await launchApp(services, "/plans");
+    await screen.findByText("The store is not available here");
+    return services;
+  }
+
+  it("closes when an operator has granted a plan", async () => {
+    const { server } = await renderWithoutStore({ plan: null });
+    server.setPlan({ tier: "state" });
+    await pressControl("Check for my plan");
+    expect(await screen.findByRole("tab", { name: "Cards" })).toBeSelected();
+  });
+
+  it("says when a check finds no plan", async () => {
+    await renderWithoutStore({ plan: null });
+    await pressControl("Check for my plan");
+    expect(await screen.findByText("No plan has been granted yet.")).toBeOnTheScreen();
+  });
+
+  it("says when a check cannot reach the server", async () => {
+    const { network } = await renderWithoutStore({ plan: null });
+    network.isOnline = false;
+    await pressControl("Check for my plan");
+    expect(await screen.findByText(/Could not reach Chalkdeck/)).toBeOnTheScreen();
+  });
+
+  it("names the plan that replaced the current one", async () => {
+    const { server } = await renderWithoutStore({ plan: { tier: "state" } });
+    server.setPlan({ tier: "national" });
+    await pressControl("Check for my plan");
+    expect(await screen.findByText("You have the National plan.")).toBeOnTheScreen();
+  });
 });
