@@ -5,6 +5,7 @@ import { ListRow } from "@/component/ListRow";
 import { Dialog } from "@/component/modal/Dialog";
 import { TextField } from "@/component/TextField";
 import { useSession } from "@/src/context/SessionContext";
+import { getErrorMessage } from "@/src/services/error-messages";
 
 const CONFIRMATION_WORD = "DELETE";
 
@@ -53,7 +54,7 @@ export function DeleteAccountRow(): ReactElement {
           autoCapitalize="characters"
           autoCorrect={false}
           errorMessage={
-            deletion.isError ? "Could not delete the account. Check connection." : undefined
+            deletion.isError ? `Nothing was deleted. ${getErrorMessage(deletion.error)}` : undefined
           }
         />
       </Dialog>

@@ -2,10 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 
+import type { IconName } from "@/component/Icon";
 import { ListRow } from "@/component/ListRow";
 import { ListSection } from "@/component/ListSection";
 import { COLORS } from "@/src/constants/theme.constants";
-import { useServices } from "@/src/context/ServicesContext";
+import { useCurrentTime } from "@/src/hooks/use-current-time";
 import { useSyncActions, useSyncStatus } from "@/src/hooks/use-sync-status";
 import { getRejectionMessage } from "@/src/services/error-messages";
 import type { SyncStatus } from "@/src/services/sync/sync-engine";
@@ -25,9 +26,14 @@ function describeSyncState({
   return lastSyncedAt ? "Everything is synced" : "Syncing";
 }
 
+function getSyncIcon(isOffline: boolean, isUpToDate: boolean): IconName {
+  if (isOffline) return "cloud-offline-outline";
+  return isUpToDate ? "cloud-done-outline" : "cloud-upload-outline";
+}
+
 export function SyncSection(): ReactElement {
   const navigation = useNavigation();
-  const { clock } = useServices();
+  const now = useCurrentTime();
   const { syncNow } = useSyncActions();
   const status = useSyncStatus();
   const { lastSyncedAt, rejectedDocuments, pendingCount, failureCount, isOffline } = status;
@@ -40,12 +46,10 @@ export function SyncSection(): ReactElement {
       }
     >
       <ListRow
-        icon={isUpToDate ? "cloud-done-outline" : "cloud-upload-outline"}
+        icon={getSyncIcon(isOffline, isUpToDate)}
         title={describeSyncState(status)}
         subtitle={
-          lastSyncedAt
-            ? `Last synced ${formatRelativeTime(lastSyncedAt, clock.now())}`
-            : "Not synced yet"
+          lastSyncedAt ? `Last synced ${formatRelativeTime(lastSyncedAt, now)}` : "Not synced yet"
         }
       />
       {rejectedDocuments.slice(0, MAX_LISTED_REJECTIONS).map(({ id, name, rejectionCode }) => (
@@ -53,8 +57,8 @@ export function SyncSection(): ReactElement {
           key={id}
           icon="warning-outline"
           isDestructive
-          title={name === null ? "A setting did not sync" : `“${name}” did not sync`}
-          subtitle={getRejectionMessage(rejectionCode)}
+          title={name ?? "A setting"}
+          subtitle={`Did not sync. ${getRejectionMessage(rejectionCode)}`}
           onPress={
             rejectionCode === "limit_reached" ? () => navigation.navigate("CustomItems") : undefined
           }

@@ -72,18 +72,16 @@ function PasskeyList(): ReactElement {
 
   function handleRemove(): void {
     if (!passkeyToRemove) return;
-    removal.mutate(passkeyToRemove.id, {
-      onError: showErrorToast,
-    });
+    removal.mutate(passkeyToRemove.id, { onError: showErrorToast });
     setPasskeyToRemove(null);
   }
 
-  if (passkeys.isPending) return <Skeleton shape="rows" count={2} />;
+  if (passkeys.isPending) return <Skeleton shape="textRows" count={2} />;
   if (passkeys.isError) {
     return (
       <ErrorState
         title="Could not load your passkeys"
-        message="Passkeys are kept on the server. Check connection."
+        message={getErrorMessage(passkeys.error)}
         onRetry={passkeys.refetch}
       />
     );
@@ -93,7 +91,7 @@ function PasskeyList(): ReactElement {
       <EmptyState
         icon="finger-print"
         title="No passkeys yet"
-        message="A passkey signs you in with your face, fingerprint or screen lock, with no code to wait for."
+        message="Sign in with your face, fingerprint or screen lock instead of an email code."
       />
     );
   }

@@ -30,9 +30,7 @@ export function SettingsScreen(): ReactElement {
   }
 
   function handleExport(): void {
-    dataExport.mutate(undefined, {
-      onError: showErrorToast,
-    });
+    dataExport.mutate(undefined, { onError: showErrorToast });
   }
 
   return (

@@ -1,18 +1,16 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { RevisionPreview } from "@/app/settings/RevisionPreview";
-import { AppText } from "@/component/AppText";
-import { Button } from "@/component/Button";
+import { RevisionPanel } from "@/app/settings/RevisionPanel";
+import { Banner } from "@/component/Banner";
 import { EmptyState } from "@/component/EmptyState";
 import { ErrorState } from "@/component/ErrorState";
 import { Header } from "@/component/Header";
-import { Panel } from "@/component/Panel";
 import { Screen } from "@/component/Screen";
 import { Skeleton } from "@/component/Skeleton";
-import { StatusPill } from "@/component/StatusPill";
+import { COLORS } from "@/src/constants/theme.constants";
 import { REVISION_RETENTION_DAYS } from "@/src/generated/limits.gen";
 import { useEditGuard } from "@/src/hooks/use-edit-guard";
 import { useRestoreRevision, useRevisions } from "@/src/hooks/use-revisions";
@@ -20,7 +18,6 @@ import { getErrorMessage } from "@/src/services/error-messages";
 import type { DocumentRevision } from "@/src/services/sync/revisions";
 import { showErrorToast, showToast } from "@/src/stores/toast.store";
 import type { RootScreenProps } from "@/src/types/navigation.types";
-import { formatDateTime } from "@/src/utils/date.util";
 
 export function VersionHistoryScreen({
   navigation,
@@ -51,18 +48,32 @@ export function VersionHistoryScreen({
         />
       }
     >
-      <RevisionList documentId={route.params.documentId} onRestore={handleRestore} />
+      <RevisionList
+        documentId={route.params.documentId}
+        restoringId={restoration.isPending ? restoration.variables.id : undefined}
+        onRestore={handleRestore}
+      />
     </Screen>
   );
 }
 
-type RevisionListProps = { documentId: string; onRestore: (revision: DocumentRevision) => void };
+type RevisionListProps = {
+  documentId: string;
+  restoringId: number | undefined;
+  onRestore: (revision: DocumentRevision) => void;
+};
 
-function RevisionList({ documentId, onRestore }: RevisionListProps): ReactElement {
+function RevisionList({ documentId, restoringId, onRestore }: RevisionListProps): ReactElement {
   const insets = useSafeAreaInsets();
   const revisions = useRevisions(documentId);
-  if (revisions.isPending) return <Skeleton shape="rows" />;
-  if (revisions.isError) {
+
+  function handleEndReached(): void {
+    const canFetch = revisions.hasNextPage && !revisions.isFetching && !revisions.isError;
+    if (canFetch) void revisions.fetchNextPage();
+  }
+
+  if (revisions.isPending) return <Skeleton shape="rows" count={3} />;
+  if (revisions.isLoadingError) {
     return (
       <ErrorState
         title="Could not load the history"
@@ -80,41 +91,34 @@ function RevisionList({ documentId, onRestore }: RevisionListProps): ReactElemen
       />
     );
   }
+  const footer = (
+    <View className="w-full max-w-3xl self-center pb-4">
+      {revisions.isFetchingNextPage && (
+        <ActivityIndicator color={COLORS.primary} aria-label="Loading older versions" />
+      )}
+      {revisions.isFetchNextPageError && !revisions.isFetching && (
+        <Banner
+          tone="danger"
+          message="Could not load the older versions."
+          action={{ label: "Retry", onPress: revisions.fetchNextPage }}
+        />
+      )}
+    </View>
+  );
   return (
     <FlashList
       data={revisions.data}
       keyExtractor={(revision) => String(revision.id)}
-      renderItem={({ item }) => <RevisionItem revision={item} onRestore={() => onRestore(item)} />}
-      onEndReached={() => revisions.hasNextPage && revisions.fetchNextPage()}
-      contentContainerStyle={{ padding: 16, paddingBottom: insets.bottom }}
-    />
-  );
-}
-
-type RevisionItemProps = { revision: DocumentRevision; onRestore: () => void };
-
-function RevisionItem({
-  revision: { document, reason },
-  onRestore,
-}: RevisionItemProps): ReactElement {
-  return (
-    <Panel className="mb-4 w-full max-w-xl gap-3 self-center p-4">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <AppText variant="labelSmall" tone="secondary">
-          {formatDateTime(document.updatedAt)}
-        </AppText>
-        {reason === "superseded" && <StatusPill label="Lost to a newer edit" tone="warning" />}
-        {document.deleted && <StatusPill label="Deleted" tone="danger" />}
-      </View>
-      <RevisionPreview document={document} />
-      {!document.deleted && (
-        <Button
-          variant="secondary"
-          icon="arrow-undo-outline"
-          label="Restore this version"
-          onPress={onRestore}
+      renderItem={({ item }) => (
+        <RevisionPanel
+          revision={item}
+          isRestoring={item.id === restoringId}
+          onRestore={() => onRestore(item)}
         />
       )}
-    </Panel>
+      onEndReached={handleEndReached}
+      ListFooterComponent={footer}
+      contentContainerStyle={{ padding: 16, paddingBottom: insets.bottom }}
+    />
   );
 }

@@ -48,6 +48,6 @@ test("rejected document", async ({ page }) => {
   await captureScreen(page, "cards-rejected");
 
   await clickControl(page, "Details");
-  await page.getByText("did not sync").waitFor();
+  await page.getByText("Did not sync").waitFor();
   await captureScreen(page, "settings-rejected");
 });

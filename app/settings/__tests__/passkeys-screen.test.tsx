@@ -28,3 +28,24 @@ it("offers Retry when offline", async () => {
   await launchApp(services, "/passkeys");
   expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
 });
+
+it("blames the server, not the connection, for a status of 500", async () => {
+  const services = await createFakeServices();
+  services.network.interceptor = () => ({ status: 500, body: undefined });
+  await launchApp(services, "/passkeys");
+  expect(await screen.findByText(/server had a problem/)).toBeOnTheScreen();
+});
+
+it("shows placeholders while the list loads", async () => {
+  const services = await createFakeServices();
+  services.network.interceptor = () => new Promise(() => undefined);
+  await launchApp(services, "/passkeys");
+  expect(screen.getByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
+});
+
+it("says when the device cannot create passkeys", async () => {
+  const services = await createFakeServices();
+  services.passkeys.isSupported = false;
+  await launchApp(services, "/passkeys");
+  expect(screen.getByText("This device cannot create passkeys.")).toBeOnTheScreen();
+});

@@ -95,3 +95,19 @@ it("deletes the account on the server", async () => {
   await pressControl("Delete everything");
   expect(server.accounts.size).toBe(0);
 });
+
+it("says that nothing was deleted when the server is unreachable", async () => {
+  const { network } = await renderApp({ path });
+  network.isOnline = false;
+  await pressControl("Delete account");
+  await enterText("Type DELETE to confirm", "delete");
+  await pressControl("Delete everything");
+  expect(await screen.findByText(/Nothing was deleted. Could not reach/)).toBeOnTheScreen();
+});
+
+it("says Offline after a sync that could not reach the server", async () => {
+  const { network } = await renderApp({ path });
+  network.isOnline = false;
+  await pressControl("Sync now");
+  expect(await screen.findByText("Offline")).toBeOnTheScreen();
+});

@@ -54,6 +54,51 @@ it("explains an empty history", async () => {
   expect(await screen.findByText("No earlier versions")).toBeOnTheScreen();
 });
 
+describe("a card with one earlier version", () => {
+  async function createEditedCard() {
+    const services = await createFakeServices({ documents: [buildCard({ name: "First name" })] });
+    await editDocument(services, "card", { name: "Second name" });
+    return services;
+  }
+
+  it("shows placeholders while the history loads", async () => {
+    const services = await createEditedCard();
+    services.network.interceptor = () => new Promise(() => undefined);
+    await launchApp(services, "/history/card-1");
+    expect(screen.getByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
+  });
+
+  it("lists the version on Retry after a failure", async () => {
+    const services = await createEditedCard();
+    services.network.isOnline = false;
+    await launchApp(services, "/history/card-1");
+    services.network.isOnline = true;
+    await pressControl("Retry");
+    expect(await screen.findByText("First name")).toBeOnTheScreen();
+  });
+
+  it("keeps the loaded versions when the next page fails", async () => {
+    const services = await createEditedCard();
+    services.network.interceptor = ({ path }, forward) => {
+      if (path.includes("/revisions?before")) throw new TypeError("Network request failed");
+      const response = forward();
+      if (!path.endsWith("/revisions")) return response;
+      return { ...response, body: { ...response.body, hasMore: true } };
+    };
+    await launchApp(services, "/history/card-1");
+    await screen.findByText("Could not load the older versions.");
+    expect(screen.getByText("First name")).toBeOnTheScreen();
+  });
+
+  it("opens the paywall for a restore without a plan", async () => {
+    const services = await createEditedCard();
+    services.server.setPlan({ tier: "state", expiresInDays: -4 });
+    await launchApp(services, "/history/card-1");
+    await pressControl("Restore this version");
+    expect(await screen.findByText("Every plan has every feature")).toBeOnTheScreen();
+  });
+});
+
 describe("a script that was changed on two devices", () => {
   const LAPTOP_CALL_NUMBERS = { "card:card-2": 1, "card:card-1": 2 };
 

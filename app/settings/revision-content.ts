@@ -1,10 +1,3 @@
-import type { ReactElement } from "react";
-import { View } from "react-native";
-
-import { ScriptRevisionRows } from "@/app/settings/ScriptRevisionRows";
-import { AppText } from "@/component/AppText";
-import { CardDiagram } from "@/component/card/CardDiagram";
-import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import type { CardDrawing } from "@/src/types/card.types";
 import type { PlayerSlot, StoredDocument, Team } from "@/src/types/document.types";
 import { formatCount, formatNameList } from "@/src/utils/format.util";
@@ -17,7 +10,7 @@ function createAlignmentDrawing(slots: PlayerSlot[], team: Team): CardDrawing {
   };
 }
 
-function getDrawing(document: StoredDocument): CardDrawing | undefined {
+export function getDrawing(document: StoredDocument): CardDrawing | undefined {
   switch (document.kind) {
     case "card":
       return document;
@@ -36,13 +29,13 @@ function getDrawing(document: StoredDocument): CardDrawing | undefined {
   }
 }
 
-function getDocumentTitle(document: StoredDocument): string {
+export function getDocumentTitle(document: StoredDocument): string {
   if (document.kind === "termOverride") return document.displayName;
   if (document.kind === "termAlias") return document.token;
   return document.kind === "settings" ? "Settings" : document.name;
 }
 
-function describeContent(document: StoredDocument): string {
+export function describeContent(document: StoredDocument): string {
   switch (document.kind) {
     case "card":
       return document.notes;
@@ -59,35 +52,4 @@ function describeContent(document: StoredDocument): string {
     default:
       return "";
   }
-}
-
-/** What one version of a document holds: its picture, or its rows. */
-export function RevisionPreview({ document }: { document: StoredDocument }): ReactElement {
-  const { isShort } = useWindowLayout();
-  const drawing = getDrawing(document);
-  const description = describeContent(document);
-  return (
-    <View className="gap-2">
-      <AppText variant="cardTitle" numberOfLines={2}>
-        {getDocumentTitle(document)}
-      </AppText>
-      {drawing && (
-        <View
-          className={`w-full self-center overflow-hidden rounded-lg border border-border ${isShort ? "max-w-60" : "max-w-md"}`}
-        >
-          <CardDiagram
-            drawing={drawing}
-            aspectRatio={5 / 3}
-            accessibilityLabel="Drawing of this version"
-          />
-        </View>
-      )}
-      {document.kind === "script" && <ScriptRevisionRows script={document} />}
-      {description !== "" && (
-        <AppText variant="bodySmall" tone="secondary" numberOfLines={4}>
-          {description}
-        </AppText>
-      )}
-    </View>
-  );
 }
