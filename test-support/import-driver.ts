@@ -4,8 +4,12 @@ import { join } from "node:path";
 import { screen } from "@testing-library/react-native";
 
 import { DEFAULT_FIELD_OPTIONS } from "@/src/constants/field.constants";
-import type { FakeServices, FakeServicesOptions } from "@/test-support/fakes/fake-services";
-import { pressControl, renderApp } from "@/test-support/render-app";
+import {
+  createFakeServices,
+  type FakeServices,
+  type FakeServicesOptions,
+} from "@/test-support/fakes/fake-services";
+import { launchApp, pressControl, renderApp } from "@/test-support/render-app";
 
 const STEP_TITLES = [
   "Check the columns",
@@ -27,6 +31,24 @@ const OFFENSE_PERSPECTIVE = {
 /** Opens the import's first step for a coach who has already said whose left his files mean. */
 export function renderImport({ documents = [], ...options }: FakeServicesOptions = {}) {
   return renderApp({ path: "/import", documents: [OFFENSE_PERSPECTIVE, ...documents], ...options });
+}
+
+/** Like `renderImport`, on a database where SQL that matches `pattern` never returns. */
+export async function renderStalledImport(pattern: RegExp) {
+  const services = await createFakeServices({ documents: [OFFENSE_PERSPECTIVE] });
+  const { openDatabase } = services.databases;
+  const stallMatch = (sql: string) => pattern.test(sql) && new Promise<never>(() => undefined);
+  services.databases.openDatabase = async (name) => {
+    const connection = await openDatabase(name);
+    return {
+      ...connection,
+      executeQuery: (sql, values) => stallMatch(sql) || connection.executeQuery(sql, values),
+      executeStatement: (sql, values) =>
+        stallMatch(sql) || connection.executeStatement(sql, values),
+    };
+  };
+  await launchApp(services, "/import");
+  return services;
 }
 
 export async function chooseFile(services: FakeServices, content: string | Uint8Array = BREAKDOWN) {

@@ -1,12 +1,14 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildBreakdownCsv } from "@/test-support/breakdown-builder";
 import { buildTypedCard } from "@/test-support/call-documents";
 import {
+  chooseFile,
   continueToStep,
   createScript,
   listScriptPlays,
   openStep,
+  renderStalledImport,
 } from "@/test-support/import-driver";
 import { enterText, pressControl } from "@/test-support/render-app";
 
@@ -104,11 +106,22 @@ describe("saving", () => {
     expect(screen.getByText("2 rows left out")).toBeOnTheScreen();
   });
 
+  async function startStalledSave() {
+    await chooseFile(await renderStalledImport(/INTO documents/), FILE);
+    await continueToStep(STEP);
+    await pressControl("Create script");
+  }
+
   it("shows its progress", async () => {
-    await openStep(STEP, buildBreakdownCsv({ rowCount: 40 }));
-    fireEvent.press(screen.getByRole("button", { name: "Create script" }));
-    expect(await screen.findByLabelText("Creating the script")).toBeOnTheScreen();
-    await screen.findByRole("button", { name: "Undo import" });
+    await startStalledSave();
+    const progressBar = screen.getByRole("progressbar", { name: "Creating the script" });
+    expect(progressBar).toHaveAccessibilityValue({ now: 80 });
+  });
+
+  it("stays on the step when Back is pressed during the save", async () => {
+    await startStalledSave();
+    await pressControl("Back");
+    expect(screen.getByRole("heading", { name: STEP })).toBeOnTheScreen();
   });
 
   it("reuses the card that he has for a call", async () => {

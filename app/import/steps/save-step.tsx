@@ -1,14 +1,12 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useMemo, useState, type ReactElement } from "react";
-import { View } from "react-native";
 
 import { PlanSummary } from "@/app/import/PlanSummary";
+import { SaveProgressBar } from "@/app/import/SaveProgressBar";
 import type { StepProps } from "@/app/import/step.types";
 import { StepScreen } from "@/app/import/StepScreen";
-import { useSaveImport, type SaveProgress } from "@/app/import/use-save-import";
-import { AppText } from "@/component/AppText";
+import { useSaveImport } from "@/app/import/use-save-import";
 import { Banner } from "@/component/Banner";
-import { ProgressBar } from "@/component/ProgressBar";
 import { ScrollContent } from "@/component/ScrollContent";
 import { TextField } from "@/component/TextField";
 import { useServices } from "@/src/context/ServicesContext";
@@ -23,7 +21,7 @@ export function SaveStep(props: SaveStepProps): ReactElement {
   const { draft, results, context, cards, onChange, onSaved } = props;
   const { createId } = useServices();
   const guardEdit = useEditGuard();
-  const { saving, progress } = useSaveImport(context);
+  const { saving, progressStore } = useSaveImport(context);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const name = draft.scriptName.trim();
   const items = results.getSelectedItems();
@@ -35,6 +33,8 @@ export function SaveStep(props: SaveStepProps): ReactElement {
   const keptRowCount = results.filteredTable.rows.length;
   const tickedRowCount = items.reduce((count, item) => count + item.rows.length, 0);
   const isBusy = saving.isPending || saving.isSuccess;
+  // Once the new cards are saved, `plan` counts them as reused.
+  const shownPlan = isBusy ? saving.variables : plan;
 
   usePreventRemove(saving.isPending, () => undefined);
   useEffect(() => {
@@ -50,7 +50,11 @@ export function SaveStep(props: SaveStepProps): ReactElement {
   return (
     <StepScreen
       button={{ label: "Create script", isBusy, onPress: handleCreate }}
-      footerContent={progress && <SaveProgressBar {...progress} />}
+      footerContent={
+        isBusy && (
+          <SaveProgressBar progressStore={progressStore} cardCount={shownPlan.newCards.length} />
+        )
+      }
     >
       <ScrollContent>
         {saving.isError && (
@@ -73,28 +77,11 @@ export function SaveStep(props: SaveStepProps): ReactElement {
           onSubmitEditing={handleCreate}
         />
         <PlanSummary
-          plan={(isBusy && saving.variables) || plan}
+          plan={shownPlan}
           filteredOutRowCount={draft.table.rows.length - keptRowCount}
           untickedRowCount={keptRowCount - tickedRowCount}
         />
       </ScrollContent>
     </StepScreen>
-  );
-}
-
-/** Drawing fills the first half of the bar, and saving the second. */
-function SaveProgressBar({ phase, completedCount, totalCount }: SaveProgress): ReactElement {
-  const isDrawing = phase === "drawing";
-  return (
-    <View className="gap-1.5 pb-2">
-      <AppText variant="bodySmall" tone="secondary">
-        {isDrawing ? "Drawing" : "Saving"} {completedCount} of {totalCount}
-      </AppText>
-      <ProgressBar
-        label="Creating the script"
-        value={completedCount + (isDrawing ? 0 : totalCount)}
-        maximum={2 * totalCount}
-      />
-    </View>
   );
 }

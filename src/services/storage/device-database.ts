@@ -30,6 +30,12 @@ const MIGRATIONS = [
    CREATE INDEX unconfirmed_documents ON documents (id) WHERE isUnconfirmed;`,
 ];
 
+/**
+ * A card takes about 10 KB, and SQLite reads and writes one page per system call. The size applies
+ * only to a new database: an existing one keeps its own.
+ */
+const PAGE_SIZE_BYTES = 32_768;
+
 type DatabaseTask<Result> = (sql: SqlDatabase) => Promise<Result>;
 
 /** Runs one task at a time, since a read on the same connection would see an open transaction. */
@@ -68,6 +74,7 @@ async function migrateSchema(sql: SqlDatabase): Promise<void> {
 
 export async function openDeviceDatabase(sql: SqlDatabase): Promise<DeviceDatabase> {
   try {
+    await sql.executeScript(`PRAGMA page_size = ${PAGE_SIZE_BYTES}`);
     await runTransaction(sql, migrateSchema);
   } catch (error) {
     await sql.close();

@@ -10,6 +10,9 @@ import * as schemas from "@/src/generated/zod.gen";
 import type { CardPlayer, StoredDocument } from "@/src/types/document.types";
 import { countUtf8Bytes } from "@/src/utils/json.util";
 
+const SURROGATE_ESCAPE = /\\ud[89a-f]/i;
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
 /** "unreadable": the stored document is of another kind, or from a newer version of the app. */
 export type DocumentErrorReason = "invalid" | "tooLarge" | "missing" | "unreadable";
 
@@ -82,7 +85,13 @@ function hasOversizedMap(document: StoredDocument): boolean {
 
 /** `JSON.stringify` writes a surrogate as an escape sequence only when it is unpaired. */
 function hasUnpairedSurrogate(json: string): boolean {
-  return /\\ud[89a-f]/i.test(json.replaceAll("\\\\", ""));
+  // The second test skips escaped backslashes. It copies the text, so it runs only after a match.
+  return SURROGATE_ESCAPE.test(json) && SURROGATE_ESCAPE.test(json.replaceAll("\\\\", ""));
+}
+
+function exceedsByteLimit(json: string): boolean {
+  const mayExceedLimit = json.length * MAX_UTF8_BYTES_PER_CODE_UNIT > MAX_DOCUMENT_BYTES;
+  return mayExceedLimit && countUtf8Bytes(json) > MAX_DOCUMENT_BYTES;
 }
 
 /** Returns `input` without unknown fields. Throws a `DocumentError` if the server would reject it. */
@@ -98,7 +107,7 @@ export function validateDocument(input: StoredDocument): StoredDocument {
   if (hasUnpairedSurrogate(json)) {
     throw new DocumentError("invalid", `The ${input.kind} holds an unpaired surrogate.`);
   }
-  if (hasOversizedMap(document) || countUtf8Bytes(json) > MAX_DOCUMENT_BYTES) {
+  if (hasOversizedMap(document) || exceedsByteLimit(json)) {
     throw new DocumentError("tooLarge", `The ${input.kind} exceeds a map or byte limit.`);
   }
   return document;

@@ -6,20 +6,35 @@ import {
   readDocument,
 } from "@/src/services/storage/document-record";
 import { DocumentError, validateDocument } from "@/src/services/storage/document-validation";
-import type { RecordStore, Transaction } from "@/src/services/storage/record-store";
+import {
+  type RecordStore,
+  ROWS_PER_STATEMENT,
+  type Transaction,
+} from "@/src/services/storage/record-store";
 import type { DocumentKind, DocumentOfKind, StoredDocument } from "@/src/types/document.types";
-import type { DocumentInput, Progress } from "@/src/types/storage.types";
+import type { DocumentInput } from "@/src/types/storage.types";
+import { chunkArray } from "@/src/utils/array.util";
 
-/** Rendering and validation are synchronous, so a long save yields after this many documents. */
-const DOCUMENTS_PER_EVENT_LOOP_TURN = 20;
+/**
+ * Preparing documents is synchronous, so a long save yields to the event loop at this interval.
+ * Each yield can cost a frame, so a fixed count of documents would slow a fast device.
+ */
+const TIME_SLICE_MILLISECONDS = 100;
 
-type ProgressListener = (progress: Progress) => void;
+/** A save first renders and validates all of its documents, and then writes them. */
+export type SaveProgress = { phase: "preparing" | "writing"; completedCount: number };
+
+type ProgressListener = (progress: SaveProgress) => void;
 
 /** Each method is one transaction: it writes all of its documents or, when it rejects, none. */
 export type DocumentWriter = {
   /** Creates, replaces or undeletes a document. Rejects with a `DocumentError` if it is invalid. */
   saveDocument<Input extends DocumentInput>(input: Input): Promise<DocumentOfKind<Input["kind"]>>;
-  saveDocuments(inputs: DocumentInput[], onProgress?: ProgressListener): Promise<StoredDocument[]>;
+  /** Reads `inputs` in time slices, so a generator can build thousands without blocking the app. */
+  saveDocuments(
+    inputs: Iterable<DocumentInput>,
+    onProgress?: ProgressListener,
+  ): Promise<StoredDocument[]>;
   /** Saves `update(current)`, with no other write between the read and the save. */
   updateDocument<Kind extends DocumentKind>(
     kind: Kind,
@@ -44,17 +59,20 @@ function prepareEdit(input: DocumentInput, timestamp: string): PreparedEdit {
 }
 
 async function prepareEdits(
-  inputs: DocumentInput[],
+  inputs: Iterable<DocumentInput>,
   timestamp: string,
   onProgress?: ProgressListener,
 ): Promise<PreparedEdit[]> {
   const edits: PreparedEdit[] = [];
+  let sliceStartTime = performance.now();
   for (const input of inputs) {
-    edits.push(prepareEdit(input, timestamp));
-    if (edits.length % DOCUMENTS_PER_EVENT_LOOP_TURN === 0 && edits.length < inputs.length) {
-      onProgress?.({ completedCount: edits.length, totalCount: inputs.length });
+    // Never before the first document, so that single saves commit in the order of their calls.
+    if (edits.length > 0 && performance.now() - sliceStartTime >= TIME_SLICE_MILLISECONDS) {
+      onProgress?.({ phase: "preparing", completedCount: edits.length });
       await new Promise((resolve) => setTimeout(resolve));
+      sliceStartTime = performance.now();
     }
+    edits.push(prepareEdit(input, timestamp));
   }
   return edits;
 }
@@ -104,19 +122,20 @@ export function createDocumentWriter(records: RecordStore): DocumentWriter {
   }
 
   async function saveDocuments(
-    inputs: DocumentInput[],
+    inputs: Iterable<DocumentInput>,
     onProgress?: ProgressListener,
   ): Promise<StoredDocument[]> {
     const edits = await prepareEdits(inputs, new Date(serverClock.now()).toISOString(), onProgress);
     const savedDocuments: StoredDocument[] = [];
-    await records.write((transaction) =>
-      transaction.updateRecords(edits, (record, edit) => {
-        const nextRecord = applyEdit(transaction, record, edit);
-        savedDocuments.push(readDocument(nextRecord));
-        return nextRecord;
-      }),
-    );
-    onProgress?.({ completedCount: inputs.length, totalCount: inputs.length });
+    await records.write(async (transaction) => {
+      for (const chunk of chunkArray(edits, ROWS_PER_STATEMENT)) {
+        onProgress?.({ phase: "writing", completedCount: savedDocuments.length });
+        const changes = await transaction.updateRecords(chunk, (record, edit) =>
+          applyEdit(transaction, record, edit),
+        );
+        savedDocuments.push(...changes.flatMap((change) => change.document ?? []));
+      }
+    });
     return savedDocuments;
   }
 

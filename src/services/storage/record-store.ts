@@ -8,6 +8,7 @@ import { type DocumentRecord, readDocument } from "@/src/services/storage/docume
 import type { ServerClock } from "@/src/services/storage/server-clock";
 import type { SqlDatabase, Unsubscribe } from "@/src/types/services.types";
 import type { DocumentChange } from "@/src/types/storage.types";
+import { chunkArray } from "@/src/utils/array.util";
 import { createEmitter } from "@/src/utils/emitter.util";
 
 const COLUMNS = [
@@ -28,7 +29,7 @@ const COLUMNS = [
 ] as const satisfies (keyof DocumentRecord)[];
 
 /** Each statement crosses to native code or a worker, so one statement handles many rows. */
-const ROWS_PER_STATEMENT = 200;
+export const ROWS_PER_STATEMENT = 200;
 
 /** Returns the next state of the record with the item's id, or `undefined` to leave it as it is. */
 type RecordUpdater<Item> = (
@@ -40,10 +41,11 @@ export type Transaction = {
   sql: SqlDatabase;
   /** The values at the start of the transaction. */
   metadata: DeviceMetadata;
+  /** Resolves with one change for each item whose `body` changed, in the order of `items`. */
   updateRecords<Item extends { id: string }>(
     items: Item[],
     updateRecord: RecordUpdater<Item>,
-  ): Promise<void>;
+  ): Promise<DocumentChange[]>;
   takeEditNumber(): number;
 };
 
@@ -109,11 +111,12 @@ async function runWriteTask(
     // then drop new edits as retries.
     takeEditNumber: () => (lastEditNumber = Math.max(lastEditNumber + 1, serverClock.now())),
     async updateRecords(items, updateRecord) {
-      for (let index = 0; index < items.length; index += ROWS_PER_STATEMENT) {
-        const chunk = items.slice(index, index + ROWS_PER_STATEMENT);
-        const changes = await updateRecordChunk(sql, chunk, updateRecord);
-        changes.forEach((change) => changesById.set(change.id, change));
+      const changes: DocumentChange[] = [];
+      for (const chunk of chunkArray(items, ROWS_PER_STATEMENT)) {
+        changes.push(...(await updateRecordChunk(sql, chunk, updateRecord)));
       }
+      changes.forEach((change) => changesById.set(change.id, change));
+      return changes;
     },
   });
   const hasNewEdits = lastEditNumber > metadata.lastEditNumber;

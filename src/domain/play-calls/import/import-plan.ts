@@ -71,3 +71,13 @@ export function buildPlannedCard(
 ): DocumentInput<PlayCard> {
   return { ...drawCall(call, context), id, kind: "card", fieldOptions };
 }
+
+/** Yields the new cards, each drawn only when it is read, and then the script. */
+export function* generatePlanDocuments(
+  { newCards, script }: ImportPlan,
+  fieldOptions: FieldOptions,
+  context: CallContext,
+): Generator<DocumentInput> {
+  for (const card of newCards) yield buildPlannedCard(card, fieldOptions, context);
+  yield script;
+}
