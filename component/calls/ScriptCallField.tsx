@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useRef, type ReactElement, type ReactNode } from "react";
 import { TextInput, View } from "react-native";
 
-import { MAX_FONT_SCALE } from "@/component/AppText";
+import { MAX_BAR_FONT_SCALE } from "@/component/AppText";
 import { Banner } from "@/component/Banner";
 import { Button } from "@/component/Button";
 import { CallPreview } from "@/component/calls/CallPreview";
@@ -13,6 +13,7 @@ import { ScrollContent } from "@/component/ScrollContent";
 import { COLORS } from "@/src/constants/theme.constants";
 import { useEditGuard } from "@/src/hooks/use-edit-guard";
 import { getSaveErrorMessage } from "@/src/hooks/use-save-change";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 const FIELD_LABEL = "Type a call to add a play";
 
@@ -29,6 +30,8 @@ export function ScriptCallField(props: ScriptCallFieldProps): ReactElement {
   const { text, onChangeText, onAdd, children } = props;
   const typedCall = useTypedCall(text);
   const guardEdit = useEditGuard();
+  const { isShort } = useWindowLayout();
+  const hasText = text !== "";
   const inputRef = useRef<TextInput>(null);
   const addition = useMutation({
     // Mutations of one scope run in order, so rows keep the order of typing.
@@ -54,7 +57,9 @@ export function ScriptCallField(props: ScriptCallFieldProps): ReactElement {
   return (
     <>
       <View className="border-b border-border bg-paper">
-        <View className="w-full max-w-3xl flex-row gap-2 self-center px-4 py-2">
+        <View
+          className={`w-full max-w-3xl flex-row gap-2 self-center px-4 ${isShort ? "py-1" : "py-2"}`}
+        >
           <View className="flex-1 justify-center">
             <TextInput
               ref={inputRef}
@@ -71,13 +76,13 @@ export function ScriptCallField(props: ScriptCallFieldProps): ReactElement {
               autoCorrect={false}
               enterKeyHint="next"
               disableFullscreenUI
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              className="min-h-[50px] rounded-xl border border-borderStrong bg-background py-2 pl-10 pr-11 font-body text-[16px] text-ink"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              className={`rounded-xl border border-borderStrong bg-background py-2 pl-10 font-body text-[16px] text-ink ${isShort ? "min-h-11" : "min-h-[50px]"} ${hasText ? "pr-11" : "pr-2"}`}
             />
             <View className="pointer-events-none absolute left-3">
               <Icon name="flash-outline" size={18} color="primary" />
             </View>
-            {text !== "" && (
+            {hasText && (
               <View className="absolute right-0">
                 <IconButton
                   icon="close-circle"
@@ -97,7 +102,7 @@ export function ScriptCallField(props: ScriptCallFieldProps): ReactElement {
         {typedCall && (
           <View className="absolute inset-0 bg-background">
             <ScrollContent>
-              {addition.isError && (
+              {addition.isError && addition.variables.text === text && (
                 <Banner tone="danger" message={getSaveErrorMessage(addition.error)} />
               )}
               <CallPreview typedCall={typedCall} onChangeText={replaceText} />

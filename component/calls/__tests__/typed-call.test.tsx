@@ -2,8 +2,9 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildTypedCard } from "@/test-support/call-documents";
 import type { FakeServicesOptions } from "@/test-support/fakes/fake-services";
-import { buildScript } from "@/test-support/fakes/sample-documents";
+import { buildCard, buildScript } from "@/test-support/fakes/sample-documents";
 import { listScriptPlays } from "@/test-support/import-driver";
+import { buildRows } from "@/test-support/library-fixtures";
 import { enterText, flushUpdates, pressControl, renderApp } from "@/test-support/render-app";
 
 const EXPIRED_PLAN = { tier: "world", expiresInDays: -10 } as const;
@@ -145,6 +146,23 @@ describe("in a script's add-row field", () => {
     await addCall("Trips Rt Flood");
     expect(await screen.findByText(/has free space/)).toBeOnTheScreen();
     expect(screen.getByLabelText(FIELD)).toHaveDisplayValue("Trips Rt Flood");
+  });
+
+  it("keeps the call and names the limit when the script is full", async () => {
+    const script = buildScript({ rows: buildRows(Array(5000).fill("card-1")) });
+    await renderScript({ documents: [script, buildCard()] });
+    await addCall("Trips Rt Flood");
+    expect(await screen.findByText("A script holds up to 5,000 plays.")).toBeOnTheScreen();
+    expect(screen.getByLabelText(FIELD)).toHaveDisplayValue("Trips Rt Flood");
+  });
+
+  it("does not show a failed save's message with the next call", async () => {
+    const { databases } = await renderScript();
+    databases.failStatements(/INSERT/);
+    await addCall("Trips Rt Flood");
+    await screen.findByText(/has free space/);
+    await enterText(FIELD, "Dbls Lt Mesh");
+    expect(screen.queryByText(/has free space/)).toBeNull();
   });
 
   it("opens the paywall on a read-only plan", async () => {
