@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { createAlias } from "@/src/domain/play-calls/term-aliases";
-import type { FakeServicesOptions } from "@/test-support/fakes/fake-services";
-import { enterText, pressControl, renderApp } from "@/test-support/render-app";
+import { createFakeServices, type FakeServicesOptions } from "@/test-support/fakes/fake-services";
+import { enterText, launchApp, pressControl, renderApp } from "@/test-support/render-app";
 
 const MAMMOTH = createAlias(
   { token: "mammoth", columnKind: "formation" },
@@ -20,6 +20,25 @@ async function openWords(options?: FakeServicesOptions) {
 it("lists a word with its meaning and its kind of column", async () => {
   await openWords();
   expect(screen.getByText("Formation: Wishbone Formation column")).toBeOnTheScreen();
+});
+
+it("lists numbers in numeric order", async () => {
+  const documents = ["126", "26"].map((token) =>
+    createAlias({ token, columnKind: "play" }, { targetKind: "ignored" }),
+  );
+  await openWords({ documents });
+  const [firstWord] = screen.getAllByRole("button", { name: /^\d+$/ });
+  expect(firstWord).toHaveAccessibleName("26");
+});
+
+it("offers Retry when the words cannot be read", async () => {
+  const services = await createFakeServices({ documents: [ZEBRA] });
+  services.databases.failStatements(/cardSummary IS NOT NULL/);
+  await launchApp(services, "/terminology");
+  await pressControl("Imported words", "radio");
+  services.databases.failStatements(null);
+  await pressControl("Retry");
+  expect(await screen.findByRole("button", { name: "ZEBRA" })).toBeOnTheScreen();
 });
 
 it("explains the list while it is empty", async () => {

@@ -5,6 +5,7 @@ import { COLUMN_TEAMS } from "@/src/domain/play-calls/parser/column-entries";
 import { createEntry, createLexicon } from "@/src/domain/play-calls/parser/lexicon";
 import { getAliasMeaning } from "@/src/domain/play-calls/term-aliases";
 import type { PlayCard, TermAlias } from "@/src/types/document.types";
+import { sortByKey } from "@/src/utils/sort.util";
 
 type Alias = Pick<TermAlias, "token" | "columnKind" | "targetKind" | "targetId">;
 
@@ -31,9 +32,8 @@ export function createCallContext(
   aliases: readonly Alias[] = [],
   aliasCards: ReadonlyMap<string, PlayCard> = new Map(),
 ): CallContext {
-  const aliasEntries = [...aliases]
-    // The order decides between two columns' aliases of one word in a whole call.
-    .sort((first, second) => first.columnKind.localeCompare(second.columnKind))
+  // The order decides between two columns' aliases of one word in a whole call.
+  const aliasEntries = sortByKey(aliases, (alias) => alias.columnKind)
     .map(toAliasEntry)
     .filter(({ meaning }) => getMeaningName(meaning, { catalog, aliasCards }) !== "");
   return { catalog, aliasCards, lexicon: createLexicon(catalog, aliasEntries) };
