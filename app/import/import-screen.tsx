@@ -38,7 +38,7 @@ export function ImportScreen({ navigation }: RootScreenProps<"Import">): ReactEl
         {isError ? (
           <ErrorState title="Could not load your cards and words" onRetry={refetch} />
         ) : (
-          <Skeleton shape="rows" />
+          <Skeleton shape="textRows" />
         )}
       </Screen>
     );
