@@ -2,7 +2,11 @@ import { act, screen } from "@testing-library/react-native";
 
 import { createFakeServices } from "@/test-support/fakes/fake-services";
 import { buildCard } from "@/test-support/fakes/sample-documents";
-import { listLabels, pressButtons } from "@/test-support/library-screen-actions";
+import {
+  listLabels,
+  pressButtons,
+  signInWithPendingSync,
+} from "@/test-support/library-screen-actions";
 import { enterText, launchApp, pressControl, renderApp } from "@/test-support/render-app";
 
 const documents = [
@@ -24,6 +28,11 @@ it("acceptance 1: a new account's Library shows the empty-state message and zero
 it("counts the cards in the subtitle", async () => {
   await renderApp({ documents });
   expect(await screen.findByText("3 cards · Synced just now")).toBeOnTheScreen();
+});
+
+it("leaves the count out of the subtitle until the first sync has ended", async () => {
+  await signInWithPendingSync({ documents });
+  expect(await screen.findByText("Syncing…")).toBeOnTheScreen();
 });
 
 it("says in the subtitle that the device is offline", async () => {
@@ -50,6 +59,11 @@ it("offers to show all cards when none match", async () => {
   await enterText("Search, or type a call", "statue");
   await pressControl("Show all cards");
   expect(listCardNames()).toHaveLength(3);
+});
+
+it("keeps the numbers of a front on one line in a tile", async () => {
+  await renderApp({ documents: [buildCard({ name: "4-3 Over" })] });
+  expect(await screen.findByText("4\u20113 Over")).toBeOnTheScreen();
 });
 
 it("filters by side", async () => {
