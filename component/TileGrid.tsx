@@ -3,8 +3,11 @@ import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { useScreenInsets } from "@/src/hooks/use-screen-insets";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 const TILE_WIDTH = 230;
+/** Narrower tiles are lower, so a whole one fits a phone in landscape. */
+const SHORT_WINDOW_TILE_WIDTH = 190;
 const MIN_COLUMN_COUNT = 2;
 /** With each cell's 4 points of padding, this makes the 16-point gutter. */
 const GRID_PADDING = 12;
@@ -33,6 +36,7 @@ export function TileGrid<Item>({
   const windowWidth = useWindowDimensions().width;
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const gridWidth = measuredWidth || windowWidth;
+  const tileWidth = useWindowLayout().isShort ? SHORT_WINDOW_TILE_WIDTH : TILE_WIDTH;
   const listRef = useRef<FlashListRef<Item>>(null);
 
   useEffect(() => {
@@ -44,7 +48,7 @@ export function TileGrid<Item>({
       <FlashList
         ref={listRef}
         data={items}
-        numColumns={Math.max(MIN_COLUMN_COUNT, Math.round(gridWidth / TILE_WIDTH))}
+        numColumns={Math.max(MIN_COLUMN_COUNT, Math.round(gridWidth / tileWidth))}
         keyExtractor={getKey}
         renderItem={({ item }) => <View className="grow p-1">{renderTile(item)}</View>}
         ListHeaderComponent={header}

@@ -41,6 +41,8 @@ export function PresetPreviewSheet({ preset, onHidden }: PresetPreviewSheetProps
     if (outcome === "used") void guardEdit(() => openNewCard(card));
   }
 
+  const cardInfo = getCardInfo(card, catalog);
+  const tags = card.tags.filter((tag) => !cardInfo.includes(tag));
   // A side sheet and a dialog have a fixed height, which the diagram fills.
   const hasFixedHeight = isLandscape || isWide;
   return (
@@ -65,9 +67,9 @@ export function PresetPreviewSheet({ preset, onHidden }: PresetPreviewSheetProps
       <View className={`gap-2 px-4 ${hasFixedHeight ? "flex-1 pb-3" : ""}`}>
         <View className="flex-row flex-wrap items-center gap-1.5">
           <AppText variant="bodySmall" tone="secondary" className="grow">
-            {getCardInfo(card, catalog)}
+            {cardInfo}
           </AppText>
-          {card.tags.map((tag) => (
+          {tags.map((tag) => (
             <StatusPill key={tag} label={tag} />
           ))}
         </View>

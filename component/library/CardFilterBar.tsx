@@ -1,19 +1,13 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 
 import { ChipBar, type Option } from "@/component/ChipBar";
-import { SIDE_LABELS } from "@/component/SidePill";
+import { SIDE_OPTIONS } from "@/component/library/side-options";
 import type { CardFilter } from "@/src/domain/library/card-search";
 import type { CardSearch } from "@/src/hooks/use-card-search";
 
 const ALL_OPTION: Option<CardFilter> = { value: "all", label: "All" };
-const SIDE_OPTIONS = (["offense", "defense", "special"] as const).map((side) => ({
-  value: side,
-  label: SIDE_LABELS[side],
-}));
 
-type CardFilterBarProps = { search: CardSearch; children?: ReactNode };
-
-export function CardFilterBar({ search, children }: CardFilterBarProps): ReactElement {
+export function CardFilterBar({ search }: { search: CardSearch }): ReactElement {
   const { filter, needsDrawingCount, setFilter } = search;
   const needsDrawingOptions: Option<CardFilter>[] =
     needsDrawingCount > 0 || filter === "needsDrawing"
@@ -24,8 +18,6 @@ export function CardFilterBar({ search, children }: CardFilterBarProps): ReactEl
       options={[ALL_OPTION, ...needsDrawingOptions, ...SIDE_OPTIONS]}
       value={filter}
       onChange={setFilter}
-    >
-      {children}
-    </ChipBar>
+    />
   );
 }

@@ -30,7 +30,7 @@ export function CardPicker({ selectedIds, onChange, emptyAction }: CardPickerPro
   return (
     <>
       {hasCards && (
-        <View className="flex-row items-center pl-4">
+        <View className="min-h-[52px] flex-row items-center pl-4">
           <View className="flex-1">
             <SearchField
               surface="paper"

@@ -12,7 +12,7 @@ export function PresetCardBrowser(
   const deferredQuery = useDeferredValue(query);
   return (
     <View className="flex-1">
-      <View className="px-4 pt-2">
+      <View className="min-h-[52px] justify-center px-4">
         <SearchField surface="paper" label="Search presets" value={query} onChangeText={setQuery} />
       </View>
       <PresetCardGrid query={deferredQuery} onChangeQuery={setQuery} {...props} />

@@ -2,19 +2,21 @@ import { PLAY_TYPE_NAMES } from "@/src/domain/card/concepts";
 import type { Catalog } from "@/src/domain/catalog/catalog";
 import type { PresetCard } from "@/src/domain/presets/preset-cards";
 import { searchPresetCards, type PresetFilters } from "@/src/domain/presets/preset-search";
+import { getNameSortKey, sortByKey } from "@/src/utils/sort.util";
 
 export type Facet = "playType" | "formationId" | "frontId";
 export type FacetOption = { value: string; name: string };
 
-/** Lists every value of `facet`, named in the team's terminology. */
+/** Lists every value of `facet`, in the team's terminology. Formations and fronts are sorted by name. */
 export function listFacetOptions(facet: Facet, catalog: Catalog): FacetOption[] {
   if (facet === "playType") {
     return Object.entries(PLAY_TYPE_NAMES).map(([value, name]) => ({ value, name }));
   }
   const kind = facet === "formationId" ? "formation" : "front";
-  return catalog
+  const options = catalog
     .listItems(kind)
     .map(({ id }) => ({ value: id, name: catalog.getDisplayName(kind, id) }));
+  return sortByKey(options, ({ name }) => getNameSortKey(name));
 }
 
 function getFacetValue(preset: PresetCard, facet: Facet): string | undefined {

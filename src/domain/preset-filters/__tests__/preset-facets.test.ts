@@ -7,6 +7,16 @@ describe("listAvailableOptions", () => {
     expect(options.map((option) => option.name)).toEqual(["Coverage", "Pressure"]);
   });
 
+  it("sorts formations by name", () => {
+    const options = listAvailableOptions("formationId", {}, PRESET_CATALOG);
+    expect(options.slice(0, 4).map((option) => option.name)).toEqual([
+      "Ace",
+      "Ace Trips",
+      "Ace Wing",
+      "Bunch",
+    ]);
+  });
+
   it("ignores the facet's own filter", () => {
     const options = listAvailableOptions("formationId", { formationId: "trips" }, PRESET_CATALOG);
     expect(options).toHaveLength(36);
