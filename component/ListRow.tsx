@@ -29,7 +29,8 @@ export function ListRow({
   isDestructive = false,
   isDisabled = false,
 }: ListRowProps): ReactElement {
-  const contentClasses = "min-h-14 flex-1 flex-row items-center gap-3 px-4 py-2.5";
+  const rightPadding = trailing ? "pr-2" : "pr-4";
+  const contentClasses = `min-h-14 flex-1 flex-row items-center gap-3 py-2.5 pl-4 ${rightPadding}`;
   const content = (
     <>
       {leading}

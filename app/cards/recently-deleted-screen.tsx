@@ -7,19 +7,20 @@ import { ErrorState } from "@/component/ErrorState";
 import { Header } from "@/component/Header";
 import { COLLECTION_LABELS } from "@/component/library/collection-labels";
 import { PanelList } from "@/component/library/PanelList";
-import { RowThumbnail } from "@/component/library/RowThumbnail";
+import { RowThumbnail, SMALL_THUMBNAIL_WIDTH } from "@/component/library/RowThumbnail";
+import { useHasRowThumbnails } from "@/component/library/use-has-row-thumbnails";
 import { ListRow } from "@/component/ListRow";
 import { Screen } from "@/component/Screen";
 import { SegmentedControl } from "@/component/SegmentedControl";
 import { Skeleton } from "@/component/Skeleton";
+import { StatusBanners } from "@/component/StatusBanners";
 import { useCurrentTime } from "@/src/hooks/use-current-time";
 import { useDeletedDocuments, useDocumentStore } from "@/src/hooks/use-documents";
+import { useIsFirstSyncLoading } from "@/src/hooks/use-first-sync";
 import { useUndoableChange } from "@/src/hooks/use-save-change";
 import type { RootScreenProps } from "@/src/types/navigation.types";
 import type { DocumentReference } from "@/src/types/storage.types";
 import { capitalizeText, formatRelativeTime } from "@/src/utils/format.util";
-
-const THUMBNAIL_WIDTH = 68;
 
 const KIND_OPTIONS = [
   { value: "card", label: "Cards" },
@@ -36,8 +37,11 @@ export function RecentlyDeletedScreen(props: RootScreenProps<"RecentlyDeleted">)
   const [kind, setKind] = useState<DeletedKind>(initialOption?.value ?? "card");
   return (
     <Screen header={<Header title="Recently deleted" onBack={navigation.goBack} />}>
-      <View className="w-full max-w-3xl self-center px-4 pt-3">
-        <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+      <View className="w-full max-w-3xl self-center">
+        <StatusBanners />
+        <View className="px-4 pt-3">
+          <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+        </View>
       </View>
       <DeletedList key={kind} kind={kind} />
     </Screen>
@@ -48,6 +52,8 @@ function DeletedList({ kind }: { kind: DeletedKind }): ReactElement {
   const { data: documents, isError, refetch } = useDeletedDocuments(kind);
   const store = useDocumentStore();
   const saveUndoableChange = useUndoableChange();
+  const hasThumbnails = useHasRowThumbnails() && kind === "card";
+  const isFirstSyncLoading = useIsFirstSyncLoading();
   const now = useCurrentTime();
 
   function restoreDocument({ id, name }: DocumentReference): void {
@@ -64,7 +70,11 @@ function DeletedList({ kind }: { kind: DeletedKind }): ReactElement {
         title={document.name ?? ""}
         subtitle={capitalizeText(formatRelativeTime(document.updatedAt, now))}
         icon={kind === "card" ? undefined : COLLECTION_LABELS[kind].icon}
-        leading={kind === "card" && <RowThumbnail cardId={document.id} width={THUMBNAIL_WIDTH} />}
+        leading={
+          hasThumbnails && (
+            <RowThumbnail cardId={document.id} width={SMALL_THUMBNAIL_WIDTH} className="-ml-1.5" />
+          )
+        }
         trailing={
           <Pressable
             role="button"
@@ -82,7 +92,8 @@ function DeletedList({ kind }: { kind: DeletedKind }): ReactElement {
   }
 
   if (isError) return <ErrorState title={`Could not load deleted ${kind}s`} onRetry={refetch} />;
-  if (!documents) return <Skeleton shape="rows" />;
+  if (!documents || (documents.length === 0 && isFirstSyncLoading))
+    return <Skeleton shape="rows" />;
   if (documents.length === 0) {
     return (
       <EmptyState

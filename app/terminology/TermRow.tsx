@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { IconButton } from "@/component/IconButton";
+import { useHasRowThumbnails } from "@/component/library/use-has-row-thumbnails";
 import { LineupDiagram } from "@/component/lineup/LineupDiagram";
 import { ListRow } from "@/component/ListRow";
 import { Panel } from "@/component/Panel";
@@ -13,6 +14,7 @@ type TermRowProps = { term: Term; onRename: () => void; onReset: () => void };
 
 export function TermRow({ term, onRename, onReset }: TermRowProps): ReactElement {
   const catalog = useCatalog();
+  const hasThumbnail = useHasRowThumbnails();
   const description = term.isRenamed
     ? `Default: ${term.defaultName}`
     : describeItem(catalog, term.kind, term.id);
@@ -23,9 +25,14 @@ export function TermRow({ term, onRename, onReset }: TermRowProps): ReactElement
         subtitle={term.isCustom ? `Custom · ${description}` : description}
         onPress={onRename}
         leading={
-          <Panel className="-ml-1.5 w-28">
-            <LineupDiagram request={getItemPreview(catalog, term.kind, term.id)} aspectRatio={2} />
-          </Panel>
+          hasThumbnail && (
+            <Panel className="-ml-1.5 w-24">
+              <LineupDiagram
+                request={getItemPreview(catalog, term.kind, term.id)}
+                aspectRatio={2}
+              />
+            </Panel>
+          )
         }
         trailing={
           term.isRenamed ? (

@@ -72,7 +72,7 @@ export function TerminologyScreen({ navigation }: RootScreenProps<"Terminology">
         <EmptyState
           icon="search"
           title="No names match"
-          message="Search by your team's name or by the default one."
+          message="Try your team's name or the default one."
           action={{ label: "Show all names", variant: "secondary", onPress: () => setQuery("") }}
         />
       )}

@@ -9,6 +9,7 @@ import { COLLECTION_LABELS } from "@/component/library/collection-labels";
 import { PanelList } from "@/component/library/PanelList";
 import { RowThumbnail } from "@/component/library/RowThumbnail";
 import { useCollectionNavigation } from "@/component/library/use-collection-navigation";
+import { useHasRowThumbnails } from "@/component/library/use-has-row-thumbnails";
 import { ListRow } from "@/component/ListRow";
 import { Skeleton } from "@/component/Skeleton";
 import {
@@ -41,6 +42,7 @@ export function CollectionList(props: CollectionListProps): ReactElement {
   const summaries = useCardSummaries();
   const cardsById = useCardSummariesById();
   const isFirstSyncLoading = useIsFirstSyncLoading();
+  const hasThumbnails = useHasRowThumbnails();
   const now = useCurrentTime();
 
   function renderRow(collection: Collection): ReactElement {
@@ -50,7 +52,9 @@ export function CollectionList(props: CollectionListProps): ReactElement {
       <ListRow
         title={collection.name}
         subtitle={`${formatCount(cards.length, entryNoun)} · ${time}`}
-        leading={<RowThumbnail cardId={cards[0]?.id} icon={icon} />}
+        leading={
+          hasThumbnails && <RowThumbnail cardId={cards[0]?.id} icon={icon} className="-ml-1.5" />
+        }
         trailing={
           <IconButton
             icon="ellipsis-horizontal"
@@ -78,7 +82,7 @@ export function CollectionList(props: CollectionListProps): ReactElement {
     return (
       <EmptyState
         icon={icon}
-        title={`No ${kind}s yet — tap New ${title}.`}
+        title={`No ${kind}s yet — tap New\u00a0${title}.`}
         message={purpose}
         action={emptyAction}
       />

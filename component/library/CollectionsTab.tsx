@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
 
 import type { ButtonProps } from "@/component/Button";
 import { FloatingButton } from "@/component/FloatingButton";
@@ -69,7 +70,9 @@ export function CollectionsTab({
   );
   return (
     <Screen header={header}>
-      <StatusBanners />
+      <View className="w-full max-w-3xl self-center">
+        <StatusBanners />
+      </View>
       <CollectionList
         kind={kind}
         query={query}

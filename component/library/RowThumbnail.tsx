@@ -6,6 +6,8 @@ import { CardThumbnail, THUMBNAIL_ASPECT_RATIO } from "@/component/library/CardT
 import type { Hash } from "@/src/types/document.types";
 
 const DEFAULT_WIDTH = 84;
+/** Fits a row of `COMPACT_ROW_HEIGHT`. */
+export const SMALL_THUMBNAIL_WIDTH = 68;
 
 type RowThumbnailProps = {
   cardId: string | undefined;
@@ -13,13 +15,18 @@ type RowThumbnailProps = {
   width?: number;
   /** Shown when there is no card. */
   icon?: IconName;
+  /** Layout classes, such as a margin. */
+  className?: string;
 };
 
 /** A framed thumbnail at the start of a list row. */
 export function RowThumbnail(props: RowThumbnailProps): ReactElement {
-  const { cardId, hash, width = DEFAULT_WIDTH, icon = "albums-outline" } = props;
+  const { cardId, hash, width = DEFAULT_WIDTH, icon = "albums-outline", className = "" } = props;
   return (
-    <View className="overflow-hidden rounded-lg border border-border" style={{ width }}>
+    <View
+      className={`overflow-hidden rounded-lg border border-border ${className}`}
+      style={{ width }}
+    >
       {cardId === undefined ? (
         <View
           className="items-center justify-center bg-primaryTint"

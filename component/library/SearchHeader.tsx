@@ -21,7 +21,7 @@ export function SearchHeader(props: SearchHeaderProps): ReactElement {
   if (isShort || isWide) {
     const rowActions = (
       <>
-        <View className="max-w-sm flex-1">{searchField}</View>
+        <View className="min-w-[216px] max-w-sm flex-1">{searchField}</View>
         {actions}
         {searchActions}
       </>
