@@ -5,17 +5,20 @@ import { Pressable, View } from "react-native";
 import { AppText } from "@/component/AppText";
 import { IconButton } from "@/component/IconButton";
 import { NeedsDrawingPill } from "@/component/library/NeedsDrawingPill";
-import { RowThumbnail } from "@/component/library/RowThumbnail";
+import { RowThumbnail, SMALL_THUMBNAIL_WIDTH } from "@/component/library/RowThumbnail";
+import { useHasRowThumbnails } from "@/component/library/use-has-row-thumbnails";
 import { SidePill } from "@/component/SidePill";
 import type { SectionReference } from "@/src/domain/playbooks/edit-playbook";
 import type { PlaybookEntry } from "@/src/domain/playbooks/playbook-entries";
 import type { CardSummary } from "@/src/types/storage.types";
-import { formatCount } from "@/src/utils/format.util";
+import { formatCount, preventNumberBreaks } from "@/src/utils/format.util";
 
-export const PLAYBOOK_ROW_HEIGHT = 80;
+export const PLAYBOOK_ROW_HEIGHT = 84;
 
 type PlaybookEntryContentProps = {
   entry: PlaybookEntry;
+  /** Fits `COMPACT_ROW_HEIGHT`, with a card's pill beside its name. */
+  isCompact: boolean;
   onOpenMenu: (entry: PlaybookEntry) => void;
   onAddCards: (section: SectionReference) => void;
 };
@@ -23,9 +26,11 @@ type PlaybookEntryContentProps = {
 export const PlaybookEntryContent = memo(function PlaybookEntryContent(
   props: PlaybookEntryContentProps,
 ) {
-  const { entry, onOpenMenu } = props;
+  const { entry, isCompact, onOpenMenu } = props;
   if (!entry.card) return <SectionHeading {...props} />;
-  return <SectionCard card={entry.card} onOpenMenu={() => onOpenMenu(entry)} />;
+  return (
+    <SectionCard card={entry.card} isCompact={isCompact} onOpenMenu={() => onOpenMenu(entry)} />
+  );
 });
 
 function SectionHeading({
@@ -59,14 +64,11 @@ function SectionHeading({
   );
 }
 
-function SectionCard({
-  card,
-  onOpenMenu,
-}: {
-  card: CardSummary;
-  onOpenMenu: () => void;
-}): ReactElement {
+type SectionCardProps = { card: CardSummary; isCompact: boolean; onOpenMenu: () => void };
+
+function SectionCard({ card, isCompact, onOpenMenu }: SectionCardProps): ReactElement {
   const navigation = useNavigation();
+  const hasThumbnail = useHasRowThumbnails();
   return (
     <View className="flex-1 flex-row items-center">
       <Pressable
@@ -75,10 +77,14 @@ function SectionCard({
         onPress={() => navigation.navigate("Editor", { cardId: card.id })}
         className="flex-1 flex-row items-center gap-2.5 self-stretch pl-2 hover:bg-background active:bg-primaryTint"
       >
-        <RowThumbnail cardId={card.id} />
-        <View className="flex-1 gap-0.5">
-          <AppText variant="labelSmall" numberOfLines={2}>
-            {card.name}
+        {hasThumbnail && (
+          <RowThumbnail cardId={card.id} width={isCompact ? SMALL_THUMBNAIL_WIDTH : undefined} />
+        )}
+        <View
+          className={`flex-1 ${isCompact ? "flex-row items-center justify-between gap-2" : "gap-0.5"}`}
+        >
+          <AppText variant="labelSmall" numberOfLines={2} className="shrink">
+            {preventNumberBreaks(card.name)}
           </AppText>
           <View className="flex-row">
             {card.needsDrawing ? <NeedsDrawingPill /> : <SidePill side={card.side} />}

@@ -5,13 +5,15 @@ import { PlaybookEntryMenu } from "@/app/playbooks/PlaybookEntryMenu";
 import { usePlaybookActions } from "@/app/playbooks/use-playbook-actions";
 import { EmptyState } from "@/component/EmptyState";
 import { AddCardsSheet } from "@/component/library/AddCardsSheet";
-import { CollectionFooter } from "@/component/library/CollectionFooter";
-import { CollectionHeader } from "@/component/library/CollectionHeader";
 import { CollectionLoader } from "@/component/library/CollectionLoader";
 import { CollectionNotices } from "@/component/library/CollectionNotices";
-import { ReorderableList, type ReorderableListHandle } from "@/component/library/ReorderableList";
+import { CollectionScreen } from "@/component/library/CollectionScreen";
+import {
+  COMPACT_ROW_HEIGHT,
+  ReorderableList,
+  type ReorderableListHandle,
+} from "@/component/library/ReorderableList";
 import { NameSheet } from "@/component/modal/NameSheet";
-import { Screen } from "@/component/Screen";
 import { useServices } from "@/src/context/ServicesContext";
 import { moveItem } from "@/src/domain/library/list-order";
 import { DEFAULT_SECTION_TITLE, type SectionReference } from "@/src/domain/playbooks/edit-playbook";
@@ -25,6 +27,7 @@ import { MAX_NAME_LENGTH } from "@/src/generated/limits.gen";
 import { useCardSummariesById } from "@/src/hooks/use-card-summaries-by-id";
 import { useEditGuard } from "@/src/hooks/use-edit-guard";
 import { getSaveErrorMessage } from "@/src/hooks/use-save-change";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import type { Playbook } from "@/src/types/document.types";
 import type { RootScreenProps } from "@/src/types/navigation.types";
 import { formatCount } from "@/src/utils/format.util";
@@ -40,6 +43,7 @@ export function PlaybookScreen({ route }: RootScreenProps<"Playbook">): ReactEle
 function PlaybookDetail({ playbook }: { playbook: Playbook }): ReactElement {
   const { createId } = useServices();
   const guardEdit = useEditGuard();
+  const { isShort } = useWindowLayout();
   const actions = usePlaybookActions(playbook);
   const cardsById = useCardSummariesById();
   const entries = useMemo(
@@ -76,16 +80,12 @@ function PlaybookDetail({ playbook }: { playbook: Playbook }): ReactElement {
   const cardCount = entries.length - sectionCount;
   const subtitle = `${formatCount(cardCount, "card")} · ${formatCount(sectionCount, "section")}`;
   return (
-    <Screen
-      header={<CollectionHeader collection={playbook} subtitle={subtitle} />}
-      footer={
-        <CollectionFooter
-          collection={playbook}
-          hasCards={cardCount > 0}
-          addLabel="Add section"
-          onAdd={() => setIsAddingSection(true)}
-        />
-      }
+    <CollectionScreen
+      collection={playbook}
+      subtitle={subtitle}
+      hasCards={cardCount > 0}
+      addLabel="Add section"
+      onAdd={() => setIsAddingSection(true)}
     >
       <CollectionNotices collection={playbook} onRemoveCards={actions.removeCards} />
       {sectionCount === 0 ? (
@@ -103,11 +103,16 @@ function PlaybookDetail({ playbook }: { playbook: Playbook }): ReactElement {
         <ReorderableList
           ref={listRef}
           items={entries}
-          baseRowHeight={PLAYBOOK_ROW_HEIGHT}
+          baseRowHeight={isShort ? COMPACT_ROW_HEIGHT : PLAYBOOK_ROW_HEIGHT}
           getKey={(entry) => entry.key}
           getName={(entry) => entry.card?.name}
           renderItem={(entry) => (
-            <PlaybookEntryContent entry={entry} onOpenMenu={setMenuEntry} onAddCards={openPicker} />
+            <PlaybookEntryContent
+              entry={entry}
+              isCompact={isShort}
+              onOpenMenu={setMenuEntry}
+              onAddCards={openPicker}
+            />
           )}
           onMove={moveEntry}
         />
@@ -135,6 +140,6 @@ function PlaybookDetail({ playbook }: { playbook: Playbook }): ReactElement {
         describeError={getSaveErrorMessage}
         onClose={() => setIsAddingSection(false)}
       />
-    </Screen>
+    </CollectionScreen>
   );
 }

@@ -36,18 +36,20 @@ export function usePlaybookActions(playbook: Playbook): PlaybookActions {
   const saveChange = useSaveChange();
   const saveUndoableChange = useUndoableChange();
 
-  function update(edit: (current: Playbook) => Playbook): Promise<void> {
+  function updatePlaybook(edit: (current: Playbook) => Playbook): Promise<void> {
     return store.updateDocument("playbook", playbook.id, edit);
   }
 
   function removeSectionWithUndo({ id, title, cardIds }: PlaybookSection): void {
-    const nextSection =
-      playbook.sections[playbook.sections.findIndex((section) => section.id === id) + 1];
+    const index = playbook.sections.findIndex((section) => section.id === id);
+    const nextSection = playbook.sections[index + 1];
     void saveUndoableChange({
       message: `Removed the section “${title}”`,
-      save: () => update((current) => removeSection(current, id)),
+      save: () => updatePlaybook((current) => removeSection(current, id)),
       undo: () =>
-        update((current) => insertSection(current, { id, title, cardIds }, nextSection?.id)),
+        updatePlaybook((current) =>
+          insertSection(current, { id, title, cardIds }, nextSection?.id),
+        ),
     });
   }
 
@@ -58,25 +60,25 @@ export function usePlaybookActions(playbook: Playbook): PlaybookActions {
     const nextCardId = cardIds[cardIds.indexOf(card.id) + 1];
     void saveUndoableChange({
       message: `Removed “${card.name}” from ${title}`,
-      save: () => update((current) => removeSectionCard(current, sectionId, card.id)),
+      save: () => updatePlaybook((current) => removeSectionCard(current, sectionId, card.id)),
       undo: () =>
-        update((current) => insertSectionCard(current, card.id, { sectionId, nextCardId })),
+        updatePlaybook((current) => insertSectionCard(current, card.id, { sectionId, nextCardId })),
     });
   }
 
   return {
     addSection: (title) =>
-      update((current) => insertSection(current, { id: createId(), title, cardIds: [] })),
+      updatePlaybook((current) => insertSection(current, { id: createId(), title, cardIds: [] })),
     renameSection: (sectionId, title) =>
-      update((current) => renameSection(current, sectionId, title)),
+      updatePlaybook((current) => renameSection(current, sectionId, title)),
     addCards: (section, cardIds) =>
-      update((current) => appendSectionCards(current, section, cardIds)),
-    removeCards: (cardIds) => update((current) => removePlaybookCards(current, cardIds)),
+      updatePlaybook((current) => appendSectionCards(current, section, cardIds)),
+    removeCards: (cardIds) => updatePlaybook((current) => removePlaybookCards(current, cardIds)),
     moveSection: (sectionId, nextSectionId) =>
-      saveChange(() => update((current) => moveSection(current, sectionId, nextSectionId))),
+      saveChange(() => updatePlaybook((current) => moveSection(current, sectionId, nextSectionId))),
     moveCard: (sectionId, cardId, destination) =>
       saveChange(() =>
-        update((current) => moveSectionCard(current, sectionId, cardId, destination)),
+        updatePlaybook((current) => moveSectionCard(current, sectionId, cardId, destination)),
       ),
     removeSection: removeSectionWithUndo,
     removeCard: removeCardWithUndo,

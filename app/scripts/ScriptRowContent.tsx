@@ -3,19 +3,18 @@ import { Pressable, useWindowDimensions, View } from "react-native";
 import { clamp } from "react-native-reanimated";
 
 import { AppText } from "@/component/AppText";
-import { RowThumbnail } from "@/component/library/RowThumbnail";
+import { RowThumbnail, SMALL_THUMBNAIL_WIDTH } from "@/component/library/RowThumbnail";
+import { useHasRowThumbnails } from "@/component/library/use-has-row-thumbnails";
 import { StatusPill } from "@/component/StatusPill";
 import { HASH_LABELS } from "@/src/domain/scripts/hash-labels";
 import type { VisibleRow } from "@/src/domain/scripts/visible-rows";
 import type { CardSummary } from "@/src/types/storage.types";
+import { preventNumberBreaks } from "@/src/utils/format.util";
 
-export const SCRIPT_ROW_HEIGHT = 100;
+export const SCRIPT_ROW_HEIGHT = 104;
 /** The width of everything in a row but its thumbnail, with both pills uncut. */
 const RESERVED_WIDTH = 284;
-const MIN_THUMBNAIL_WIDTH = 72;
 const MAX_THUMBNAIL_WIDTH = 128;
-/** From this font scale, a row that is too narrow for both omits its thumbnail to fit its text. */
-const LARGE_FONT_SCALE = 1.3;
 
 export type ScriptRowSummary = VisibleRow<CardSummary>;
 
@@ -23,16 +22,19 @@ type ScriptRowContentProps = {
   row: ScriptRowSummary;
   /** Ahead of `row.seq` while a move is being saved. */
   sequenceNumber: number;
+  /** Fits `COMPACT_ROW_HEIGHT`, with the pills beside the name. */
+  isCompact: boolean;
   onPress: (row: ScriptRowSummary) => void;
 };
 
 export const ScriptRowContent = memo(function ScriptRowContent(props: ScriptRowContentProps) {
-  const { row, sequenceNumber, onPress } = props;
+  const { row, sequenceNumber, isCompact, onPress } = props;
   const { card, hash, situation, ownCall, notes } = row;
   const { width, fontScale } = useWindowDimensions();
-  const availableWidth = width - RESERVED_WIDTH * fontScale;
-  const hasThumbnail = fontScale < LARGE_FONT_SCALE || availableWidth >= MIN_THUMBNAIL_WIDTH;
-  const thumbnailWidth = clamp(availableWidth, MIN_THUMBNAIL_WIDTH, MAX_THUMBNAIL_WIDTH);
+  const hasThumbnail = useHasRowThumbnails();
+  const thumbnailWidth = isCompact
+    ? SMALL_THUMBNAIL_WIDTH
+    : clamp(width - RESERVED_WIDTH * fontScale, SMALL_THUMBNAIL_WIDTH, MAX_THUMBNAIL_WIDTH);
   const details = [HASH_LABELS[hash], situation, ownCall && `Our call ${ownCall}`, notes];
   return (
     <Pressable
@@ -46,19 +48,32 @@ export const ScriptRowContent = memo(function ScriptRowContent(props: ScriptRowC
         {sequenceNumber}
       </AppText>
       {hasThumbnail && <RowThumbnail cardId={card.id} hash={hash} width={thumbnailWidth} />}
-      <View className="flex-1 gap-[3px] pl-2.5">
-        <AppText variant="labelSmall" numberOfLines={2}>
-          {card.name}
+      <View className={`flex-1 pl-2.5 ${isCompact ? "" : "gap-[3px]"}`}>
+        <AppText variant="labelSmall" numberOfLines={isCompact ? 1 : 2}>
+          {preventNumberBreaks(card.name)}
         </AppText>
-        <View className="flex-row gap-1">
-          <StatusPill label={HASH_LABELS[hash]} />
-          {situation !== "" && <StatusPill label={situation} tone="warning" />}
-        </View>
+        {!isCompact && <RowPills row={row} />}
         <RowRemarks row={row} />
       </View>
+      {isCompact && (
+        <View className="max-w-[45%] pl-2">
+          <RowPills row={row} />
+        </View>
+      )}
     </Pressable>
   );
 });
+
+function RowPills({ row }: { row: ScriptRowSummary }): ReactElement {
+  return (
+    <View className="flex-row gap-1">
+      <View className="shrink-0">
+        <StatusPill label={HASH_LABELS[row.hash]} />
+      </View>
+      {row.situation !== "" && <StatusPill label={row.situation} tone="warning" />}
+    </View>
+  );
+}
 
 function RowRemarks({ row }: { row: ScriptRowSummary }): ReactElement | null {
   const { card, ownCall, notes } = row;
@@ -66,7 +81,7 @@ function RowRemarks({ row }: { row: ScriptRowSummary }): ReactElement | null {
   return (
     <AppText variant="caption" tone="muted" numberOfLines={1}>
       {card.needsDrawing && (
-        <AppText variant="labelTiny" tone="danger">
+        <AppText variant="labelTiny" tone="warning">
           Needs drawing{ownCall || notes ? " · " : ""}
         </AppText>
       )}

@@ -2,11 +2,10 @@ import type { ReactElement } from "react";
 import { useController, type Control } from "react-hook-form";
 import { View } from "react-native";
 
+import { ScriptRowPreview } from "@/app/scripts/ScriptRowPreview";
 import { AppText } from "@/component/AppText";
-import { Button } from "@/component/Button";
 import { ChipBar } from "@/component/ChipBar";
 import { FormTextField } from "@/component/FormTextField";
-import { RowThumbnail } from "@/component/library/RowThumbnail";
 import { SegmentedControl } from "@/component/SegmentedControl";
 import type { RowDetails } from "@/src/domain/scripts/row-details";
 import {
@@ -14,8 +13,6 @@ import {
   MAX_ROW_NOTES_LENGTH,
   MAX_SITUATION_LENGTH,
 } from "@/src/generated/limits.gen";
-
-const PREVIEW_WIDTH = 204;
 
 const HASH_OPTIONS = [
   { value: "L", label: "Left" },
@@ -50,7 +47,6 @@ function QuickPicks({ texts, value, onChange }: QuickPicksProps): ReactElement {
 type ScriptRowFieldsProps = {
   cardId: string;
   control: Control<RowDetails>;
-  isReadOnly: boolean;
   /** Offered as chips under the "Our call" field. */
   ownCalls: string[];
   /** Return was pressed in the "Our call" field, which keeps the focus. */
@@ -61,7 +57,6 @@ type ScriptRowFieldsProps = {
 export function ScriptRowFields({
   cardId,
   control,
-  isReadOnly,
   ownCalls,
   onSubmit,
   onOpenCard,
@@ -71,10 +66,7 @@ export function ScriptRowFields({
   const ownCall = useController({ control, name: "ownCall" }).field;
   return (
     <>
-      <View className="flex-row items-center">
-        <RowThumbnail cardId={cardId} hash={hash.value} width={PREVIEW_WIDTH} />
-        <Button variant="text" label="Open card" onPress={onOpenCard} className="flex-1" />
-      </View>
+      <ScriptRowPreview cardId={cardId} hash={hash.value} onOpenCard={onOpenCard} />
       <View className="gap-1.5">
         <AppText variant="labelSmall" tone="secondary">
           Hash
@@ -92,7 +84,6 @@ export function ScriptRowFields({
           name="situation"
           label="Down and distance"
           placeholder="Type it, or pick one below"
-          readOnly={isReadOnly}
           maxLength={MAX_SITUATION_LENGTH}
           autoCorrect={false}
         />
@@ -108,7 +99,6 @@ export function ScriptRowFields({
           name="ownCall"
           label="Our call"
           placeholder="What your unit runs against this card"
-          readOnly={isReadOnly}
           maxLength={MAX_OWN_CALL_LENGTH}
           autoCapitalize="words"
           autoCorrect={false}
@@ -126,7 +116,6 @@ export function ScriptRowFields({
         control={control}
         name="notes"
         label="Notes"
-        readOnly={isReadOnly}
         maxLength={MAX_ROW_NOTES_LENGTH}
         multiline
       />

@@ -12,18 +12,18 @@ import { Sheet } from "@/component/modal/Sheet";
 import {
   getChangedDetails,
   getRowDetails,
-  listOwnCalls,
   rowDetailsSchema,
 } from "@/src/domain/scripts/row-details";
 import { useEditGuard } from "@/src/hooks/use-edit-guard";
-import { useEntitlement } from "@/src/hooks/use-entitlement";
 import { getSaveErrorMessage } from "@/src/hooks/use-save-change";
 
-type ScriptRowSheetProps = {
+export type ScriptRowSheetProps = {
   isVisible: boolean;
   /** The row as it was when the sheet showed it. Mount the sheet anew for each opening. */
   row: ScriptRowSummary;
-  rows: readonly ScriptRowSummary[];
+  nextRow: ScriptRowSummary | undefined;
+  /** The calls that the script already uses. */
+  ownCalls: string[];
   actions: ScriptActions;
   onShowRow: (row: ScriptRowSummary) => void;
   onClose: () => void;
@@ -31,24 +31,22 @@ type ScriptRowSheetProps = {
 };
 
 export function ScriptRowSheet(props: ScriptRowSheetProps): ReactElement {
-  const { isVisible, row, rows, actions, onShowRow, onClose, onHidden } = props;
+  const { isVisible, row, nextRow, ownCalls, actions, onShowRow, onClose, onHidden } = props;
   const guardEdit = useEditGuard();
-  const { canEdit } = useEntitlement();
   const initialDetails = getRowDetails(row);
   const { control, formState, handleSubmit, reset, setError } = useForm({
     resolver: zodResolver(rowDetailsSchema),
     defaultValues: initialDetails,
   });
-  const nextAction = useRef<(row: ScriptRowSummary) => void>(undefined);
-  const rowIndex = rows.findIndex(({ id }) => id === row.id);
-  const nextRow = rowIndex === -1 ? undefined : rows[rowIndex + 1];
+  const pendingAction = useRef<(row: ScriptRowSummary) => void>(undefined);
 
   function saveDetails(onSaved: () => void): void {
     void handleSubmit(async (details) => {
       const changes = getChangedDetails(initialDetails, details);
       try {
-        if (Object.keys(changes).length > 0)
+        if (Object.keys(changes).length > 0) {
           await guardEdit(() => actions.updateDetails(row.id, changes));
+        }
         onSaved();
       } catch (error) {
         setError("root", { message: getSaveErrorMessage(error) });
@@ -59,7 +57,7 @@ export function ScriptRowSheet(props: ScriptRowSheetProps): ReactElement {
   /** `action` runs once the sheet has closed. */
   function saveAndClose(action?: (row: ScriptRowSummary) => void): void {
     saveDetails(() => {
-      nextAction.current = action;
+      pendingAction.current = action;
       onClose();
     });
   }
@@ -74,7 +72,7 @@ export function ScriptRowSheet(props: ScriptRowSheetProps): ReactElement {
 
   function handleHidden(): void {
     onHidden();
-    nextAction.current?.(row);
+    pendingAction.current?.(row);
   }
 
   const footer = (
@@ -83,9 +81,9 @@ export function ScriptRowSheet(props: ScriptRowSheetProps): ReactElement {
         icon="trash-outline"
         color="dangerStrong"
         label="Remove from script"
-        onPress={() => saveAndClose(actions.remove)}
+        onPress={() => saveAndClose(actions.removeRow)}
       />
-      <Button variant="secondary" label="Repeat" onPress={() => saveAndClose(actions.repeat)} />
+      <Button variant="secondary" label="Repeat" onPress={() => saveAndClose(actions.repeatRow)} />
       {nextRow && <Button variant="secondary" label="Next" onPress={saveAndAdvance} />}
       <Button
         label="Save"
@@ -105,15 +103,11 @@ export function ScriptRowSheet(props: ScriptRowSheetProps): ReactElement {
       onClose={onClose}
       onHidden={handleHidden}
     >
-      {!canEdit && (
-        <Banner tone="warning" icon="lock-closed-outline" message="Changes need an active plan." />
-      )}
       {errorMessage !== undefined && <Banner tone="danger" message={errorMessage} />}
       <ScriptRowFields
         cardId={row.cardId}
         control={control}
-        isReadOnly={!canEdit}
-        ownCalls={listOwnCalls(rows)}
+        ownCalls={ownCalls}
         onSubmit={saveAndAdvance}
         onOpenCard={() => saveAndClose(actions.openCard)}
       />

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useRef, useState, type ReactElement } from "react";
 
 import { ImportUndoBanner } from "@/app/import/ImportUndoBanner";
+import { ReadOnlyRowSheet } from "@/app/scripts/ReadOnlyRowSheet";
 import {
   SCRIPT_ROW_HEIGHT,
   ScriptRowContent,
@@ -11,17 +12,25 @@ import { useScriptActions } from "@/app/scripts/use-script-actions";
 import { ScriptCallField } from "@/component/calls/ScriptCallField";
 import { EmptyState } from "@/component/EmptyState";
 import { AddCardsSheet } from "@/component/library/AddCardsSheet";
-import { CollectionFooter } from "@/component/library/CollectionFooter";
-import { CollectionHeader } from "@/component/library/CollectionHeader";
 import { CollectionLoader } from "@/component/library/CollectionLoader";
 import { CollectionNotices } from "@/component/library/CollectionNotices";
-import { ReorderableList, type ReorderableListHandle } from "@/component/library/ReorderableList";
-import { Screen } from "@/component/Screen";
-import { getVisibleRows } from "@/src/domain/scripts/visible-rows";
+import { CollectionScreen } from "@/component/library/CollectionScreen";
+import {
+  COMPACT_ROW_HEIGHT,
+  ReorderableList,
+  type ReorderableListHandle,
+} from "@/component/library/ReorderableList";
+import { listOwnCalls } from "@/src/domain/scripts/row-details";
+import { findNextRow, getVisibleRows } from "@/src/domain/scripts/visible-rows";
 import { useCardSummariesById } from "@/src/hooks/use-card-summaries-by-id";
+import { useEntitlement } from "@/src/hooks/use-entitlement";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import type { PlayScript } from "@/src/types/document.types";
 import type { RootScreenProps } from "@/src/types/navigation.types";
 import { formatCount } from "@/src/utils/format.util";
+
+/** `isReadOnly` is fixed at the opening, so that a change of plan never discards typed text. */
+type RowSheetState = { row: ScriptRowSummary; isVisible: boolean; isReadOnly: boolean };
 
 export function ScriptScreen({ route }: RootScreenProps<"Script">): ReactElement {
   return (
@@ -33,16 +42,20 @@ export function ScriptScreen({ route }: RootScreenProps<"Script">): ReactElement
 
 function ScriptDetail({ script }: { script: PlayScript }): ReactElement {
   const actions = useScriptActions(script.id);
+  const { isShort } = useWindowLayout();
+  const { canEdit } = useEntitlement();
   const cardsById = useCardSummariesById();
   const rows = useMemo(() => getVisibleRows(script, cardsById), [script, cardsById]);
   const listRef = useRef<ReorderableListHandle>(null);
   const [isAdding, setIsAdding] = useState(false);
   const [callText, setCallText] = useState("");
-  const [rowSheet, setRowSheet] = useState<{ row: ScriptRowSummary; isVisible: boolean }>();
+  const [rowSheet, setRowSheet] = useState<RowSheetState>();
   const openRow = useCallback(
-    (row: ScriptRowSummary) => setRowSheet((current) => current ?? { row, isVisible: true }),
-    [],
+    (row: ScriptRowSummary) =>
+      setRowSheet((current) => current ?? { row, isVisible: true, isReadOnly: !canEdit }),
+    [canEdit],
   );
+  const RowSheet = rowSheet?.isReadOnly ? ReadOnlyRowSheet : ScriptRowSheet;
 
   function addCards(cardIds: string[]): Promise<void> {
     listRef.current?.revealIndex(rows.length);
@@ -50,18 +63,13 @@ function ScriptDetail({ script }: { script: PlayScript }): ReactElement {
   }
 
   return (
-    <Screen
-      header={<CollectionHeader collection={script} subtitle={formatCount(rows.length, "play")} />}
-      footer={
-        callText === "" && (
-          <CollectionFooter
-            collection={script}
-            hasCards={rows.length > 0}
-            addLabel="Add cards"
-            onAdd={() => setIsAdding(true)}
-          />
-        )
-      }
+    <CollectionScreen
+      collection={script}
+      subtitle={formatCount(rows.length, "play")}
+      hasCards={rows.length > 0}
+      addLabel="Add cards"
+      onAdd={() => setIsAdding(true)}
+      isFooterHidden={callText !== ""}
     >
       <ScriptCallField text={callText} onChangeText={setCallText} onAdd={addCards}>
         <ImportUndoBanner scriptId={script.id} />
@@ -76,13 +84,18 @@ function ScriptDetail({ script }: { script: PlayScript }): ReactElement {
           <ReorderableList
             ref={listRef}
             items={rows}
-            baseRowHeight={SCRIPT_ROW_HEIGHT}
+            baseRowHeight={isShort ? COMPACT_ROW_HEIGHT : SCRIPT_ROW_HEIGHT}
             getKey={(row) => row.id}
             getName={(row, index) => `play ${index + 1}: ${row.card.name}`}
             renderItem={(row, index) => (
-              <ScriptRowContent row={row} sequenceNumber={index + 1} onPress={openRow} />
+              <ScriptRowContent
+                row={row}
+                sequenceNumber={index + 1}
+                isCompact={isShort}
+                onPress={openRow}
+              />
             )}
-            onMove={actions.move}
+            onMove={actions.moveRow}
           />
         )}
       </ScriptCallField>
@@ -93,15 +106,17 @@ function ScriptDetail({ script }: { script: PlayScript }): ReactElement {
         onClose={() => setIsAdding(false)}
       />
       {rowSheet && (
-        <ScriptRowSheet
-          {...rowSheet}
-          rows={rows}
+        <RowSheet
+          isVisible={rowSheet.isVisible}
+          row={rowSheet.row}
+          nextRow={findNextRow(rows, rowSheet.row.id)}
+          ownCalls={listOwnCalls(rows)}
           actions={actions}
           onShowRow={(row) => setRowSheet((current) => current && { ...current, row })}
           onClose={() => setRowSheet({ ...rowSheet, isVisible: false })}
           onHidden={() => setRowSheet(undefined)}
         />
       )}
-    </Screen>
+    </CollectionScreen>
   );
 }

@@ -12,6 +12,7 @@ import {
   updateRow,
 } from "@/src/domain/scripts/edit-script";
 import type { RowDetails } from "@/src/domain/scripts/row-details";
+import { findNextRow } from "@/src/domain/scripts/visible-rows";
 import { useDocumentStore } from "@/src/hooks/use-documents";
 import { useSaveChange, useUndoableChange } from "@/src/hooks/use-save-change";
 import type { PlayScript, ScriptRow } from "@/src/types/document.types";
@@ -21,9 +22,9 @@ export type ScriptActions = {
   addCards: (cardIds: string[]) => Promise<void>;
   removeCards: (cardIds: string[]) => Promise<void>;
   updateDetails: (rowId: string, details: Partial<RowDetails>) => Promise<void>;
-  move: (rows: readonly ScriptRow[], fromIndex: number, toIndex: number) => Promise<boolean>;
-  repeat: (row: ScriptRow) => void;
-  remove: (row: ScriptRow) => void;
+  moveRow: (rows: readonly ScriptRow[], fromIndex: number, toIndex: number) => Promise<boolean>;
+  repeatRow: (row: ScriptRow) => void;
+  removeRow: (row: ScriptRow) => void;
   openCard: (row: ScriptRow) => void;
 };
 
@@ -39,22 +40,28 @@ export function useScriptActions(scriptId: string): ScriptActions {
     return store.updateDocument("script", scriptId, update);
   }
 
-  function move(rows: readonly ScriptRow[], fromIndex: number, toIndex: number): Promise<boolean> {
-    const [row, nextRow] = moveItem(rows, fromIndex, toIndex).slice(toIndex);
+  function saveRowMove(
+    rows: readonly ScriptRow[],
+    fromIndex: number,
+    toIndex: number,
+  ): Promise<boolean> {
+    const row = rows[fromIndex];
+    const nextRow = moveItem(rows, fromIndex, toIndex)[toIndex + 1];
     return saveChange(() =>
       updateScript((script) => (row ? moveRow(script, row.id, nextRow?.id) : script)),
     );
   }
 
-  function remove({ id, seq }: ScriptRow): void {
+  function removeRowWithUndo({ id, seq }: ScriptRow): void {
+    // Read inside the transaction, so that Undo restores details that were saved a moment ago.
     let removedRow: ScriptRow | undefined;
     let nextRow: ScriptRow | undefined;
     void saveUndoableChange({
       message: `Removed play ${seq}`,
       save: () =>
         updateScript((script) => {
-          const index = script.rows.findIndex((row) => row.id === id);
-          if (index !== -1) [removedRow, nextRow] = script.rows.slice(index);
+          removedRow = script.rows.find((row) => row.id === id);
+          nextRow = findNextRow(script.rows, id);
           return removeRow(script, id);
         }),
       undo: () =>
@@ -68,10 +75,10 @@ export function useScriptActions(scriptId: string): ScriptActions {
     addCards: (cardIds) => updateScript((script) => appendRows(script, cardIds, createId)),
     removeCards: (cardIds) => updateScript((script) => removeCardRows(script, cardIds)),
     updateDetails: (rowId, details) => updateScript((script) => updateRow(script, rowId, details)),
-    move,
-    repeat: ({ id }) =>
+    moveRow: saveRowMove,
+    repeatRow: ({ id }) =>
       void saveChange(() => updateScript((script) => repeatRow(script, id, createId()))),
-    remove,
+    removeRow: removeRowWithUndo,
     openCard: ({ cardId }) => navigation.navigate("Editor", { cardId }),
   };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 
 import { Header } from "@/component/Header";
 import { HeaderButton } from "@/component/HeaderButton";
@@ -8,10 +8,16 @@ import { CollectionMenu } from "@/component/library/CollectionMenu";
 import { useCollectionNavigation } from "@/component/library/use-collection-navigation";
 import type { Collection } from "@/src/domain/library/collections";
 
-type CollectionHeaderProps = { collection: Collection; subtitle: string };
+type CollectionHeaderProps = {
+  collection: Collection;
+  subtitle: string;
+  /** Buttons before Print. */
+  actions: ReactNode;
+};
 
 /** The header of an open script or playbook, with Print and its menu. */
-export function CollectionHeader({ collection, subtitle }: CollectionHeaderProps): ReactElement {
+export function CollectionHeader(props: CollectionHeaderProps): ReactElement {
+  const { collection, subtitle, actions } = props;
   const { id, kind, name } = collection;
   const navigation = useNavigation();
   const { printCollection } = useCollectionNavigation(kind);
@@ -27,6 +33,7 @@ export function CollectionHeader({ collection, subtitle }: CollectionHeaderProps
         onBack={navigation.goBack}
         actions={
           <>
+            {actions}
             <HeaderButton icon="print-outline" label="Print" onPress={() => printCollection(id)} />
             <HeaderButton
               icon="ellipsis-horizontal"

@@ -16,6 +16,9 @@ import type { DocumentOfKind } from "@/src/types/document.types";
 type CollectionLoaderProps<Kind extends CollectionKind> = {
   kind: Kind;
   id: string;
+  /** The header of the loading and error screens. Defaults to the name of `kind`. */
+  title?: string;
+  skeletonShape?: "rows" | "card";
   children: (collection: DocumentOfKind<Kind>) => ReactElement;
 };
 
@@ -23,6 +26,8 @@ type CollectionLoaderProps<Kind extends CollectionKind> = {
 export function CollectionLoader<Kind extends CollectionKind>({
   kind,
   id,
+  title = COLLECTION_LABELS[kind].title,
+  skeletonShape = "rows",
   children,
 }: CollectionLoaderProps<Kind>): ReactElement {
   const navigation = useNavigation();
@@ -40,11 +45,11 @@ export function CollectionLoader<Kind extends CollectionKind>({
   if (collection.data === null && !isFirstSyncLoading) return <NotFoundView subject={kind} />;
   const failedQuery = [collection, summaries].find((query) => query.isError);
   return (
-    <Screen header={<Header title={COLLECTION_LABELS[kind].title} onBack={navigation.goBack} />}>
+    <Screen header={<Header title={title} onBack={navigation.goBack} />}>
       {failedQuery ? (
         <ErrorState title={`Could not load this ${kind}`} onRetry={failedQuery.refetch} />
       ) : (
-        <Skeleton shape="rows" />
+        <Skeleton shape={skeletonShape} />
       )}
     </Screen>
   );

@@ -14,7 +14,7 @@ type DeletedCardsNoticeProps = {
   onRemove: (cardIds: string[]) => Promise<unknown>;
 };
 
-/** Tells the coach that deleted cards are missing here, until he restores them or leaves them out. */
+/** Reports the deleted cards that `collection` hides, until they are restored or left out. */
 export function DeletedCardsNotice(props: DeletedCardsNoticeProps): ReactElement {
   const { collection, onRemove } = props;
   const store = useDocumentStore();

@@ -4,6 +4,7 @@ import { COLLECTION_LABELS } from "@/component/library/collection-labels";
 import { NameSheet } from "@/component/modal/NameSheet";
 import type { CollectionKind } from "@/src/domain/library/collections";
 import { MAX_NAME_LENGTH } from "@/src/generated/limits.gen";
+import { getSaveErrorMessage } from "@/src/hooks/use-save-change";
 
 type NewCollectionSheetProps = {
   kind: CollectionKind;
@@ -20,6 +21,7 @@ export function NewCollectionSheet({ kind, ...sheetProps }: NewCollectionSheetPr
       placeholder={COLLECTION_LABELS[kind].namePlaceholder}
       maxLength={MAX_NAME_LENGTH}
       submitLabel="Create"
+      describeError={getSaveErrorMessage}
       {...sheetProps}
     />
   );

@@ -13,6 +13,9 @@ import { useAutoScroll } from "@/component/library/use-auto-scroll";
 import { ActionSheet, type SheetAction } from "@/component/modal/ActionSheet";
 import { moveItem } from "@/src/domain/library/list-order";
 
+/** A `baseRowHeight` for short windows, which still leaves the handle 44 points. */
+export const COMPACT_ROW_HEIGHT = 58;
+
 export type ReorderableListHandle = {
   /** Scrolls to the row at `index` as soon as the list has one, as after an append. */
   revealIndex: (index: number) => void;
@@ -88,12 +91,12 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactE
     }
   }
 
-  function onLift(index: number): void {
+  function handleLift(index: number): void {
     setLift({ index, items });
     void selectionAsync();
   }
 
-  function onDrop(fromIndex: number, toIndex: number): void {
+  function handleDrop(fromIndex: number, toIndex: number): void {
     drag.gestureTag.set(NO_GESTURE);
     setLift(undefined);
     setDropCount((count) => count + 1);
@@ -104,20 +107,24 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactE
     return getMoveActions(index, bounds, (toIndex) => void moveRow(index, toIndex));
   }
 
+  function openMoveMenu(item: Item, index: number): void {
+    // A browser ends a mouse drag with a click on the handle.
+    const isDragging = drag.gestureTag.get() !== NO_GESTURE;
+    if (!isDragging && getRowMoveActions(index).length > 0) setMenuKey(getKey(item));
+  }
+
   function renderHandle(item: Item, index: number): ReactElement | null {
     const name = getName(item, index);
     if (name === undefined) return null;
-    const moveActions = getRowMoveActions(index);
     return (
       <DragHandle
         label={`Move ${name}`}
-        gesture={createRowDragGesture(index, drag, bounds, { onLift, onDrop })}
-        moveActions={moveActions}
-        // A browser ends a mouse drag with a click on the handle.
-        onPress={() => {
-          if (drag.gestureTag.get() === NO_GESTURE && moveActions.length > 0)
-            setMenuKey(getKey(item));
-        }}
+        gesture={createRowDragGesture(index, drag, bounds, {
+          onLift: handleLift,
+          onDrop: handleDrop,
+        })}
+        moveActions={getRowMoveActions(index)}
+        onPress={() => openMoveMenu(item, index)}
       />
     );
   }

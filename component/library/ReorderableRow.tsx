@@ -9,7 +9,7 @@ import type { RowDrag } from "@/component/library/row-drag";
 import type { SheetAction } from "@/component/modal/ActionSheet";
 import { RAISED_SHADOW } from "@/src/constants/theme.constants";
 
-const SHIFT_DURATION_MS = 150;
+const SHIFT_DURATION_MILLISECONDS = 150;
 const COLUMN_CLASSES = "w-full max-w-3xl flex-1 self-center py-1";
 const PANEL_CLASSES = "flex-1 flex-row rounded-xl border border-border bg-paper";
 const HANDLE_CLASSES = "w-11 grow items-center justify-center";
@@ -32,7 +32,9 @@ export function ShiftingRow(props: ShiftingRowProps): ReactElement {
   const shiftStyle = useAnimatedStyle(() => {
     if (liftedIndex === undefined) return { transform: [{ translateY: 0 }] };
     const distance = getRowShift(index, liftedIndex, toIndex.get()) * rowHeight;
-    return { transform: [{ translateY: withTiming(distance, { duration: SHIFT_DURATION_MS }) }] };
+    return {
+      transform: [{ translateY: withTiming(distance, { duration: SHIFT_DURATION_MILLISECONDS }) }],
+    };
   });
   return (
     <Animated.View

@@ -17,7 +17,7 @@ import {
 
 /** Less than the scroll view's own threshold, so that a drag on the handle never scrolls. */
 const ACTIVATION_DISTANCE = 3;
-const DROP_DURATION_MS = 100;
+const DROP_DURATION_MILLISECONDS = 100;
 export const NO_GESTURE = -1;
 
 export type ListBounds = { rowHeight: number; minIndex: number; maxIndex: number };
@@ -69,8 +69,8 @@ export function createRowDragGesture(
   { rowHeight, minIndex, maxIndex }: ListBounds,
   { onLift, onDrop }: DragCallbacks,
 ): PanGesture {
-  const { gestureTag, fromIndex, startTop, rowTop, scrollIntensity, scrollOffset } = drag;
-  const { viewportHeight } = drag;
+  const { gestureTag, fromIndex, startTop, rowTop, scrollIntensity, scrollOffset, viewportHeight } =
+    drag;
   return Gesture.Pan()
     .withTestId(`drag-row-${index}`)
     .minDistance(ACTIVATION_DISTANCE)
@@ -105,7 +105,7 @@ export function createRowDragGesture(
       const endTop = getRowOffset(endIndex, rowHeight) - scrollOffset.get();
       scrollIntensity.set(0);
       rowTop.set(
-        withTiming(endTop, { duration: DROP_DURATION_MS }, () => {
+        withTiming(endTop, { duration: DROP_DURATION_MILLISECONDS }, () => {
           "worklet";
           scheduleOnRN(onDrop, startIndex, endIndex);
         }),

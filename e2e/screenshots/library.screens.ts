@@ -156,7 +156,7 @@ test("script", async ({ page }) => {
   await captureWithText(page, "script", "Guard stays tight");
 
   const { y } = await getHandleCenter(page, 1);
-  const endTouch = await startRowTouchDrag(page, 1, y + 80);
+  const endTouch = await startRowTouchDrag(page, 1, y + 45);
   await captureScreen(page, "script-dragging");
   await endTouch();
   await page.getByTestId("lifted-row").waitFor({ state: "detached" });

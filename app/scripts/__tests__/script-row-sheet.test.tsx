@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { buildNamedCards, buildScriptOfCards } from "@/test-support/library-fixtures";
+import { buildScript } from "@/test-support/fakes/sample-documents";
+import { buildNamedCards, buildRows, buildScriptOfCards } from "@/test-support/library-fixtures";
 import { enterText, pressControl, renderApp } from "@/test-support/render-app";
 
 const DOCUMENTS = [...buildNamedCards("Power", "Flood"), buildScriptOfCards("power", "flood")];
@@ -36,4 +37,34 @@ it("offers a call that the script already uses", async () => {
   await pressControl("Eagle Sky", "radio");
   await pressControl("Save");
   expect(listStoredCalls(services)).toEqual(["Eagle Sky", "Eagle Sky"]);
+});
+
+describe("without a plan", () => {
+  async function openFirstPlay() {
+    const rows = buildRows(["power", "flood"], { situation: "3rd & 1" });
+    await renderApp({
+      path: "/scripts/script-1",
+      documents: [...buildNamedCards("Power", "Flood"), buildScript({ rows })],
+      plan: { tier: "world", expiresInDays: -30 },
+    });
+    await pressControl("Play 1: Power");
+  }
+
+  it("shows the details as text", async () => {
+    await openFirstPlay();
+    expect(screen.getByText("Down and distance")).toBeOnTheScreen();
+    expect(screen.queryByRole("radio")).toBeNull();
+  });
+
+  it("shows the following play on Next", async () => {
+    await openFirstPlay();
+    await pressControl("Next");
+    expect(screen.getByRole("heading", { name: "2. Flood" })).toBeOnTheScreen();
+  });
+
+  it("opens the card", async () => {
+    await openFirstPlay();
+    await pressControl("Open card");
+    expect(await screen.findByText("Locked")).toBeOnTheScreen();
+  });
 });

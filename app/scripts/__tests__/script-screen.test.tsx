@@ -1,7 +1,9 @@
 import { screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { State } from "react-native-gesture-handler";
 
 import { SCRIPT_ROW_HEIGHT } from "@/app/scripts/ScriptRowContent";
+import { COMPACT_ROW_HEIGHT } from "@/component/library/ReorderableList";
 import { PRESET_CATALOG } from "@/src/domain/catalog/catalog";
 import { getCardName } from "@/src/domain/card/card-name";
 import { listPresetCards } from "@/src/domain/presets/preset-cards";
@@ -40,6 +42,11 @@ function listStoredCardIds(services: FakeServices) {
   return getStoredRows(services).map(({ cardId }) => cardId);
 }
 
+it("explains itself when empty", async () => {
+  await renderApp({ path, documents: [buildScript()] });
+  expect(await screen.findByText("No plays yet — tap Add cards.")).toBeOnTheScreen();
+});
+
 describe("reordering", () => {
   it("acceptance 9: dragging row 3 to the top renumbers 1–3, and the order persists after a restart", async () => {
     const services = await renderApp({ path, documents });
@@ -49,6 +56,13 @@ describe("reordering", () => {
     await launchApp(services, path);
     expect(await findPlays()).toEqual(["Play 1: Mesh", "Play 2: Power", "Play 3: Flood"]);
     expect(getStoredRows(services).map(({ seq }) => seq)).toEqual([1, 2, 3]);
+  });
+
+  it("drags by the compact row height on a phone in landscape", async () => {
+    Dimensions.set({ window: { width: 640, height: 360, scale: 1, fontScale: 1 } });
+    const services = await renderApp({ path, documents });
+    await dragRow(2, -2 * COMPACT_ROW_HEIGHT);
+    expect(listStoredCardIds(services)).toEqual(["mesh", "power", "flood"]);
   });
 
   it("keeps the order when the system cancels the drag", async () => {

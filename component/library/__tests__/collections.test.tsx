@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
-import { TEST_CODE, TEST_EMAIL } from "@/test-support/fakes/fake-server";
+import { createFakeServices } from "@/test-support/fakes/fake-services";
 import { buildScript } from "@/test-support/fakes/sample-documents";
 import {
   buildNamedCards,
@@ -8,8 +9,12 @@ import {
   buildRows,
   buildScriptOfCards,
 } from "@/test-support/library-fixtures";
-import { listLabels, pressButtons } from "@/test-support/library-screen-actions";
-import { enterText, pressControl, renderApp } from "@/test-support/render-app";
+import {
+  listLabels,
+  pressButtons,
+  signInWithPendingSync,
+} from "@/test-support/library-screen-actions";
+import { enterText, launchApp, pressControl, renderApp } from "@/test-support/render-app";
 
 const cards = buildNamedCards("Power", "Flood");
 
@@ -48,6 +53,43 @@ describe.each([
     });
     await enterText(`Search ${kind}s`, "red");
     expect(listLabels(/^Actions for/)).toEqual(["Actions for Red Zone"]);
+  });
+
+  it("offers to show all when none match", async () => {
+    await renderApp({ path, documents });
+    await enterText(`Search ${kind}s`, "statue");
+    await pressControl(`Show all ${kind}s`);
+    expect(listLabels(/^Actions for/)).toEqual([menuName]);
+  });
+
+  it("shows placeholders until the first sync has ended", async () => {
+    await signInWithPendingSync({ path, documents });
+    expect(await screen.findByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["the list", path, `Could not load your ${kind}s`],
+    ["an open one", `${path}/${collection.id}`, `Could not load this ${kind}`],
+  ])("retries after %s could not be read", async (_, screenPath, expectedTitle) => {
+    const services = await createFakeServices({ documents });
+    services.databases.failStatements(/group_concat\(cardSummary\)/);
+    await launchApp(services, screenPath);
+    await screen.findByText(expectedTitle);
+    services.databases.failStatements(null);
+    await pressControl("Retry");
+    expect(await screen.findByText(collection.name)).toBeOnTheScreen();
+  });
+
+  it("says on an open one that the device is offline", async () => {
+    const services = await renderApp({ path: `${path}/${collection.id}`, documents });
+    act(() => services.network.setOnline(false));
+    expect(await screen.findByText(/^Offline\./)).toBeOnTheScreen();
+  });
+
+  it("offers Practice on a phone in landscape", async () => {
+    Dimensions.set({ window: { width: 640, height: 360, scale: 1, fontScale: 1 } });
+    await renderApp({ path: `${path}/${collection.id}`, documents });
+    expect(await screen.findByRole("button", { name: "Practice" })).toBeEnabled();
   });
 
   it("creates one and opens it", async () => {
@@ -103,16 +145,7 @@ describe.each([
   });
 
   it("waits for the first sync before it calls an id unknown", async () => {
-    const services = await renderApp({
-      path: `${path}/${collection.id}`,
-      documents,
-      isSignedIn: false,
-    });
-    services.network.interceptor = (request, forward) =>
-      request.path.startsWith("/sync/pull") ? new Promise(() => undefined) : forward();
-    await enterText("Email", TEST_EMAIL);
-    await pressControl("Email me a code");
-    await enterText("Six-digit code", TEST_CODE);
+    await signInWithPendingSync({ path: `${path}/${collection.id}`, documents });
     expect(await screen.findByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
     expect(screen.queryByText(/could not find/)).toBeNull();
   });

@@ -30,7 +30,7 @@ export function getRowDetails(row: ScriptRow): RowDetails {
 
 /** Returns the first distinct `ownCall` values of `rows`, in script order. */
 export function listOwnCalls(rows: readonly ScriptRow[]): string[] {
-  const ownCalls = new Set(rows.flatMap((row) => row.ownCall ?? []));
+  const ownCalls = new Set(rows.flatMap((row) => row.ownCall || []));
   return [...ownCalls].slice(0, MAX_LISTED_OWN_CALL_COUNT);
 }
 

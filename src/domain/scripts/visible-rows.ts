@@ -46,3 +46,12 @@ export function getVisibleSections<Card extends CardReference>(
     cards: getVisibleCards(section.cardIds, cardsById),
   }));
 }
+
+/** Returns the row after `rowId`, unless that is the last row or not in `rows`. */
+export function findNextRow<Row extends ScriptRow>(
+  rows: readonly Row[],
+  rowId: string,
+): Row | undefined {
+  const index = rows.findIndex(({ id }) => id === rowId);
+  return index === -1 ? undefined : rows[index + 1];
+}
