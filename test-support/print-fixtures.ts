@@ -1,21 +1,13 @@
 import { PRESET_CATALOG } from "@/src/domain/catalog/catalog";
 import { buildPresetCard, listPresetCards } from "@/src/domain/presets/preset-cards";
-import type { Playbook, PlayCard } from "@/src/types/document.types";
-import { buildCard, completeDocument } from "@/test-support/fakes/sample-documents";
+import type { PlayCard } from "@/src/types/document.types";
+import { buildCard } from "@/test-support/fakes/sample-documents";
+import { buildPlaybook, listIds } from "@/test-support/library-fixtures";
 
 /** The playbook "playbook-1", with a section for each title. */
 export function buildPlaybookOfCards(cardsByTitle: Record<string, PlayCard[]>) {
-  const sections = Object.entries(cardsByTitle).map(([title, cards], index) => ({
-    id: `section-${index + 1}`,
-    title,
-    cardIds: cards.map((card) => card.id),
-  }));
-  return completeDocument({
-    id: "playbook-1",
-    kind: "playbook",
-    name: "Varsity Offense",
-    sections,
-  }) as Playbook;
+  const sections = Object.entries(cardsByTitle).map(([title, cards]) => [title, listIds(cards)]);
+  return { ...buildPlaybook(Object.fromEntries(sections)), name: "Varsity Offense" };
 }
 
 /** Fully drawn cards, taken at even intervals from the presets. */

@@ -5,6 +5,7 @@ import { AppText } from "@/component/AppText";
 import { Icon } from "@/component/Icon";
 import type { SheetAction } from "@/component/modal/ActionSheet";
 import { useScreenInsets } from "@/src/hooks/use-screen-insets";
+import { useToastClearance } from "@/src/hooks/use-toast-clearance";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 type SelectionBarProps = { actions: SheetAction[]; isDisabled: boolean };
@@ -13,11 +14,12 @@ type SelectionBarProps = { actions: SheetAction[]; isDisabled: boolean };
 export function SelectionBar({ actions, isDisabled }: SelectionBarProps): ReactElement {
   const insets = useScreenInsets();
   const { isLandscape } = useWindowLayout();
+  const handleLayout = useToastClearance();
   const direction = isLandscape ? "flex-row gap-2" : "gap-0.5";
   const opacity = isDisabled ? "opacity-40" : "hover:bg-primaryTint active:opacity-60";
   return (
     <View className="border-t border-border bg-paper" style={{ paddingBottom: insets.bottom }}>
-      <View className="w-full max-w-3xl flex-row self-center px-2 py-1">
+      <View onLayout={handleLayout} className="w-full max-w-3xl flex-row self-center px-2 py-1">
         {actions.map(({ title, icon, isDestructive, onPress }) => (
           <Pressable
             key={title}

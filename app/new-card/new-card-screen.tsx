@@ -39,7 +39,7 @@ const STEP_COMPONENTS: Record<WizardStep, ComponentType<StepProps>> = {
 };
 
 export function NewCardScreen(props: RootScreenProps<"NewCard">): ReactElement {
-  const { draft, choose, changeDirection, goForward, goBack } = useWizardNavigation(props);
+  const { draft, answerStep, changeDirection, goForward, goBack } = useWizardNavigation(props);
   const catalog = useCatalog();
   const { defaultFieldOptions } = useSettings();
   const openNewCard = useOpenNewCard();
@@ -54,7 +54,7 @@ export function NewCardScreen(props: RootScreenProps<"NewCard">): ReactElement {
 
   const Step = STEP_COMPONENTS[draft.step];
   const { stepNumber, stepCount, isOptional, advancesOnChoice } = getStepPosition(draft);
-  const skipStep = (): void => choose({});
+  const skipStep = (): void => answerStep({});
   const isLineupStep = draft.step !== "start" && draft.step !== "personnel";
 
   return (
@@ -95,7 +95,7 @@ export function NewCardScreen(props: RootScreenProps<"NewCard">): ReactElement {
           <Step
             draft={draft}
             request={request}
-            onChoose={choose}
+            onChoose={answerStep}
             onSkip={isOptional ? skipStep : undefined}
           />
         </View>

@@ -14,7 +14,7 @@ import type { WizardChoices, WizardDraft } from "@/src/types/new-card.types";
 
 type WizardNavigation = {
   draft: WizardDraft;
-  choose: (choices: WizardChoices) => void;
+  answerStep: (choices: WizardChoices) => void;
   changeDirection: (direction: Direction) => void;
   goForward: () => void;
   goBack: () => void;
@@ -39,7 +39,7 @@ export function useWizardNavigation({
     }
   }
 
-  function choose(choices: WizardChoices): void {
+  function answerStep(choices: WizardChoices): void {
     const nextDraft = applyChoices(draft, choices);
     navigation.replaceParams(nextDraft);
     if (getStepPosition(nextDraft).advancesOnChoice) pushNextStep(nextDraft);
@@ -55,7 +55,7 @@ export function useWizardNavigation({
 
   return {
     draft,
-    choose,
+    answerStep,
     changeDirection: (direction) => navigation.replaceParams(setDirection(draft, direction)),
     goForward: () => pushNextStep(draft),
     goBack,

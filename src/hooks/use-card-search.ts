@@ -15,7 +15,7 @@ import type { CardSummary } from "@/src/types/storage.types";
 
 const NO_CARDS: readonly CardSummary[] = [];
 /** Lets the first thumbnails render before indexing starts. */
-const INDEX_DELAY_MS = 500;
+const INDEX_DELAY_MILLISECONDS = 500;
 const INDEX_BATCH_SIZE = 500;
 
 export type CardSearch = {
@@ -43,7 +43,7 @@ function useSearchIndex(cards: readonly CardSummary[]): GetSearchText {
       cards.slice(startIndex, endIndex).forEach(getSearchText);
       if (endIndex < cards.length) timer = setTimeout(() => indexBatch(endIndex));
     }
-    let timer = setTimeout(() => indexBatch(0), INDEX_DELAY_MS);
+    let timer = setTimeout(() => indexBatch(0), INDEX_DELAY_MILLISECONDS);
     return () => clearTimeout(timer);
   }, [cards, getSearchText]);
 

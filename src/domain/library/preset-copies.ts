@@ -27,7 +27,7 @@ export function hasPresetLineup(card: CardSummary, preset: CardContent): boolean
   return LINEUP_FIELDS.every((field) => card[field] === preset[field]);
 }
 
-/** A copy that was renamed still counts. One that was redrawn is no longer the picture he picked. */
+/** Finds a card with the lineup and the drawing of `preset`, under any name. */
 export function findPresetCopy(
   cards: readonly PlayCard[],
   preset: CardContent,

@@ -18,10 +18,10 @@ export type CardPosition = { sectionId: string; nextCardId?: string };
 /** The title of the section that is created for a playbook's first cards. */
 export const DEFAULT_SECTION_TITLE = "Plays";
 
-function replaceSections<Book extends PlaybookSections>(
-  playbook: Book,
+function replaceSections<Document extends PlaybookSections>(
+  playbook: Document,
   sections: PlaybookSection[],
-): Book {
+): Document {
   if (sections.length > MAX_PLAYBOOK_SECTIONS) {
     throw new CapacityError(
       `A playbook holds up to ${formatCount(MAX_PLAYBOOK_SECTIONS, "section")}.`,
@@ -33,11 +33,11 @@ function replaceSections<Book extends PlaybookSections>(
   return { ...playbook, sections };
 }
 
-function updateSection<Book extends PlaybookSections>(
-  playbook: Book,
+function updateSection<Document extends PlaybookSections>(
+  playbook: Document,
   sectionId: string,
   getChanges: (section: PlaybookSection) => Partial<PlaybookSection>,
-): Book {
+): Document {
   const sections = playbook.sections.map((section) =>
     section.id === sectionId ? { ...section, ...getChanges(section) } : section,
   );
@@ -49,11 +49,11 @@ function findSection(playbook: PlaybookSections, sectionId: string): PlaybookSec
 }
 
 /** Puts `section` before `nextSectionId`, or last if there is no such section. */
-export function insertSection<Book extends PlaybookSections>(
-  playbook: Book,
+export function insertSection<Document extends PlaybookSections>(
+  playbook: Document,
   section: PlaybookSection,
   nextSectionId?: string,
-): Book {
+): Document {
   const otherSections = playbook.sections.filter(({ id }) => id !== section.id);
   return replaceSections(
     playbook,
@@ -82,11 +82,11 @@ export function removeSection(playbook: Playbook, sectionId: string): Playbook {
 }
 
 /** Appends the cards that the section lacks, and creates the section if it does not exist. */
-export function appendSectionCards<Book extends PlaybookSections>(
-  playbook: Book,
+export function appendSectionCards<Document extends PlaybookSections>(
+  playbook: Document,
   { id, title }: SectionReference,
   cardIds: readonly string[],
-): Book {
+): Document {
   const target = findSection(playbook, id)
     ? playbook
     : insertSection(playbook, { id, title, cardIds: [] });
