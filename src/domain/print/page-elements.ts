@@ -1,8 +1,18 @@
 import { COLORS } from "@/src/constants/theme.constants";
-import type { Box } from "@/src/domain/print/print.types";
-import { fitText, type Typeface } from "@/src/domain/print/text-fitting";
+import type { Box, PageDiagram, PrintEntry, PrintOptions } from "@/src/domain/print/print.types";
+import {
+  fitText,
+  getTextBlockHeight,
+  LINE_HEIGHT_RATIO,
+  type Typeface,
+} from "@/src/domain/print/text-fitting";
 import { CAP_HEIGHT_RATIO } from "@/src/domain/scene/scene-units";
-import type { PathPrimitive, PathStyle, TextPrimitive } from "@/src/domain/scene/scene.types";
+import type {
+  PathPrimitive,
+  PathStyle,
+  SceneVariant,
+  TextPrimitive,
+} from "@/src/domain/scene/scene.types";
 
 export type TextStyle = Typeface & {
   /** Defaults to ink. */
@@ -13,7 +23,6 @@ export type TextStyle = Typeface & {
   minFontSize?: number;
 };
 
-export const LINE_HEIGHT_RATIO = 1.28;
 export const INK_STROKE: PathStyle = {
   stroke: COLORS.ink,
   strokeWidth: 0.8,
@@ -25,6 +34,7 @@ export const PALE_STROKE: PathStyle = {
   strokeWidth: 0.5,
 };
 
+const DEFAULT_MIN_FONT_SCALE = 0.6;
 const ANCHOR_OFFSETS = { start: 0, middle: 0.5, end: 1 };
 
 function roundPoints(value: number): number {
@@ -97,7 +107,7 @@ export function createBottomRule(box: Box, style: PathStyle): PathPrimitive {
   return { type: "path", d: formatPath`M${box.x} ${box.y + box.height}h${box.width}`, style };
 }
 
-function placeText(text: string, box: Box, style: TextStyle): TextPrimitive {
+function createTextPrimitive(text: string, box: Box, style: TextStyle): TextPrimitive {
   const { font, fontSize, fill = COLORS.ink, anchor = "start" } = style;
   return {
     type: "text",
@@ -113,13 +123,10 @@ function placeText(text: string, box: Box, style: TextStyle): TextPrimitive {
 
 /** Fits one line into `box`, centered vertically. Returns nothing for blank text. */
 export function createTextLine(text: string, box: Box, style: TextStyle): TextPrimitive[] {
-  const fitted = fitText(text, style, box.width, style.minFontSize ?? style.fontSize * 0.6);
-  if (fitted.text === "") return [];
-  return [placeText(fitted.text, box, { ...style, fontSize: fitted.fontSize })];
-}
-
-export function getTextBlockHeight(lines: string[], fontSize: number): number {
-  return lines.length * fontSize * LINE_HEIGHT_RATIO;
+  if (text.trim() === "") return [];
+  const minFontSize = style.minFontSize ?? style.fontSize * DEFAULT_MIN_FONT_SCALE;
+  const fitted = fitText(text, style, box.width, minFontSize);
+  return [createTextPrimitive(fitted.text, box, { ...style, fontSize: fitted.fontSize })];
 }
 
 /** Stacks `lines`, which are already wrapped to the width of `box`, centered vertically. */
@@ -127,6 +134,16 @@ export function createTextBlock(lines: string[], box: Box, style: TextStyle): Te
   const height = style.fontSize * LINE_HEIGHT_RATIO;
   const top = box.y + (box.height - getTextBlockHeight(lines, style.fontSize)) / 2;
   return lines.map((line, index) =>
-    placeText(line, { ...box, y: top + index * height, height }, style),
+    createTextPrimitive(line, { ...box, y: top + index * height, height }, style),
   );
+}
+
+export function createDiagram(
+  entry: Pick<PrintEntry, "card" | "hash">,
+  box: Box,
+  variant: SceneVariant,
+  { isScoutDefense, isBlackAndWhite }: PrintOptions,
+): PageDiagram {
+  const options = { variant, hash: entry.hash, isScoutDefense, isBlackAndWhite };
+  return { type: "diagram", box, drawing: entry.card, options };
 }

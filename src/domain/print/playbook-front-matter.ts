@@ -1,12 +1,11 @@
 import { COLORS } from "@/src/constants/theme.constants";
-import { createDiagram } from "@/src/domain/print/card-frame";
 import {
   createBottomRule,
+  createDiagram,
   createRectangle,
   createTextBlock,
   createTextLine,
   getGridCell,
-  getTextBlockHeight,
   INK_STROKE,
   insetBox,
   PALE_STROKE,
@@ -23,10 +22,14 @@ import type {
   PrintOptions,
   PrintSource,
 } from "@/src/domain/print/print.types";
-import { wrapTextWithin } from "@/src/domain/print/text-fitting";
+import { getTextBlockHeight, wrapTextWithin } from "@/src/domain/print/text-fitting";
 import { chunkArray } from "@/src/utils/array.util";
 import { formatCount } from "@/src/utils/format.util";
 
+/** A longer title is set in a smaller size on the cover. */
+const MAX_SHORT_TITLE_LENGTH = 22;
+const MAX_TITLE_LINE_COUNT = 4;
+const COVER_PAGE_COUNT = 1;
 const CONTENTS_ROW_HEIGHT = 17;
 const CONTENTS_COLUMN_GAP = 24;
 const MIN_CONTENTS_COLUMN_WIDTH = 230;
@@ -41,10 +44,10 @@ export function layoutCover(source: PrintSource, contentBox: Box, options: Print
   const box = insetBox(contentBox, 36, 30);
   const titleStyle: TextStyle = {
     font: "display",
-    fontSize: source.title.length > 22 ? 40 : 60,
+    fontSize: source.title.length > MAX_SHORT_TITLE_LENGTH ? 40 : 60,
     fill: color,
   };
-  const titleLines = wrapTextWithin(source.title, titleStyle, box.width, 4);
+  const titleLines = wrapTextWithin(source.title, titleStyle, box.width, MAX_TITLE_LINE_COUNT);
   const summary = `${formatCount(entries.length, "card")} in ${formatCount(source.sections.length, "section")}`;
 
   const [labelBox, belowLabel] = splitTop(box, 30);
@@ -108,7 +111,7 @@ export function layoutContents(source: PrintSource, contentBox: Box, cardsPerPag
   const grid = { columnCount, rowCount: 1, gap: CONTENTS_COLUMN_GAP };
   const rows = listContentsRows(source, cardsPerPage, rowsPerColumn);
   const rowsByPage = chunkArray(rows, rowsPerColumn * columnCount);
-  const firstCardPageNumber = rowsByPage.length + 2;
+  const firstCardPageNumber = COVER_PAGE_COUNT + rowsByPage.length + 1;
   return rowsByPage.map((pageRows) => [
     ...heading,
     ...pageRows.flatMap((row, index) => {

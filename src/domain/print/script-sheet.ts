@@ -1,12 +1,11 @@
 import { COLORS } from "@/src/constants/theme.constants";
 import type { CallNumbers } from "@/src/domain/print/band-calls";
-import { createDiagram } from "@/src/domain/print/card-frame";
 import {
   createBottomRule,
+  createDiagram,
   createRectangle,
   createTextBlock,
   createTextLine,
-  getTextBlockHeight,
   insetBox,
   PALE_STROKE,
   splitTop,
@@ -29,31 +28,33 @@ import type {
   PrintSource,
 } from "@/src/domain/print/print.types";
 import {
+  CELL_PADDING,
   defineColumns,
   getNotes,
   hasLongNotes,
   NOTE_STYLE,
-  placeColumns,
+  positionColumns,
   type Column,
 } from "@/src/domain/print/sheet-columns";
-import { wrapTextWithin } from "@/src/domain/print/text-fitting";
+import { arrangeColumns, createTextColumns } from "@/src/domain/print/text-columns";
+import { getTextBlockHeight, wrapTextWithin } from "@/src/domain/print/text-fitting";
 import { formatCount } from "@/src/utils/format.util";
 
 const HEADER_ROW_HEIGHT = 17;
 const SECTION_ROW_HEIGHT = 22;
 const TEXT_ROW_HEIGHT = 23;
 const DIAGRAM_ROW_HEIGHT = 56;
-const CELL_PADDING = 4;
 /** Keeps the tallest possible row within one page. */
 const MAX_CELL_LINE_COUNT = 32;
 
-type SheetRow = { height: number; layout: (box: Box) => PageElement[] };
+/** A cell or a row, whose height is known before its position. */
+type SheetBlock = { height: number; layout: (box: Box) => PageElement[] };
 
 function getCellBox({ x, width }: Column, rowBox: Box): Box {
   return insetBox({ ...rowBox, x, width }, CELL_PADDING);
 }
 
-function createTextCell(text: string, style: TextStyle, width: number): SheetRow {
+function createTextCell(text: string, style: TextStyle, width: number): SheetBlock {
   const lines = wrapTextWithin(text, style, width - 2 * CELL_PADDING, MAX_CELL_LINE_COUNT);
   return {
     height: getTextBlockHeight(lines, style.fontSize) + 2 * CELL_PADDING,
@@ -61,8 +62,18 @@ function createTextCell(text: string, style: TextStyle, width: number): SheetRow
   };
 }
 
-function createEntryRow(entry: PrintEntry, columns: Column[], options: PrintOptions): SheetRow {
-  const diagramCell: SheetRow = {
+function createNotesRow(notes: string, rowWidth: number): SheetBlock {
+  const width = rowWidth - 2 * CELL_PADDING;
+  const lines = wrapTextWithin(notes, NOTE_STYLE, width, MAX_CELL_LINE_COUNT);
+  const textColumns = arrangeColumns(lines, NOTE_STYLE, width);
+  return {
+    height: textColumns.height + 2 * CELL_PADDING,
+    layout: (box) => createTextColumns(textColumns, insetBox(box, CELL_PADDING, CELL_PADDING)),
+  };
+}
+
+function createEntryRow(entry: PrintEntry, columns: Column[], options: PrintOptions): SheetBlock {
+  const diagramCell: SheetBlock = {
     height: DIAGRAM_ROW_HEIGHT,
     layout: (box) => [createDiagram(entry, insetBox(box, 0, 3), "thumbnail", options)],
   };
@@ -74,14 +85,12 @@ function createEntryRow(entry: PrintEntry, columns: Column[], options: PrintOpti
   }));
   const cellsHeight = Math.max(TEXT_ROW_HEIGHT, ...cells.map((cell) => cell.height));
   const rowWidth = columns.reduce((total, column) => total + column.width, 0);
-  const longNotes = hasLongNotes(entry)
-    ? createTextCell(getNotes(entry), NOTE_STYLE, rowWidth)
-    : undefined;
+  const longNotes = hasLongNotes(entry) ? createNotesRow(getNotes(entry), rowWidth) : undefined;
   function layout(box: Box): PageElement[] {
     const [cellsBox, notesBox] = splitTop(box, cellsHeight);
     return [
       ...cells.flatMap((cell) => cell.layout(getCellBox(cell.column, cellsBox))),
-      ...(longNotes?.layout(insetBox(notesBox, CELL_PADDING)) ?? []),
+      ...(longNotes?.layout(notesBox) ?? []),
       createBottomRule(box, PALE_STROKE),
     ];
   }
@@ -89,7 +98,7 @@ function createEntryRow(entry: PrintEntry, columns: Column[], options: PrintOpti
 }
 
 /** Joins a section's title to its first row, so that the title never ends a page. */
-function addSectionTitle(title: string, row: SheetRow): SheetRow {
+function addSectionTitle(title: string, row: SheetBlock): SheetBlock {
   function layout(box: Box): PageElement[] {
     const [titleBox, rowBox] = splitTop(box, SECTION_ROW_HEIGHT);
     return [
@@ -115,11 +124,11 @@ function layoutColumnTitles(columns: Column[], box: Box): PageElement[] {
   ];
 }
 
-function paginateRows(rows: SheetRow[], box: Box): Page[] {
+function paginateRows(rows: SheetBlock[], box: Box): Page[] {
   const pages: Page[] = [];
-  let usedHeight = Infinity;
+  let usedHeight = 0;
   for (const { height, layout } of rows) {
-    if (usedHeight + height > box.height) {
+    if (pages.length === 0 || usedHeight + height > box.height) {
       pages.push([]);
       usedHeight = 0;
     }
@@ -140,7 +149,7 @@ export function layoutScriptSheet(
   const playCount = formatCount(listEntries(source).length, "play");
   const heading = layoutHeading(getContentBox(pageSize), title, playCount);
   const [titlesBox, rowsBox] = splitTop(heading.bodyBox, HEADER_ROW_HEIGHT);
-  const columns = placeColumns(
+  const columns = positionColumns(
     defineColumns(source, callNumbers, options.hasSheetDiagrams),
     rowsBox,
   );

@@ -1,9 +1,18 @@
+import { clampValue } from "@/src/domain/geometry/geometry.util";
 import { measureText } from "@/src/domain/print/font-metrics";
+import type { Size } from "@/src/domain/print/print.types";
 import type { FontName } from "@/src/domain/scene/scene.types";
 
 export type Typeface = { font: FontName; fontSize: number };
 
+export const LINE_HEIGHT_RATIO = 1.28;
+
 const ELLIPSIS = "…";
+const FONT_SIZE_STEP = 0.25;
+
+export function getTextBlockHeight(lines: string[], fontSize: number): number {
+  return lines.length * fontSize * LINE_HEIGHT_RATIO;
+}
 
 /** Returns the longest prefix of `text`, of one character at least, that fits `maxWidth`. */
 function getFittingPrefix(text: string, { font, fontSize }: Typeface, maxWidth: number): string {
@@ -24,6 +33,11 @@ function truncateText(text: string, typeface: Typeface, maxWidth: number): strin
   return getFittingPrefix(text, typeface, prefixWidth).trimEnd() + ELLIPSIS;
 }
 
+/** Rounds down to a tenth of a point, from just under the exact size, which could overflow. */
+function getFittingFontSize(text: string, font: FontName, maxWidth: number): number {
+  return Math.floor((maxWidth / measureText(text, font, 1)) * 10 - 0.01) / 10;
+}
+
 /** Shrinks one line of text as far as `minFontSize`, then truncates it. */
 export function fitText(
   text: string,
@@ -32,8 +46,7 @@ export function fitText(
   minFontSize: number,
 ): { text: string; fontSize: number } {
   const line = text.replace(/\s+/g, " ").trim();
-  const fittingFontSize = Math.floor((maxWidth / measureText(line, font, 1)) * 10 - 0.01) / 10;
-  const fontSize = Math.min(maxFontSize, Math.max(minFontSize, fittingFontSize));
+  const fontSize = clampValue(getFittingFontSize(line, font, maxWidth), minFontSize, maxFontSize);
   return { text: truncateText(line, { font, fontSize }, maxWidth), fontSize };
 }
 
@@ -51,11 +64,11 @@ function wrapParagraph(paragraph: string, typeface: Typeface, maxWidth: number):
   const { font, fontSize } = typeface;
   const spaceWidth = measureText(" ", font, fontSize);
   const lines: string[] = [];
-  let lineWidth = Infinity;
+  let lineWidth = 0;
   for (const word of paragraph.split(/\s+/)) {
     for (const piece of splitLongWord(word, typeface, maxWidth)) {
       const width = measureText(piece, font, fontSize);
-      const fitsLine = lineWidth + spaceWidth + width <= maxWidth;
+      const fitsLine = lines.length > 0 && lineWidth + spaceWidth + width <= maxWidth;
       lines.push(fitsLine ? `${lines.pop()} ${piece}` : piece);
       lineWidth = fitsLine ? lineWidth + spaceWidth + width : width;
     }
@@ -81,4 +94,23 @@ export function wrapTextWithin(
   if (lines.length <= maxLineCount) return lines;
   const lastLine = truncateText(lines.slice(maxLineCount - 1).join(" "), typeface, maxWidth);
   return [...lines.slice(0, maxLineCount - 1), lastLine];
+}
+
+/**
+ * Wraps all of `text` at the largest size that fits `box`, and shrinks a word rather than break it.
+ * Returns `null` if it does not fit at `minFontSize`.
+ */
+export function fitTextBlock(
+  text: string,
+  { font, fontSize: maxFontSize }: Typeface,
+  box: Size,
+  minFontSize: number,
+): { lines: string[]; fontSize: number } | null {
+  const wordSizes = text.split(/\s+/).map((word) => getFittingFontSize(word, font, box.width));
+  const startFontSize = clampValue(Math.min(...wordSizes), minFontSize, maxFontSize);
+  for (let fontSize = startFontSize; fontSize >= minFontSize; fontSize -= FONT_SIZE_STEP) {
+    const lines = wrapText(text, { font, fontSize }, box.width);
+    if (getTextBlockHeight(lines, fontSize) <= box.height) return { lines, fontSize };
+  }
+  return null;
 }

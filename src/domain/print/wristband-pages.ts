@@ -22,17 +22,17 @@ const CUT_MARK_LENGTH = 7;
 /** The room for cut marks on each side of a panel. */
 const PANEL_MARGIN = CUT_MARK_OFFSET + CUT_MARK_LENGTH;
 
-type Sheet = { pageSize: Size; panelBoxes: Box[] };
+type PanelArrangement = { pageSize: Size; panelBoxes: Box[] };
 
 /** Places as many panels as fit on one page, centered horizontally. */
-function arrangePanels(pageSize: Size, panelSize: Size): Sheet {
+function arrangePanels(pageSize: Size, panelSize: Size): PanelArrangement {
   const box = getContentBox(pageSize);
   const stepX = panelSize.width + 2 * PANEL_MARGIN;
   const stepY = panelSize.height + 2 * PANEL_MARGIN;
   const columnCount = Math.floor(box.width / stepX);
   const left = box.x + (box.width - columnCount * stepX) / 2 + PANEL_MARGIN;
-  const length = columnCount * Math.floor(box.height / stepY);
-  const panelBoxes = Array.from({ length }, (_, index) => ({
+  const panelCount = columnCount * Math.floor(box.height / stepY);
+  const panelBoxes = Array.from({ length: panelCount }, (_, index) => ({
     ...panelSize,
     x: left + (index % columnCount) * stepX,
     y: box.y + PANEL_MARGIN + Math.floor(index / columnCount) * stepY,
@@ -51,12 +51,21 @@ function createCutMarks({ x, y, width, height }: Box): PageElement {
   return { type: "path", d, style: { ...INK_STROKE, strokeWidth: 0.4 } };
 }
 
-/** Spreads the calls evenly over the panels of one band. Returns none if they do not fit. */
+/** Returns the calls of each panel. Their counts differ by one at most, and none is empty. */
+function distributeCalls(calls: BandCall[], maxPanelCount: number): BandCall[][] {
+  const panelCount = Math.min(maxPanelCount, calls.length);
+  const getStartIndex = (panelIndex: number): number =>
+    Math.ceil((panelIndex * calls.length) / panelCount);
+  return Array.from({ length: panelCount }, (_, panelIndex) =>
+    calls.slice(getStartIndex(panelIndex), getStartIndex(panelIndex + 1)),
+  );
+}
+
+/** Returns the panels of one band, or none if `calls` do not fit. */
 function createPanels(title: string, calls: BandCall[], { wristband }: PrintOptions): Panel[] {
   const grid = choosePanelGrid(calls, wristband);
-  if (!grid || calls.length === 0) return [];
-  const callsPerPanel = Math.ceil(calls.length / wristband.panelCount);
-  return chunkArray(calls, callsPerPanel).map((panelCalls, index, panels) => ({
+  if (!grid) return [];
+  return distributeCalls(calls, wristband.panelCount).map((panelCalls, index, panels) => ({
     title,
     label: panels.length > 1 ? `${index + 1} of ${panels.length}` : "",
     calls: panelCalls,
@@ -67,16 +76,16 @@ function createPanels(title: string, calls: BandCall[], { wristband }: PrintOpti
 /** Fills pages with copies of `band`. Pages that start with the same panel share their layout. */
 function repeatBand(band: Panel[], panelBoxes: Box[], options: PrintOptions): Page[] {
   const panels = Array.from({ length: options.wristband.copyCount }, () => band).flat();
-  const fullPages = new Map<Panel | undefined, Page>();
+  const fullPagesByFirstPanel = new Map<Panel | undefined, Page>();
   return chunkArray(panels, panelBoxes.length).map((pagePanels) => {
     const isFull = pagePanels.length === panelBoxes.length;
-    const cachedPage = isFull ? fullPages.get(pagePanels[0]) : undefined;
+    const cachedPage = isFull ? fullPagesByFirstPanel.get(pagePanels[0]) : undefined;
     if (cachedPage) return cachedPage;
     const page = panelBoxes.flatMap((box, index) => {
       const panel = pagePanels[index];
       return panel ? [...layoutPanel(panel, box, options), createCutMarks(box)] : [];
     });
-    if (isFull) fullPages.set(pagePanels[0], page);
+    if (isFull) fullPagesByFirstPanel.set(pagePanels[0], page);
     return page;
   });
 }

@@ -1,12 +1,12 @@
 import { COLORS } from "@/src/constants/theme.constants";
+import { clampValue } from "@/src/domain/geometry/geometry.util";
 import type { BandCall } from "@/src/domain/print/band-calls";
-import { createDiagram } from "@/src/domain/print/card-frame";
 import {
+  createDiagram,
   createRectangle,
   createTextBlock,
   createTextLine,
   getGridCell,
-  getTextBlockHeight,
   INK_STROKE,
   insetBox,
   splitLeft,
@@ -22,12 +22,11 @@ import type {
   Size,
   WristbandOptions,
 } from "@/src/domain/print/print.types";
-import { wrapText, wrapTextWithin } from "@/src/domain/print/text-fitting";
+import { fitTextBlock } from "@/src/domain/print/text-fitting";
 
 const TITLE_HEIGHT = 11;
 const MAX_CALL_ROW_HEIGHT = 28;
 const MIN_FONT_SIZE = 5.5;
-const FONT_SIZE_STEP = 0.25;
 const CELL_STROKE = { ...INK_STROKE, strokeWidth: 0.4 };
 
 /** The smallest cells that a player can still read. A cell is scaled up from these proportions. */
@@ -36,7 +35,7 @@ const MIN_CELL_SIZES: Record<WristbandOptions["content"], Size> = {
   diagrams: { width: 56, height: 42 },
 };
 
-type CallRow = { fontSize: number; numberBox: Box; textBox: Box };
+type CallRow = { style: TextStyle; numberBox: Box; textBox: Box };
 
 export function getPanelSize({ widthInches, heightInches }: WristbandOptions): Size {
   return { width: widthInches * POINTS_PER_INCH, height: heightInches * POINTS_PER_INCH };
@@ -46,6 +45,7 @@ function getTableBox(panelBox: Box): Box {
   return splitTop(panelBox, TITLE_HEIGHT)[1];
 }
 
+/** The number column has room for two digits at least. */
 function countDigits(calls: BandCall[]): number {
   return Math.max(2, ...calls.map((call) => String(call.number).length));
 }
@@ -53,17 +53,8 @@ function countDigits(calls: BandCall[]): number {
 function splitCallRow(box: Box, digitCount: number): CallRow {
   const fontSize = Math.min(box.height * 0.74, box.width / 8.5);
   const [numberBox, restBox] = splitLeft(box, fontSize * (0.5 * digitCount + 0.5));
-  return { fontSize, numberBox, textBox: insetBox(restBox, fontSize * 0.25) };
-}
-
-/** Returns the largest setting, on one line or more, that holds all of `text` and is readable. */
-function fitCallText(text: string, row: CallRow): { lines: string[]; style: TextStyle } | null {
-  for (let fontSize = row.fontSize; fontSize >= MIN_FONT_SIZE; fontSize -= FONT_SIZE_STEP) {
-    const style: TextStyle = { font: "display", fontSize };
-    const lines = wrapText(text, style, row.textBox.width);
-    if (getTextBlockHeight(lines, fontSize) <= row.textBox.height) return { lines, style };
-  }
-  return null;
+  const style: TextStyle = { font: "display", fontSize, minFontSize: MIN_FONT_SIZE };
+  return { style, numberBox, textBox: insetBox(restBox, fontSize * 0.25) };
 }
 
 /**
@@ -76,35 +67,41 @@ export function choosePanelGrid(calls: BandCall[], wristband: WristbandOptions):
   const hasDiagrams = wristband.content === "diagrams";
   const cellCount = Math.ceil(calls.length / wristband.panelCount);
   const minRowCount = hasDiagrams ? 1 : Math.ceil(tableBox.height / MAX_CALL_ROW_HEIGHT);
-  const candidates = Array.from({ length: tableBox.width / minCell.width }, (_, index) => {
-    const rowCount = Math.max(minRowCount, Math.ceil(cellCount / (index + 1)));
-    const grid = { columnCount: index + 1, rowCount, gap: 0 };
+  const maxColumnCount = Math.floor(tableBox.width / minCell.width);
+  const digitCount = countDigits(calls);
+  const candidates = Array.from({ length: maxColumnCount }, (_, index) => {
+    const columnCount = index + 1;
+    const rowCount = Math.max(minRowCount, Math.ceil(cellCount / columnCount));
+    const grid = { columnCount, rowCount, gap: 0 };
     const cell = getGridCell(tableBox, grid, 0, 0);
     const scale = Math.min(cell.width / minCell.width, cell.height / minCell.height);
-    return { grid, scale, row: splitCallRow(cell, countDigits(calls)) };
+    return { grid, scale, row: splitCallRow(cell, digitCount) };
   });
-  const best = candidates
+  const bestCandidate = candidates
     .filter(({ scale }) => scale >= 1)
     .sort((first, second) => second.scale - first.scale)
-    .find(({ row }) => hasDiagrams || calls.every((call) => fitCallText(call.text, row)));
-  return best?.grid ?? null;
+    .find(
+      ({ row }) =>
+        hasDiagrams ||
+        calls.every(({ text }) => fitTextBlock(text, row.style, row.textBox, MIN_FONT_SIZE)),
+    );
+  return bestCandidate?.grid ?? null;
+}
+
+/** Only on a band of diagrams can `text` be too long for `box`. It is then truncated. */
+function layoutCallText(text: string, box: Box, style: TextStyle): PageElement[] {
+  const block = fitTextBlock(text, style, box, MIN_FONT_SIZE);
+  if (!block) return createTextLine(text, box, style);
+  return createTextBlock(block.lines, box, { ...style, fontSize: block.fontSize });
 }
 
 function layoutCallRow(call: BandCall, box: Box, digitCount: number): PageElement[] {
-  const row = splitCallRow(box, digitCount);
-  const style: TextStyle = { font: "display", fontSize: row.fontSize, minFontSize: MIN_FONT_SIZE };
-  const fitted = fitCallText(call.text, row);
+  const { style, numberBox, textBox } = splitCallRow(box, digitCount);
+  const numberStyle: TextStyle = { ...style, fill: COLORS.paper, anchor: "middle" };
   return [
-    createRectangle(row.numberBox, { fill: COLORS.ink, stroke: COLORS.paper, strokeWidth: 0.4 }),
-    ...createTextLine(String(call.number), row.numberBox, {
-      ...style,
-      fill: COLORS.paper,
-      anchor: "middle",
-    }),
-    // Only the caption of a diagram can be too long, and is then truncated.
-    ...(fitted
-      ? createTextBlock(fitted.lines, row.textBox, fitted.style)
-      : createTextLine(call.text, row.textBox, style)),
+    createRectangle(numberBox, { fill: COLORS.ink, stroke: COLORS.paper, strokeWidth: 0.4 }),
+    ...createTextLine(String(call.number), numberBox, numberStyle),
+    ...layoutCallText(call.text, textBox, style),
   ];
 }
 
@@ -114,7 +111,7 @@ function layoutDiagramCell(
   digitCount: number,
   options: PrintOptions,
 ): PageElement[] {
-  const [captionBox, bodyBox] = splitTop(box, Math.min(16, Math.max(9, box.height * 0.18)));
+  const [captionBox, bodyBox] = splitTop(box, clampValue(box.height * 0.18, 9, 16));
   const contentBox = insetBox(bodyBox, 1.5, 1.5);
   if (call.card) {
     const diagram = createDiagram({ card: call.card }, contentBox, "thumbnail", options);
@@ -123,7 +120,7 @@ function layoutDiagramCell(
   const style: TextStyle = { font: "display", fontSize: contentBox.height / 4.5, anchor: "middle" };
   return [
     ...layoutCallRow({ ...call, text: "" }, captionBox, digitCount),
-    ...createTextBlock(wrapTextWithin(call.text, style, contentBox.width, 3), contentBox, style),
+    ...layoutCallText(call.text, insetBox(contentBox, 2), style),
   ];
 }
 
@@ -137,10 +134,13 @@ export function layoutPanel(panel: Panel, box: Box, options: PrintOptions): Page
   const titleStyle: TextStyle = { font: "display", fontSize: 8 };
   const digitCount = countDigits(calls);
   const hasDiagrams = options.wristband.content === "diagrams";
-  const cells = calls.flatMap((call, index) => {
+  // The cells after the last call are ruled too, so that a coach can write in more.
+  const cells = Array.from({ length: grid.columnCount * grid.rowCount }, (_, index) => {
     const cell = hasDiagrams
       ? getGridCell(tableBox, grid, index % grid.columnCount, Math.floor(index / grid.columnCount))
       : getGridCell(tableBox, grid, Math.floor(index / grid.rowCount), index % grid.rowCount);
+    const call = calls[index];
+    if (!call) return [createRectangle(cell, CELL_STROKE)];
     const content = hasDiagrams
       ? layoutDiagramCell(call, cell, digitCount, options)
       : layoutCallRow(call, cell, digitCount);
@@ -149,7 +149,7 @@ export function layoutPanel(panel: Panel, box: Box, options: PrintOptions): Page
   return [
     ...createTextLine(panel.title, nameBox, titleStyle),
     ...createTextLine(panel.label, labelBox, { ...titleStyle, anchor: "end" }),
-    ...cells,
+    ...cells.flat(),
     createRectangle(box, CELL_STROKE),
   ];
 }

@@ -46,8 +46,8 @@ function layoutSource(source, options, storedNumbers = {}) {
   });
 }
 
-function layoutCard(overrides) {
-  return layoutSource(createCardsSource([createTestCard(overrides)], PRESET_CATALOG));
+function layoutCard(overrides, options) {
+  return layoutSource(createCardsSource([createTestCard(overrides)], PRESET_CATALOG), options);
 }
 
 function layoutBands(source, overrides, options) {
@@ -57,6 +57,10 @@ function layoutBands(source, overrides, options) {
 
 function listTexts(page) {
   return page.filter(({ type }) => type === "text").map(({ text }) => text);
+}
+
+function findText(page, text) {
+  return page.find((element) => element.text === text);
 }
 
 function listDiagrams(page) {
@@ -104,6 +108,26 @@ describe("card pages", () => {
   it("prints 2,000 characters of notes in full at four a page", () => {
     const [page] = layoutCard({ notes: LONGEST_NOTES }).pages;
     expect(listTexts(page).join(" ")).toContain(LONGEST_NOTES);
+  });
+
+  it("sets a list of short assignments in columns, at the full size", () => {
+    const notes = "X: go\nY: dig\nZ: out\nH: flat\nR: check\nQ: 5 steps";
+    const [page] = layoutCard({ notes }).pages;
+    expect(findText(page, "H: flat")).toMatchObject({
+      y: findText(page, "X: go").y,
+      fontSize: 8.5,
+    });
+  });
+
+  it("gives long notes at most a third of a card at one a page", () => {
+    const [page] = layoutCard({ notes: LONGEST_NOTES }, { cardsPerPage: 1 }).pages;
+    expect(listDiagrams(page)[0].box.height).toBeGreaterThan(300);
+  });
+
+  it("gives a long down and distance the width that a short name leaves", () => {
+    const situation = "4th & goal from the 3, no timeouts";
+    const [page] = layoutSource(createScript(1, { situation })).pages;
+    expect(findText(page, situation).fontSize).toBe(12);
   });
 
   it("prints markup in a name as text", () => {
@@ -159,6 +183,13 @@ describe("script sheet", () => {
     expect(listDiagrams(page)).toEqual([]);
   });
 
+  it("widens the column for a long down and distance", () => {
+    const source = createScript(1, { situation: "3rd & 12, red zone" });
+    expect(listTexts(layoutSource(source, { format: "sheet" }).pages[0])).toContain(
+      "3rd & 12, red zone",
+    );
+  });
+
   it("prints long notes in full", () => {
     const [page] = layoutSource(createScript(1, { notes: LONGEST_NOTES }), {
       format: "sheet",
@@ -171,6 +202,19 @@ describe("wristbands", () => {
   it("spreads the calls evenly over the panels", () => {
     const [page] = layoutBands(createScript(3), { panelCount: 2 }).pages;
     expect(listTexts(page).join("|")).toContain("1 of 2|1|Play 0|2|Play 1|Tuesday|2 of 2|3|Play 2");
+  });
+
+  it("uses all three panels for four calls", () => {
+    const [page] = layoutBands(createScript(4), { panelCount: 3 }).pages;
+    expect(listTexts(page).join("|")).toContain("3 of 3|4|Play 3");
+  });
+
+  it("spells out a long call that has no diagram", () => {
+    const ownCall = "Over Cobra Fire Zone Check Palms to Trips Alert Screen";
+    const source = createScript(6);
+    source.sections[0].entries[0].ownCall = ownCall;
+    const [page] = layoutBands(source, { content: "diagrams" }).pages;
+    expect(listTexts(page).join(" ")).toContain(ownCall);
   });
 
   it("fits four adult inserts on a page", () => {

@@ -1,5 +1,5 @@
 import { measureText } from "@/src/domain/print/font-metrics";
-import { fitText, wrapText, wrapTextWithin } from "@/src/domain/print/text-fitting";
+import { fitText, fitTextBlock, wrapText, wrapTextWithin } from "@/src/domain/print/text-fitting";
 
 const BODY = { font: "body", fontSize: 10 };
 
@@ -33,4 +33,15 @@ it("joins short paragraphs rather than dropping one", () => {
 
 it("marks text that does not fit its lines with an ellipsis", () => {
   expect(wrapTextWithin("Read the flat defender first", BODY, 70, 1)).toEqual(["Read the flat…"]);
+});
+
+it("shrinks a block rather than break its longest word", () => {
+  expect(fitTextBlock("Thunderbolt Rt", BODY, { width: 50, height: 100 }, 5).lines).toEqual([
+    "Thunderbolt",
+    "Rt",
+  ]);
+});
+
+it("fits no block that needs less than the smallest size", () => {
+  expect(fitTextBlock("Read the flat defender", BODY, { width: 40, height: 8 }, 5)).toBeNull();
 });
