@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { View } from "react-native";
 import { z } from "zod";
 
 import { AppText } from "@/component/AppText";
@@ -9,6 +10,7 @@ import { FormTextField } from "@/component/FormTextField";
 import { Sheet } from "@/component/modal/Sheet";
 import { wristbandSizeSchema } from "@/src/domain/print/print-options";
 import type { WristbandSize } from "@/src/domain/print/print.types";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 /** A decimal keypad offers a comma in many regions. */
 const decimalTextSchema = z.string().transform((text) => Number(text.replace(",", ".")));
@@ -39,6 +41,7 @@ export function CustomSizeSheet({
     onSubmit(newSize);
     onClose();
   });
+  const fieldClasses = useWindowLayout().isLargeFont ? "w-full" : "flex-1";
   const fieldProps = {
     control,
     inputMode: "decimal",
@@ -57,13 +60,19 @@ export function CustomSizeSheet({
       <AppText variant="bodySmall" tone="secondary">
         Measure one window of the wristband.
       </AppText>
-      <FormTextField {...fieldProps} name="widthInches" label="Width in inches" />
-      <FormTextField
-        {...fieldProps}
-        name="heightInches"
-        label="Height in inches"
-        onSubmitEditing={submitSize}
-      />
+      <View className="flex-row flex-wrap gap-3">
+        <View className={fieldClasses}>
+          <FormTextField {...fieldProps} name="widthInches" label="Width in inches" />
+        </View>
+        <View className={fieldClasses}>
+          <FormTextField
+            {...fieldProps}
+            name="heightInches"
+            label="Height in inches"
+            onSubmitEditing={submitSize}
+          />
+        </View>
+      </View>
     </Sheet>
   );
 }

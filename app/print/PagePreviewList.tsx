@@ -7,7 +7,8 @@ import type { Page, PrintDocument, Size } from "@/src/domain/print/print.types";
 const GAP = 16;
 const MAX_PAGE_SCALE = 1.25;
 /** Leaves the edge of the next page in view, which shows that a row of pages scrolls. */
-const NEXT_PAGE_PEEK = 12;
+const NEXT_PAGE_VISIBLE_WIDTH = 12;
+const PAGE_CLASSES = "self-center border border-borderStrong bg-paper";
 
 type PagePreviewListProps = {
   printDocument: PrintDocument;
@@ -23,7 +24,7 @@ function fitPage(listSize: Size, props: PagePreviewListProps): Size {
   const widthScale = (listSize.width - 2 * GAP) / width;
   const heightScale = (listSize.height - 2 * GAP) / height;
   const [crossScale, lengthScale] = props.isHorizontal
-    ? [heightScale, widthScale - NEXT_PAGE_PEEK / width]
+    ? [heightScale, widthScale - NEXT_PAGE_VISIBLE_WIDTH / width]
     : [widthScale, heightScale];
   const scale = Math.min(crossScale, props.canOverflow ? MAX_PAGE_SCALE : lengthScale);
   return { width: width * scale, height: height * scale };
@@ -39,20 +40,27 @@ export function PagePreviewList(props: PagePreviewListProps): ReactElement {
   const itemLength = (isHorizontal ? shownSize.width : shownSize.height) + GAP;
 
   function renderPage(page: Page, index: number): ReactElement {
-    const pageProps = {
-      "aria-label": `Page ${index + 1} of ${pages.length}`,
-      className: "self-center border border-borderStrong bg-paper",
-      style: [shownSize, isHorizontal ? { marginRight: GAP } : { marginBottom: GAP }],
-      children: <PagePreview page={page} pageSize={pageSize} />,
-    };
-    if (!onPagePress) return <View accessible role="img" {...pageProps} />;
+    const label = `Page ${index + 1} of ${pages.length}`;
+    const style = [shownSize, isHorizontal ? { marginRight: GAP } : { marginBottom: GAP }];
+    const preview = <PagePreview page={page} pageSize={pageSize} />;
+    if (!onPagePress) {
+      return (
+        <View accessible role="img" aria-label={label} className={PAGE_CLASSES} style={style}>
+          {preview}
+        </View>
+      );
+    }
     return (
       <Pressable
         role="button"
+        aria-label={label}
         accessibilityHint="Enlarges the page"
         onPress={() => onPagePress(index)}
-        {...pageProps}
-      />
+        className={`${PAGE_CLASSES} active:opacity-70`}
+        style={style}
+      >
+        {preview}
+      </Pressable>
     );
   }
 

@@ -1,32 +1,39 @@
 import type { ReactElement } from "react";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { PrintActions } from "@/app/print/use-print-actions";
 import { Button } from "@/component/Button";
 import { StickyFooter } from "@/component/StickyFooter";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
+/** The foot of the options. It is inside the screen's body, which already clears the side insets. */
 export function PrintFooter({ actions }: { actions: PrintActions }): ReactElement {
   const { isDisabled, activeDestination, canSharePdf, startJob } = actions;
+  const { isLargeFont } = useWindowLayout();
+  const insets = useSafeAreaInsets();
   return (
-    <StickyFooter>
-      {canSharePdf && (
+    <SafeAreaInsetsContext value={{ ...insets, left: 0, right: 0 }}>
+      <StickyFooter>
+        {canSharePdf && (
+          <Button
+            label="Share PDF"
+            icon={isLargeFont ? undefined : "share-outline"}
+            variant="secondary"
+            className="flex-1"
+            isBusy={activeDestination === "pdf"}
+            isDisabled={isDisabled}
+            onPress={() => startJob("pdf")}
+          />
+        )}
         <Button
-          label="Share PDF"
-          icon="share-outline"
-          variant="secondary"
+          label="Print"
+          icon={isLargeFont ? undefined : "print-outline"}
           className="flex-1"
-          isBusy={activeDestination === "pdf"}
+          isBusy={activeDestination === "printer"}
           isDisabled={isDisabled}
-          onPress={() => startJob("pdf")}
+          onPress={() => startJob("printer")}
         />
-      )}
-      <Button
-        label="Print"
-        icon="print-outline"
-        className="flex-1"
-        isBusy={activeDestination === "printer"}
-        isDisabled={isDisabled}
-        onPress={() => startJob("printer")}
-      />
-    </StickyFooter>
+      </StickyFooter>
+    </SafeAreaInsetsContext>
   );
 }

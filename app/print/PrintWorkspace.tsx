@@ -32,12 +32,16 @@ type PrintWorkspaceProps = PrintOptionsState & {
 };
 
 function UndrawnCardsBanner({ source }: { source: PrintSource }): ReactElement | null {
-  const count = new Set(
-    listEntries(source).flatMap(({ card }) => (card.needsDrawing ? card.id : [])),
-  ).size;
+  const undrawnEntries = listEntries(source).filter(({ card }) => card.needsDrawing);
+  const count = new Set(undrawnEntries.map(({ card }) => card.id)).size;
   if (count === 0) return null;
   const message = `${formatCount(count, "card")} still ${count === 1 ? "needs" : "need"} drawing.`;
   return <Banner tone="warning" message={message} />;
+}
+
+function formatCounts(cardCount: number, pageCount: number): string {
+  const cards = formatCount(cardCount, "card");
+  return pageCount === 0 ? cards : `${cards} · ${formatCount(pageCount, "page")}`;
 }
 
 /** The options beside or under the live preview, for a source that has cards. */
@@ -58,14 +62,10 @@ export function PrintWorkspace(props: PrintWorkspaceProps): ReactElement {
   const actions = usePrintActions(printDocument, showsNumbers ? saveNumbers : undefined);
 
   const isSideBySide = isWide || isLandscape;
-  const counts = [
-    formatCount(listEntries(source).length, "card"),
-    formatCount(printDocument.pages.length, "page"),
-  ];
   const header = (
     <Header
       title={collection ? source.title : "Print cards"}
-      subtitle={counts.join(" · ")}
+      subtitle={formatCounts(listEntries(source).length, printDocument.pages.length)}
       onBack={onBack}
       actions={
         <HeaderButton
@@ -77,13 +77,12 @@ export function PrintWorkspace(props: PrintWorkspaceProps): ReactElement {
       }
     />
   );
-  const footer = <PrintFooter actions={actions} />;
   const previewStyle = isSideBySide
     ? { flex: 1 }
     : { height: Math.max(windowHeight * MIN_PREVIEW_HEIGHT_RATIO, windowHeight - CONTROLS_HEIGHT) };
 
   return (
-    <Screen header={header} footer={!isWide && footer}>
+    <Screen header={header}>
       <View className={isSideBySide ? "flex-1 flex-row-reverse" : "flex-1"}>
         <View style={previewStyle}>
           <PreviewPane printDocument={printDocument} />
@@ -98,7 +97,7 @@ export function PrintWorkspace(props: PrintWorkspaceProps): ReactElement {
             />
             {showsNumbers && canRenumber && <RenumberRow onRenumber={renumberCalls} />}
           </ScrollView>
-          {isWide && footer}
+          <PrintFooter actions={actions} />
         </View>
       </View>
     </Screen>

@@ -20,7 +20,7 @@ function CollectionSection({ kind, onSelect }: CollectionSectionProps): ReactEle
     const action = { label: "Retry", onPress: refetch };
     return <Banner tone="danger" message={`Could not load your ${kind}s.`} action={action} />;
   }
-  if (!collections) return <Skeleton shape="rows" count={1} />;
+  if (!collections) return <Skeleton shape="textRows" count={1} />;
   if (collections.length === 0) return null;
   return (
     <ListSection title={pluralTitle}>

@@ -69,6 +69,7 @@ export function WristbandOptionsForm({
 }: WristbandOptionsFormProps): ReactElement {
   const [isEditingSize, setIsEditingSize] = useState(false);
   const commonSize = WRISTBAND_SIZES.find((size) => formatSize(size) === formatSize(wristband));
+  // The custom size is the option without a value.
   const sizeOptions: Option<WristbandSize | undefined>[] = [
     ...WRISTBAND_SIZES.map((size) => ({ value: size, label: formatSize(size) })),
     { value: undefined, label: commonSize ? "Custom" : formatSize(wristband) },

@@ -1,18 +1,15 @@
 import { useState, type ReactElement } from "react";
 
 import { CardPickerSheet } from "@/app/print/CardPickerSheet";
+import { PrintPlaceholder } from "@/app/print/PrintPlaceholder";
 import { PrintWorkspace } from "@/app/print/PrintWorkspace";
 import { SourceList } from "@/app/print/SourceList";
 import { usePrintOptions } from "@/app/print/use-print-options";
 import { usePrintSource, type PrintSelection } from "@/app/print/use-print-source";
-import { EmptyState } from "@/component/EmptyState";
-import { ErrorState } from "@/component/ErrorState";
 import { Header } from "@/component/Header";
 import { Sheet } from "@/component/modal/Sheet";
 import { NotFoundView } from "@/component/NotFoundView";
 import { Screen } from "@/component/Screen";
-import { ScrollContent } from "@/component/ScrollContent";
-import { Skeleton } from "@/component/Skeleton";
 import { listEntries } from "@/src/domain/print/print-source";
 import type { RootScreenProps } from "@/src/types/navigation.types";
 
@@ -37,24 +34,9 @@ export function PrintScreen({ navigation, route }: RootScreenProps<"Print">): Re
     <SourceList onSelect={handleSelect} onChooseCards={() => setOpenSheet("cards")} />
   );
 
-  function renderPlaceholder(): ReactElement {
-    if (state.status === "error") {
-      return <ErrorState title="Could not load the cards" onRetry={state.retry} />;
-    }
-    if (state.status === "loading") return <Skeleton shape="tiles" />;
-    if (!hasSelection) return <ScrollContent>{sourceList}</ScrollContent>;
-    return (
-      <EmptyState
-        icon="print-outline"
-        title="Nothing to print yet"
-        message={isCollection ? "Add some cards to it first." : "These cards have been deleted."}
-        action={{ label: "Choose what to print", onPress: openSourceSheet }}
-      />
-    );
-  }
-
-  if (state.status === "missing")
+  if (state.status === "missing") {
     return <NotFoundView subject={scriptId ? "script" : "playbook"} />;
+  }
   const subtitle = hasSelection ? undefined : "Choose what to print";
   return (
     <>
@@ -68,7 +50,12 @@ export function PrintScreen({ navigation, route }: RootScreenProps<"Print">): Re
         />
       ) : (
         <Screen header={<Header title="Print" subtitle={subtitle} onBack={navigation.goBack} />}>
-          {renderPlaceholder()}
+          <PrintPlaceholder
+            state={state}
+            hasSelection={hasSelection}
+            sourceList={sourceList}
+            onChangeSource={openSourceSheet}
+          />
         </Screen>
       )}
       <Sheet isVisible={openSheet === "source"} title="What to print" onClose={closeSheet}>

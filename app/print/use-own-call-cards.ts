@@ -4,18 +4,28 @@ import { listEntries } from "@/src/domain/print/print-source";
 import type { PrintSource } from "@/src/domain/print/print.types";
 import { useCardSummaries, useDocumentsById } from "@/src/hooks/use-documents";
 import type { PlayCard } from "@/src/types/document.types";
+import type { CardSummary } from "@/src/types/storage.types";
 import { normalizeText } from "@/src/utils/search.util";
 
-/** Loads the cards that an "our call" of `source` names. Of equal names, the newest card wins. */
+/** `summaries` has the newest card first, which wins among cards of equal names. */
+function findOwnCallCardIds(source: PrintSource, summaries: CardSummary[]): string[] {
+  const unmatchedCalls = new Set(
+    listEntries(source).flatMap(({ ownCall }) => (ownCall ? [normalizeText(ownCall)] : [])),
+  );
+  const cardIds: string[] = [];
+  for (const { id, name } of summaries) {
+    if (unmatchedCalls.size === 0) break;
+    const call = normalizeText(name);
+    if (unmatchedCalls.has(call)) cardIds.push(id);
+    unmatchedCalls.delete(call);
+  }
+  return cardIds;
+}
+
+/** Loads the cards that an "our call" of `source` names. */
 export function useOwnCallCards(source: PrintSource): PlayCard[] {
   const summaries = useCardSummaries().data;
-  const cardIds = useMemo(() => {
-    const ownCalls = new Set(
-      listEntries(source).flatMap(({ ownCall }) => (ownCall ? normalizeText(ownCall) : [])),
-    );
-    if (ownCalls.size === 0 || !summaries) return [];
-    return summaries.filter(({ name }) => ownCalls.delete(normalizeText(name))).map(({ id }) => id);
-  }, [source, summaries]);
+  const cardIds = useMemo(() => findOwnCallCardIds(source, summaries ?? []), [source, summaries]);
   const cardsById = useDocumentsById("card", cardIds).data;
   return useMemo(() => [...(cardsById?.values() ?? [])], [cardsById]);
 }

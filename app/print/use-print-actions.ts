@@ -52,7 +52,7 @@ export function usePrintActions(
   });
   const isDisabled = isPending || printDocument.pages.length === 0;
 
-  // The browser's Print menu item waits for nothing, so `prepareJob` runs beside it.
+  // The browser's Print menu item cannot await a promise, so `prepareJob` runs concurrently.
   useEffect(() => {
     if (!isFocused) return undefined;
     return printer.interceptSystemPrint?.(() => {

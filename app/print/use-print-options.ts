@@ -23,7 +23,7 @@ export function usePrintOptions(isCollection: boolean): PrintOptionsState {
 
   const options = useMemo(() => {
     const mergedOptions = { ...DEFAULT_PRINT_OPTIONS, ...preferences, ...changedOptions };
-    // Band numbers are stored in a script or playbook, so loose cards print only as cards.
+    // Band numbers are stored in a script or playbook, so a selection of cards prints only as cards.
     return isCollection ? mergedOptions : { ...mergedOptions, format: "cards" as const };
   }, [preferences, changedOptions, isCollection]);
 

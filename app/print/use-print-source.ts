@@ -15,7 +15,7 @@ import type { RootStackParamList } from "@/src/types/navigation.types";
 
 export type PrintSelection = NonNullable<RootStackParamList["Print"]>;
 
-type PrintSourceState =
+export type PrintSourceState =
   | { status: "loading" }
   | { status: "missing" }
   | { status: "error"; retry: () => void }

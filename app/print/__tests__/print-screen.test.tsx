@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { buildCards, buildScript } from "@/test-support/fakes/sample-documents";
-import { buildScriptOfCards, listIds } from "@/test-support/library-fixtures";
+import { launchDuringFirstSync } from "@/test-support/editor-driver";
+import { buildCard, buildCards, buildScript } from "@/test-support/fakes/sample-documents";
+import { buildRows, buildScriptOfCards, listIds } from "@/test-support/library-fixtures";
 import { buildPlaybookOfCards } from "@/test-support/print-fixtures";
 import {
   enterText,
@@ -22,15 +23,15 @@ function openScript(options = {}) {
 }
 
 /** Prints, and returns the text of the pages, separated by "|". */
-async function printText(services) {
+async function printAndReadText(services) {
   await pressControl("Print");
   const { html } = services.printer.printedJobs.at(-1);
   return Array.from(html.matchAll(/>([^<]+)<\/text>/g), (match) => match[1]).join("|");
 }
 
-async function printBands(services) {
+async function printAndReadBands(services) {
   await pressControl("Wristbands", "radio");
-  return printText(services);
+  return printAndReadText(services);
 }
 
 describe("choosing what to print", () => {
@@ -46,10 +47,10 @@ describe("choosing what to print", () => {
     await enterText("Search my cards", "Card 3");
     await pressControl("Select all");
     await pressControl("Preview 1 card");
-    expect((await printText(services)).match(/Card \d/g)).toEqual(["Card 3"]);
+    expect((await printAndReadText(services)).match(/Card \d/g)).toEqual(["Card 3"]);
   });
 
-  it("offers loose cards no sheet or wristband", async () => {
+  it("offers a selection of cards no sheet or wristband", async () => {
     await renderApp({ path: "/print?cardIds=card-1,card-2", documents: DOCUMENTS });
     await screen.findByText("2 cards · 1 page");
     expect(screen.queryByRole("radio", { name: "Wristbands" })).toBeNull();
@@ -58,6 +59,25 @@ describe("choosing what to print", () => {
   it("says when a script has nothing to print", async () => {
     await openScript({ documents: [buildScript()] });
     expect(await screen.findByText("Nothing to print yet")).toBeOnTheScreen();
+  });
+
+  it("says when the chosen cards have been deleted", async () => {
+    await renderApp({ path: "/print?cardIds=card-1" });
+    expect(await screen.findByText("These cards have been deleted.")).toBeOnTheScreen();
+  });
+
+  it("offers no card to preview while a search finds none", async () => {
+    await renderApp({ path: "/print", documents: DOCUMENTS });
+    await pressControl("Choose cards");
+    await enterText("Search my cards", "Wishbone");
+    expect(screen.getByRole("button", { name: "Preview 0 cards" })).toBeDisabled();
+  });
+
+  it("waits for the first sync before it previews a script", async () => {
+    const { finishSync } = await launchDuringFirstSync(SCRIPT_PATH, DOCUMENTS);
+    expect(await screen.findByLabelText("Loading")).toBeOnTheScreen();
+    await finishSync();
+    expect(await screen.findByText("5 cards · 2 pages")).toBeOnTheScreen();
   });
 
   it("says when a script does not exist", async () => {
@@ -122,7 +142,7 @@ describe("printing", () => {
 
   it("prints for a lapsed coach", async () => {
     const services = await openScript({ plan: LAPSED_PLAN });
-    expect(await printText(services)).toContain("5|Card 5");
+    expect(await printAndReadText(services)).toContain("5|Card 5");
   });
 
   it("prints the pages on the print shortcut", async () => {
@@ -144,7 +164,7 @@ describe("printing", () => {
 describe("wristbands", () => {
   it("stores the printed numbers in the script", async () => {
     const services = await openScript({ documents: [...CARDS.slice(3), SCRIPT] });
-    await printBands(services);
+    await printAndReadBands(services);
     expect(services.listDeviceDocuments("script")[0].callNumbers).toEqual({
       "card:card-4": 1,
       "card:card-5": 2,
@@ -153,14 +173,24 @@ describe("wristbands", () => {
 
   it("keeps a lapsed coach's numbers after the script is reordered elsewhere", async () => {
     const services = await openScript({ plan: LAPSED_PLAN });
-    await printBands(services);
+    await printAndReadBands(services);
     const updatedAt = new Date(services.clock.now() + 1000).toISOString();
     services.server.storeDocuments([
       { ...buildScriptOfCards(...listIds(CARDS).reverse()), updatedAt },
     ]);
     await launchApp(services, SCRIPT_PATH);
-    expect(await printText(services)).toContain("1|Card 5");
-    expect(await printBands(services)).toContain("1|Card 1|2|Card 2");
+    expect(await printAndReadText(services)).toContain("1|Card 5");
+    expect(await printAndReadBands(services)).toContain("1|Card 1|2|Card 2");
+  });
+
+  it("draws our call from the card of that name", async () => {
+    const players = [{ ...CARDS[0].players[0], letter: "QZ" }];
+    const ownCard = buildCard({ id: "own-card", name: "Cobra", players });
+    const script = buildScript({ rows: buildRows(["card-1"], { ownCall: "cobra" }) });
+    const services = await openScript({ documents: [CARDS[0], ownCard, script] });
+    await pressControl("Wristbands", "radio");
+    await pressControl("Diagrams", "radio");
+    expect(await printAndReadText(services)).toContain("QZ");
   });
 
   it("renumbers the calls after a confirmation", async () => {
@@ -180,7 +210,7 @@ describe("wristbands", () => {
     await pressControl("Custom", "radio");
     await enterText("Width in inches", "5,25");
     await pressControl("Use this size");
-    expect(await printText(services)).toContain("Each insert measures 5.25 x 2.75 in.");
+    expect(await printAndReadText(services)).toContain("Each insert measures 5.25 x 2.75 in.");
   });
 
   it("refuses a size that does not fit the paper", async () => {
