@@ -1,7 +1,11 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type SharedValue,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import type { Playback } from "@/component/playback/use-playback";
@@ -67,12 +71,14 @@ export function Scrubber({ timeline, elapsedSeconds, playback }: ScrubberProps):
       });
   }, [elapsedSeconds, pointsPerSecond, durationSeconds, markPaused]);
 
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: elapsedSeconds.get() * pointsPerSecond }],
-  }));
+  // A change of view can shorten the play while it is paused beyond its new end.
+  const thumbX = useDerivedValue(() =>
+    Math.min(trackWidth, elapsedSeconds.get() * pointsPerSecond),
+  );
+  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: thumbX.get() }] }));
   // The fill slides in from the left, because a changing width would need a layout per frame.
   const fillStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: elapsedSeconds.get() * pointsPerSecond - trackWidth }],
+    transform: [{ translateX: thumbX.get() - trackWidth }],
   }));
 
   return (

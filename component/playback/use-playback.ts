@@ -23,7 +23,7 @@ export type Playback = {
 
 /**
  * Runs `elapsedSeconds` to `durationSeconds` on the UI thread, from the moment of mounting.
- * React hears only of the start and the stop. Unmounting rewinds.
+ * React renders only at the start and the stop. Unmounting rewinds.
  */
 export function usePlayback(
   elapsedSeconds: SharedValue<number>,
@@ -73,5 +73,11 @@ export function usePlayback(
     else setIsPlaying(true);
   }
 
-  return { isPlaying, pausedSeconds, togglePlaying, markPaused, stepBy };
+  return {
+    isPlaying,
+    pausedSeconds: Math.min(pausedSeconds, durationSeconds),
+    togglePlaying,
+    markPaused,
+    stepBy,
+  };
 }

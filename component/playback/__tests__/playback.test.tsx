@@ -32,10 +32,10 @@ const scene = buildCardScene(
 );
 const START_TRANSLATE_Y = 383;
 
-function TestPlayback() {
+function TestPlayback({ durationSeconds = timeline.durationSeconds }) {
   const elapsedSeconds = useSharedValue(0);
   const [isHalfSpeed, setIsHalfSpeed] = useState(false);
-  const props = { timeline, elapsedSeconds };
+  const props = { timeline: { ...timeline, durationSeconds }, elapsedSeconds };
   return (
     <>
       <PlayableScene isPlaybackShown scene={scene} width={200} {...props} />
@@ -117,6 +117,13 @@ it("replays from the alignment", async () => {
   fireEvent.press(screen.getByRole("button", { name: "Replay" }));
   await advanceSeconds(1);
   expect(getYardsRun()).toBe(10);
+});
+
+it("keeps the slider at its end when a finished play gets shorter", async () => {
+  const { rerender } = render(<TestPlayback />);
+  await advanceSeconds(5);
+  rerender(<TestPlayback durationSeconds={3} />);
+  expect(getSlider()).toHaveAccessibilityValue({ now: 100 });
 });
 
 it("stops where the coach scrubs to", async () => {
