@@ -14,6 +14,10 @@ const MAX_CALL_FONT_SIZE = 38;
 const MIN_CALL_FONT_SIZE = 22;
 /** Covers the difference between the font's metrics and a device's text engine. */
 const CALL_WIDTH_RATIO = 0.96;
+const DETAIL_FONT_SIZE = 24;
+const SECOND_DETAIL_FONT_SIZE = 20;
+const LONG_DETAIL_FONT_SIZE = 17;
+const MAX_SHORT_DETAIL_LENGTH = 18;
 
 type ScaledProps = { textScale: number };
 
@@ -33,22 +37,32 @@ function Call({ call, textScale }: ScaledProps & { call: string }): ReactElement
   );
 }
 
+function getDetailFontSize(text: string): number {
+  return text.length > MAX_SHORT_DETAIL_LENGTH ? LONG_DETAIL_FONT_SIZE : DETAIL_FONT_SIZE;
+}
+
 /** A script's down and distance and hash, or a playbook's section. */
 function Situation({ entry, textScale }: ScaledProps & { entry: PracticeEntry }): ReactElement {
   const { row, sectionTitle } = entry;
+  const hashOrSection = row ? HASH_LABELS[row.hash] : (sectionTitle ?? "");
   return (
     <>
       {row?.situation ? (
-        <CardText fontSize={24 * textScale} className="max-w-full shrink">
+        <CardText
+          fontSize={getDetailFontSize(row.situation) * textScale}
+          className="max-w-full shrink"
+        >
           {row.situation}
         </CardText>
       ) : null}
       <CardText
-        fontSize={(row?.situation ? 20 : 24) * textScale}
+        fontSize={
+          (row?.situation ? SECOND_DETAIL_FONT_SIZE : getDetailFontSize(hashOrSection)) * textScale
+        }
         tone="primary"
         className="max-w-full shrink-0"
       >
-        {row ? HASH_LABELS[row.hash] : sectionTitle}
+        {hashOrSection}
       </CardText>
     </>
   );

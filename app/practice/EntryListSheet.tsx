@@ -30,10 +30,10 @@ function EntryRow({ entry, isCurrent, onPress }: EntryRowProps): ReactElement {
       </AppText>
       <RowThumbnail cardId={card.id} hash={row?.hash} />
       <View className="flex-1">
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant="label" numberOfLines={2}>
           {card.name}
         </AppText>
-        <AppText variant="bodySmall" tone="secondary" numberOfLines={1}>
+        <AppText variant="bodySmall" tone="secondary" numberOfLines={2}>
           {details}
         </AppText>
       </View>

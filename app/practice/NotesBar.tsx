@@ -17,10 +17,11 @@ type NotesBarProps = {
 };
 
 /** The foot of the card: two lines of notes, which a press opens in full. */
-export function NotesBar(props: NotesBarProps): ReactElement {
+export function NotesBar(props: NotesBarProps): ReactElement | null {
   const { notes, cardInfo, needsDrawing, textScale, onPress } = props;
   const pill = needsDrawing && <NeedsDrawingPill />;
   if (notes.length === 0) {
+    if (cardInfo === "" && !needsDrawing) return null;
     return (
       <View className={BAR_CLASSES}>
         {pill}

@@ -5,6 +5,7 @@ import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import { CALL_BAR_HEIGHT, CallBar } from "@/app/practice/CallBar";
 import { NotesBar } from "@/app/practice/NotesBar";
 import { PagingArea, type PagingStep } from "@/app/practice/PagingArea";
+import { MAX_BAR_FONT_SCALE } from "@/component/AppText";
 import { PlayableScene } from "@/component/playback/PlayableScene";
 import { PlaybackControls } from "@/component/playback/PlaybackControls";
 import { getCardInfo } from "@/src/domain/card/card-info";
@@ -46,7 +47,8 @@ function Diagram({ diagram, size: { width, height }, ...sceneProps }: DiagramPro
 function useTextScale(): number {
   const { width, height, fontScale } = useWindowDimensions();
   const windowScale = Math.min(width, height) / PHONE_SHORT_SIDE;
-  return clampValue(Math.max(windowScale, fontScale), 1, MAX_TEXT_SCALE);
+  const maxScale = useWindowLayout().isShort ? MAX_BAR_FONT_SCALE : MAX_TEXT_SCALE;
+  return clampValue(Math.max(windowScale, fontScale), 1, maxScale);
 }
 
 type PracticeCardProps = {
@@ -74,7 +76,7 @@ export function PracticeCard(props: PracticeCardProps): ReactElement {
   const textScale = useTextScale();
   const elapsedSeconds = useSharedValue(0);
   const [isHalfSpeed, setIsHalfSpeed] = useState(false);
-  const [size, setSize] = useState<Size>();
+  const [diagramSize, setDiagramSize] = useState<Size>();
   const call = view.isFlipped ? flipName(entry.card.name) : entry.card.name;
   const cardInfo = diagram?.drawing.fieldOptions?.cardInfo ? getCardInfo(entry.card, catalog) : "";
   const notes = listEntryNotes(entry);
@@ -85,11 +87,11 @@ export function PracticeCard(props: PracticeCardProps): ReactElement {
     <View className="flex-1 overflow-hidden rounded-xl bg-paper">
       <CallBar entry={entry} entryCount={entryCount} call={call} textScale={textScale} />
       {errorState || (
-        <PagingArea label={`Diagram of ${call}`} onResize={setSize} onStep={props.onStep}>
-          {diagram && size && (
+        <PagingArea label={`Diagram of ${call}`} onResize={setDiagramSize} onStep={props.onStep}>
+          {diagram && diagramSize && (
             <Diagram
               diagram={diagram}
-              size={size}
+              size={diagramSize}
               isScoutDefense={view.isScoutDefense}
               isPlaybackShown={isPlaybackShown}
               elapsedSeconds={elapsedSeconds}

@@ -53,9 +53,11 @@ function CollectionPractice({ collection }: { collection: Collection }): ReactEl
     );
   }
   return (
-    <Screen header={<Header title={collection.name} onBack={navigation.goBack} />}>
+    <Screen
+      header={<Header title="Practice" subtitle={collection.name} onBack={navigation.goBack} />}
+    >
       {entries.length > 0 || isFirstSyncLoading ? (
-        <Skeleton shape="rows" />
+        <Skeleton shape="card" />
       ) : (
         <NoPlaysState collection={collection} />
       )}
@@ -70,7 +72,12 @@ export function PracticeScreen({ route }: RootScreenProps<"Practice">): ReactEle
   const id = scriptId ?? route.params?.playbookId;
   if (id === undefined) return <NotFoundView subject="script" />;
   return (
-    <CollectionLoader kind={scriptId === undefined ? "playbook" : "script"} id={id}>
+    <CollectionLoader
+      kind={scriptId === undefined ? "playbook" : "script"}
+      id={id}
+      title="Practice"
+      skeletonShape="card"
+    >
       {(collection) => <CollectionPractice key={collection.id} collection={collection} />}
     </CollectionLoader>
   );

@@ -5,24 +5,24 @@ import { useServices } from "@/src/context/ServicesContext";
 
 const KEEP_AWAKE_TAG = "practice";
 
-/** A browser refuses in battery saver or without HTTPS. The screen then dims as usual. */
-function ignoreRefusal(): void {}
+/** A browser rejects the request in battery saver or without HTTPS. The screen then dims as usual. */
+function ignoreWakeLockError(): void {}
 
-function keepAwake(): void {
-  activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreRefusal);
+function requestWakeLock(): void {
+  activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreWakeLockError);
 }
 
-/** Unlike `useKeepAwake`, it asks again on return: a browser drops the lock of a hidden tab. */
+/** Unlike `useKeepAwake`, it requests again in the foreground: a browser releases the lock of a hidden tab. */
 export function useScreenAwake(): void {
   const { foreground } = useServices();
   useEffect(() => {
-    keepAwake();
+    requestWakeLock();
     const unsubscribe = foreground.subscribe((isForeground) => {
-      if (isForeground) keepAwake();
+      if (isForeground) requestWakeLock();
     });
     return () => {
       unsubscribe();
-      deactivateKeepAwake(KEEP_AWAKE_TAG).catch(ignoreRefusal);
+      deactivateKeepAwake(KEEP_AWAKE_TAG).catch(ignoreWakeLockError);
     };
   }, [foreground]);
 }

@@ -4,9 +4,10 @@ import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { SWIPE_GESTURE_ID, TAP_GESTURE_ID } from "@/app/practice/PagingArea";
-import { buildCard, buildScript } from "@/test-support/fakes/sample-documents";
+import { launchDuringFirstSync } from "@/test-support/editor-driver";
+import { buildCard, buildCards, buildScript } from "@/test-support/fakes/sample-documents";
 import { buildScriptOfCards } from "@/test-support/library-fixtures";
-import { buildPracticeDocuments } from "@/test-support/practice-documents";
+import { buildPracticeDocuments, drawPresetAgainst } from "@/test-support/practice-documents";
 import { flushUpdates, launchApp, pressControl, renderApp } from "@/test-support/render-app";
 
 jest.mock("expo-keep-awake", () => ({
@@ -17,7 +18,7 @@ jest.mock("expo-keep-awake", () => ({
 const SCRIPT_PATH = "/practice?scriptId=script-1";
 const { documents } = buildPracticeDocuments();
 
-async function layOutDiagram() {
+async function fireDiagramLayout() {
   const layout = { x: 0, y: 0, width: 600, height: 300 };
   fireEvent(await screen.findByRole("img", { name: /^Diagram of/ }), "layout", {
     nativeEvent: { layout },
@@ -27,7 +28,7 @@ async function layOutDiagram() {
 
 async function renderPractice(options = {}) {
   const services = await renderApp({ path: SCRIPT_PATH, documents, ...options });
-  await layOutDiagram();
+  await fireDiagramLayout();
   return services;
 }
 
@@ -80,6 +81,33 @@ describe("opening", () => {
     await launchApp(services, SCRIPT_PATH);
     await pressControl("Flip", "switch");
     expect(await findCall("I Lt Power")).toBeOnTheScreen();
+  });
+
+  it("waits for the first sync before it shows a play", async () => {
+    const { finishSync } = await launchDuringFirstSync(SCRIPT_PATH, documents);
+    expect(await screen.findByLabelText("Loading")).toBeOnTheScreen();
+    await finishSync();
+    expect(await findCall("I Rt Power")).toBeOnTheScreen();
+  });
+
+  it("offers Retry when a card cannot be read", async () => {
+    // The library under Practice has not loaded card 50, which is far down its list.
+    const script = buildScriptOfCards("card-1", "card-2", "card-50");
+    const { databases } = await renderPractice({ documents: [...buildCards(100), script] });
+    databases.failStatements(/json_each/);
+    await pressControl("Next");
+    await pressControl("Next");
+    await screen.findByText("Could not open this card");
+    databases.failStatements(null);
+    await pressControl("Retry");
+    expect(await screen.findByRole("img", { name: "Diagram of Card 50" })).toBeOnTheScreen();
+  });
+
+  it("marks a card that needs drawing", async () => {
+    await renderPractice({
+      documents: [buildCard({ needsDrawing: true }), buildScriptOfCards("card-1")],
+    });
+    expect(screen.getByText("Needs drawing")).toBeOnTheScreen();
   });
 
   it("leads from an empty script to the script", async () => {
@@ -185,6 +213,14 @@ describe("playback", () => {
     await pressControl("Play");
     await pressControl("Next");
     expect(screen.queryByRole("switch", { name: "Half speed" })).toBeNull();
+  });
+
+  it("runs a 7-on-7 pass card whose undrawn coverage drops a lineman", async () => {
+    const card = buildCard(drawPresetAgainst(/doubles.*mesh/, "4-3 Over", "Drop 8"));
+    await renderPractice({ documents: [card, buildScriptOfCards(card.id)] });
+    await pressControl("7-on-7", "switch");
+    await pressControl("Play");
+    expect(screen.getAllByTestId(/^playback-player-/)).toHaveLength(14);
   });
 
   it("says so when a card has nothing to play", async () => {
