@@ -6,7 +6,6 @@ import {
   listItemAlignments,
   type CustomItem,
 } from "@/app/custom-items/custom-item.util";
-import { ItemPreview } from "@/app/custom-items/ItemPreview";
 import { AppText } from "@/component/AppText";
 import { IconButton } from "@/component/IconButton";
 import { LineupDiagram } from "@/component/lineup/LineupDiagram";
@@ -19,14 +18,21 @@ import { useCatalog } from "@/src/hooks/use-catalog";
 
 type AlignmentGridProps = {
   item: CustomItem;
+  /** Scrolls with the grid, above it. */
+  preview?: ReactElement;
   onEdit: (alignment: OwnAlignment) => void;
   onRemove: (alignment: OwnAlignment) => void;
 };
 
-/** The default alignment of a custom front or coverage, then those drawn for one formation. */
-export function AlignmentGrid({ item, onEdit, onRemove }: AlignmentGridProps): ReactElement {
+/** The alignments of a custom front or coverage that are drawn for one formation. */
+export function AlignmentGrid({
+  item,
+  preview,
+  onEdit,
+  onRemove,
+}: AlignmentGridProps): ReactElement {
   const catalog = useCatalog();
-  const alignments = listItemAlignments(catalog, item);
+  const alignments = listItemAlignments(catalog, item.id);
   const basePreview = getItemPreview(catalog, item.kind, item.id);
   return (
     <TileGrid
@@ -34,8 +40,8 @@ export function AlignmentGrid({ item, onEdit, onRemove }: AlignmentGridProps): R
       getKey={(alignment) => alignment.key}
       header={
         <View className="gap-2 px-1 pb-1 pt-4">
-          <ItemPreview item={item} title="Default alignment" />
-          <AppText role="heading" variant="labelSmall" tone="secondary" className="mt-3">
+          {preview && <View className="mb-3">{preview}</View>}
+          <AppText role="heading" variant="labelSmall" tone="secondary">
             Own alignments ({alignments.length})
           </AppText>
           <AppText variant="bodySmall" tone="muted">

@@ -4,24 +4,25 @@ import { View } from "react-native";
 
 import { AlignmentGrid } from "@/app/custom-items/AlignmentGrid";
 import type { CustomItem } from "@/app/custom-items/custom-item.util";
+import { CustomItemFooter } from "@/app/custom-items/CustomItemFooter";
 import { DeleteDialog } from "@/app/custom-items/DeleteDialog";
 import { FormationSummary } from "@/app/custom-items/FormationSummary";
+import { ItemPreview } from "@/app/custom-items/ItemPreview";
 import {
   LineupStepsSheet,
   type LineupIds,
   type LineupSteps,
 } from "@/app/custom-items/LineupStepsSheet";
 import { useCustomItemActions } from "@/app/custom-items/use-custom-item-actions";
-import { Button } from "@/component/Button";
 import { Header } from "@/component/Header";
 import { HeaderButton } from "@/component/HeaderButton";
 import { NameSheet } from "@/component/modal/NameSheet";
 import { Screen } from "@/component/Screen";
-import { StickyFooter } from "@/component/StickyFooter";
 import { getItemPreview } from "@/src/domain/catalog/item-preview";
 import { MAX_NAME_LENGTH } from "@/src/generated/limits.gen";
 import { useCatalog } from "@/src/hooks/use-catalog";
 import { useEditGuard } from "@/src/hooks/use-edit-guard";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 const FORMATION_STEP = { key: "formationId", title: "Align to which formation?" } as const;
 const ALIGNMENT_STEPS: Record<"front" | "coverage", LineupSteps> = {
@@ -38,6 +39,8 @@ export function CustomItemDetail({ item, onDeleteStart }: CustomItemDetailProps)
   const navigation = useNavigation();
   const catalog = useCatalog();
   const guardEdit = useEditGuard();
+  const { isShort } = useWindowLayout();
+  const scrollingPreview = isShort ? undefined : <ItemPreview item={item} />;
   const { canUndoDelete, renameItem, deleteItem, deleteAlignment } = useCustomItemActions(item);
   const [openModal, setOpenModal] = useState<OpenModal>();
   const showModal = (modal: OpenModal): void => guardEdit(() => setOpenModal(modal));
@@ -88,30 +91,32 @@ export function CustomItemDetail({ item, onDeleteStart }: CustomItemDetailProps)
         />
       }
       footer={
-        <StickyFooter>
-          {kind === "formation" ? (
-            <Button label="Edit formation" onPress={openEditor} className="flex-1" />
-          ) : (
-            <>
-              <Button variant="secondary" label="Edit default" onPress={openEditor} />
-              <Button
-                icon="add"
-                label="Add alignment"
-                onPress={() => showModal("addAlignment")}
-                className="flex-1"
-              />
-            </>
-          )}
-        </StickyFooter>
+        <CustomItemFooter
+          kind={kind}
+          onEdit={openEditor}
+          onAddAlignment={() => showModal("addAlignment")}
+        />
       }
     >
-      {kind === "formation" ? (
-        <FormationSummary item={item} />
-      ) : (
-        <View className="w-full max-w-3xl flex-1 self-center">
-          <AlignmentGrid item={item} onEdit={openEditor} onRemove={deleteAlignment} />
+      <View className="w-full max-w-3xl flex-1 flex-row self-center">
+        {isShort && (
+          <View className="w-[44%] max-w-80 pl-4 pt-4">
+            <ItemPreview item={item} />
+          </View>
+        )}
+        <View className="flex-1">
+          {kind === "formation" ? (
+            <FormationSummary item={item} preview={scrollingPreview} />
+          ) : (
+            <AlignmentGrid
+              item={item}
+              preview={scrollingPreview}
+              onEdit={openEditor}
+              onRemove={deleteAlignment}
+            />
+          )}
         </View>
-      )}
+      </View>
       {kind !== "formation" && openModal === "addAlignment" && (
         <LineupStepsSheet
           steps={ALIGNMENT_STEPS[kind]}

@@ -31,7 +31,7 @@ export function CustomItemGrid({ kind }: { kind: CustomKind }): ReactElement {
 
   function getDetail(item: CustomItem): string {
     if (kind === "formation") return describeItem(catalog, kind, item.id);
-    const alignmentCount = listItemAlignments(catalog, item).length;
+    const alignmentCount = listItemAlignments(catalog, item.id).length;
     return alignmentCount > 0 ? formatCount(alignmentCount, "alignment") : "Default alignment only";
   }
 

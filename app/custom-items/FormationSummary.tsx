@@ -2,20 +2,21 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import type { CustomItem } from "@/app/custom-items/custom-item.util";
-import { ItemPreview } from "@/app/custom-items/ItemPreview";
 import { ListRow } from "@/component/ListRow";
 import { ListSection } from "@/component/ListSection";
 import { ScrollContent } from "@/component/ScrollContent";
 import { describeItem } from "@/src/domain/catalog/item-descriptions";
 import { useCatalog } from "@/src/hooks/use-catalog";
 
-export function FormationSummary({ item }: { item: CustomItem }): ReactElement {
+type FormationSummaryProps = { item: CustomItem; preview?: ReactElement };
+
+export function FormationSummary({ item, preview }: FormationSummaryProps): ReactElement {
   const navigation = useNavigation();
   const catalog = useCatalog();
   const personnelId = catalog.getFormation(item.id)?.personnelId;
   return (
     <ScrollContent>
-      <ItemPreview item={item} title={describeItem(catalog, "formation", item.id)} />
+      {preview}
       <ListSection footnote="Every preset front and coverage aligns to this formation by itself.">
         <ListRow
           icon="people-outline"

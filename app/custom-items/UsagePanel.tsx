@@ -17,17 +17,21 @@ export function UsagePanel({ kind }: { kind: CustomKind }): ReactElement {
   const navigation = useNavigation();
   const { tier, customLimit, canEdit } = useEntitlement();
   const { count, isAtLimit, label } = getCustomUsage(useCatalog(), kind, customLimit);
+  const isUnlimited = !Number.isFinite(customLimit);
+  const planName = tier === "none" ? TIER_NAMES.none : `${TIER_NAMES[tier]} plan`;
   return (
     <Panel className="gap-2 p-3">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-center gap-x-3">
         <AppText variant="label">{label}</AppText>
+        <View className="flex-1">
+          {customLimit > 0 && !isUnlimited && (
+            <ProgressBar label={`Custom ${kind}s used`} value={count} maximum={customLimit} />
+          )}
+        </View>
         <AppText variant="bodySmall" tone="muted">
-          {tier === "none" ? TIER_NAMES.none : `${TIER_NAMES[tier]} plan`}
+          {isUnlimited ? `${planName}, no limit` : planName}
         </AppText>
       </View>
-      {customLimit > 0 && Number.isFinite(customLimit) && (
-        <ProgressBar label={`Custom ${kind}s used`} value={count} maximum={customLimit} />
-      )}
       {canEdit && isAtLimit && (
         <Banner
           tone="warning"

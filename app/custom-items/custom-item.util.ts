@@ -30,13 +30,13 @@ export function getDefensiveCustom(
 }
 
 /** Empty for a formation. */
-export function listItemAlignments(catalog: Catalog, item: CustomItem): OwnAlignment[] {
-  const custom = getDefensiveCustom(catalog, item.id);
+export function listItemAlignments(catalog: Catalog, itemId: string): OwnAlignment[] {
+  const custom = getDefensiveCustom(catalog, itemId);
   return custom ? listOwnAlignments(custom, catalog) : [];
 }
 
 /** Such as "vs Trips" for a front, and "4-3 Over vs Trips" for a coverage. */
-export function getAlignmentName(catalog: Catalog, alignment: OwnAlignment): string {
+export function getAlignmentName(catalog: Catalog, alignment: Omit<OwnAlignment, "key">): string {
   const frontName = catalog.getDisplayName("front", alignment.frontId);
   return `${frontName} vs ${catalog.getDisplayName("formation", alignment.formationId)}`.trim();
 }

@@ -20,6 +20,7 @@ import { CUSTOM_KINDS, type CustomKind } from "@/src/domain/customs/custom.types
 import { useCatalog } from "@/src/hooks/use-catalog";
 import { useEditGuard } from "@/src/hooks/use-edit-guard";
 import { useEntitlement } from "@/src/hooks/use-entitlement";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import type { RootScreenProps } from "@/src/types/navigation.types";
 
 const KIND_OPTIONS = CUSTOM_KINDS.map((kind) => ({ value: kind, label: TERM_KIND_LABELS[kind] }));
@@ -40,6 +41,7 @@ const CREATION_STEPS: Record<CustomKind, LineupSteps> = {
 export function CustomItemsScreen({ navigation }: RootScreenProps<"CustomItems">): ReactElement {
   const guardEdit = useEditGuard();
   const { canEdit, customLimit } = useEntitlement();
+  const { isShort } = useWindowLayout();
   const [kind, setKind] = useState<CustomKind>("formation");
   const [isCreating, setIsCreating] = useState(false);
   const { isAtLimit } = getCustomUsage(useCatalog(), kind, customLimit);
@@ -49,29 +51,31 @@ export function CustomItemsScreen({ navigation }: RootScreenProps<"CustomItems">
     if (lineup) navigation.navigate("CustomItemEditor", { kind, ...lineup });
   }
 
+  const newButton = (
+    <Button
+      icon="add"
+      label={`New ${kind}`}
+      // Without a plan the button stays enabled, and opens the paywall.
+      isDisabled={canEdit && isAtLimit}
+      onPress={() => guardEdit(() => setIsCreating(true))}
+    />
+  );
+
   return (
     <Screen
       header={
         <Header title="Custom Items" subtitle="Your own lineups" onBack={navigation.goBack} />
       }
-      footer={
-        <StickyFooter>
-          <Button
-            icon="add"
-            label={`New ${kind}`}
-            // Without a plan the button stays enabled, and opens the paywall.
-            isDisabled={canEdit && isAtLimit}
-            onPress={() => guardEdit(() => setIsCreating(true))}
-            className="flex-1"
-          />
-        </StickyFooter>
-      }
+      footer={!isShort && <StickyFooter isStacked>{newButton}</StickyFooter>}
     >
       <View className="w-full max-w-3xl flex-1 self-center">
         <StatusBanners />
         <DraftBanner isLimitedToCustoms />
-        <View className="px-4 py-3">
-          <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+        <View className={`flex-row items-center gap-2 px-4 ${isShort ? "py-2" : "py-3"}`}>
+          <View className="flex-1">
+            <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+          </View>
+          {isShort && newButton}
         </View>
         <CustomItemGrid kind={kind} />
       </View>

@@ -13,7 +13,7 @@ const VARIANT_STYLES = {
 
 const SIZE_CLASSES = {
   regular: { landscape: "max-h-[60px]", portrait: "h-[52px] max-w-20" },
-  large: { landscape: "max-h-36", portrait: "h-16" },
+  large: { landscape: "max-h-36", portrait: "mx-0.5 h-16" },
 };
 
 export type RailButtonProps = {
@@ -40,7 +40,8 @@ export function RailButton(props: RailButtonProps): ReactElement {
   const isChecked = props.isSelected ?? props.isOn;
   const { container, tone } = VARIANT_STYLES[isChecked ? "active" : (props.variant ?? "plain")];
   const sizes = SIZE_CLASSES[isLarge ? "large" : "regular"];
-  const size = useWindowLayout().isLandscape ? sizes.landscape : sizes.portrait;
+  const { isLandscape } = useWindowLayout();
+  const size = isLandscape ? sizes.landscape : sizes.portrait;
   return (
     <Pressable
       role={getRole(props)}
@@ -56,7 +57,8 @@ export function RailButton(props: RailButtonProps): ReactElement {
         tone={tone}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.15}
+        // In portrait, larger labels of neighboring buttons would touch.
+        maxFontSizeMultiplier={isLandscape || isLarge ? 1.15 : 1}
       >
         {label}
       </AppText>

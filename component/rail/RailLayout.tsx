@@ -4,9 +4,22 @@ import { useEffect, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useToastClearance } from "@/src/hooks/use-toast-clearance";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 const EDGE_MARGIN = 6;
+const SIDE_RAIL_CLASSES = "min-w-14 gap-0.5";
+/** The negative margin leaves 44 points for each of eight buttons in a 360-point window. */
+const HORIZONTAL_RAIL_CLASSES = "-mx-0.5 flex-row";
+
+function BottomRail({ children }: { children: ReactNode }): ReactElement {
+  const handleLayout = useToastClearance(EDGE_MARGIN);
+  return (
+    <View onLayout={handleLayout} className={`${HORIZONTAL_RAIL_CLASSES} justify-center`}>
+      {children}
+    </View>
+  );
+}
 
 type RailLayoutProps = { startRail: ReactNode; endRail: ReactNode; children: ReactNode };
 
@@ -25,14 +38,20 @@ export function RailLayout({ startRail, endRail, children }: RailLayoutProps): R
     paddingLeft: Math.max(insets.left, EDGE_MARGIN),
     paddingRight: Math.max(insets.right, EDGE_MARGIN),
   };
-  // In portrait the negative margin leaves 44 points for each of eight buttons in a 360-point window.
-  const railClasses = isLandscape ? "w-14 gap-0.5" : "-mx-0.5 flex-row";
   return (
     <View className={`flex-1 gap-1.5 bg-night ${isLandscape ? "flex-row" : ""}`} style={padding}>
       {isFocused && <StatusBar style="light" hidden={isShort} />}
-      <View className={`${railClasses} ${isLandscape ? "" : "justify-between"}`}>{startRail}</View>
+      <View
+        className={isLandscape ? SIDE_RAIL_CLASSES : `${HORIZONTAL_RAIL_CLASSES} justify-between`}
+      >
+        {startRail}
+      </View>
       {children}
-      <View className={`${railClasses} ${isLandscape ? "" : "justify-center"}`}>{endRail}</View>
+      {isLandscape ? (
+        <View className={SIDE_RAIL_CLASSES}>{endRail}</View>
+      ) : (
+        <BottomRail>{endRail}</BottomRail>
+      )}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { launchDuringFirstSync } from "@/test-support/editor-driver";
 import { enterText, pressControl, renderApp } from "@/test-support/render-app";
@@ -31,6 +32,11 @@ describe("limits", () => {
   it("counts the customs against the plan's limit", async () => {
     await renderApp({ path, plan, documents: buildCustoms("formation", 7) });
     expect(await screen.findByText("7 of 10")).toBeOnTheScreen();
+  });
+
+  it("counts the customs without a limit on the World plan", async () => {
+    await renderApp({ path, documents: buildCustoms("formation", 2) });
+    expect(await screen.findByText("2 formations")).toBeOnTheScreen();
   });
 
   it("disables New at the limit", async () => {
@@ -83,6 +89,14 @@ describe("creating", () => {
     await saveNewCustom("Rhino");
     expect(await screen.findByText("1 of 10")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Rhino" })).toBeOnTheScreen();
+  });
+
+  it("offers New in a short window, which has no footer", async () => {
+    const size = { width: 640, height: 360, scale: 3, fontScale: 1 };
+    Dimensions.set({ window: size, screen: size });
+    await renderApp({ path });
+    await pressControl("New formation");
+    expect(screen.getByText("Start from which formation?")).toBeOnTheScreen();
   });
 
   it("returns to the previous question", async () => {

@@ -1,5 +1,6 @@
 import type { Catalog } from "@/src/domain/catalog/catalog";
 import type { CustomKind } from "@/src/domain/customs/custom.types";
+import { formatCount } from "@/src/utils/format.util";
 
 export const LIMIT_REACHED_MESSAGE = "Limit reached for your plan.";
 
@@ -7,13 +8,13 @@ export type CustomUsage = {
   count: number;
   /** Also true above the limit, which a downgrade can cause. */
   isAtLimit: boolean;
-  /** Such as "7 of 10". */
+  /** Such as "7 of 10", or "7 fronts" without a limit. */
   label: string;
 };
 
 /** Counts the customs of `kind` that are not deleted. `limit` is Infinity for an unlimited plan. */
 export function getCustomUsage(catalog: Catalog, kind: CustomKind, limit: number): CustomUsage {
   const count = catalog.listItems(kind).filter((item) => item.isCustom).length;
-  const label = Number.isFinite(limit) ? `${count} of ${limit}` : `${count} of unlimited`;
+  const label = Number.isFinite(limit) ? `${count} of ${limit}` : formatCount(count, kind);
   return { count, isAtLimit: count >= limit, label };
 }
