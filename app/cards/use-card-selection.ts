@@ -1,9 +1,8 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { BackHandler, Platform } from "react-native";
 
 import { toggleIds } from "@/src/domain/library/selection";
 import { getVisibleCards } from "@/src/domain/scripts/visible-rows";
+import { useAndroidBack } from "@/src/hooks/use-android-back";
 import type { CardSummary } from "@/src/types/storage.types";
 
 export type CardSelection = {
@@ -20,16 +19,8 @@ export function useCardSelection(allCards: readonly CardSummary[]): CardSelectio
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
   const isSelecting = selectedIds !== undefined;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== "android") return undefined;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        setSelectedIds(undefined);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
+  const endSelection = useCallback(() => setSelectedIds(undefined), []);
+  useAndroidBack(isSelecting ? endSelection : undefined);
 
   const selectedSummaries = isSelecting ? allCards.filter(({ id }) => selectedIds.has(id)) : [];
   const cardsById = new Map(selectedSummaries.map((card) => [card.id, card]));
@@ -37,6 +28,6 @@ export function useCardSelection(allCards: readonly CardSummary[]): CardSelectio
     selectedIds,
     selectedCards: getVisibleCards([...(selectedIds ?? [])], cardsById),
     toggleCards: (cardIds) => setSelectedIds((ids = new Set()) => toggleIds(ids, cardIds)),
-    endSelection: () => setSelectedIds(undefined),
+    endSelection,
   };
 }

@@ -1,17 +1,18 @@
 import { expect, test, type Page } from "@playwright/test";
 
 import { captureScreen } from "@/e2e/screenshots/capture-screen";
+import { simulateFontScale } from "@/e2e/screenshots/simulate-font-scale";
 import { createAccount, setPlan, signIn } from "@/e2e/support/account";
 import { clickControl } from "@/e2e/support/controls";
 import {
   clickField,
   clickPlayer,
   dragMouseAlong,
-  getPlayer,
   holdMouseAlong,
   locatePlayer,
   openEditor,
 } from "@/e2e/support/editor";
+import { buildRouteDocuments } from "@/e2e/support/route-documents";
 import { createFloodCard, createLineupCard } from "@/test-support/editor-cards";
 
 /** Captures the open sheet whose heading is `title`. */
@@ -75,6 +76,9 @@ test("editor on defense", async ({ page }) => {
   );
   await clickField(page, { x: -22, y: 20 });
   await captureScreen(page, "editor-zone-selected");
+  await clickControl(page, "Label");
+  await captureSheet(page, "Zone label", "editor-zone-sheet");
+  await closeSheet(page);
 
   await clickControl(page, "Zone", "radio");
   await clickPlayer(page, "M", "defense");
@@ -88,10 +92,7 @@ test("editor on defense", async ({ page }) => {
 });
 
 test("editor sheets", async ({ page }) => {
-  await openEditor(
-    page,
-    createFloodCard({ name: "Trips Rt Zip Motion Flood Z Comeback Alert Hot vs Over Front" }),
-  );
+  await openEditor(page, createFloodCard());
   await clickField(page, { x: -14, y: 12 });
   await captureScreen(page, "editor-line-selected");
   await clickControl(page, "Style");
@@ -131,7 +132,7 @@ test("editor sheets", async ({ page }) => {
   await captureSheet(page, "New custom front", "editor-new-custom");
 });
 
-test("editor without a plan", async ({ page }) => {
+test("special teams without a plan", async ({ page }) => {
   const account = await createAccount([
     createLineupCard({ side: "special", formationId: undefined, conceptId: "kickoff-deep" }),
   ]);
@@ -139,15 +140,43 @@ test("editor without a plan", async ({ page }) => {
   await signIn(page, account, "/cards/card-1");
   await clickControl(page, "Close");
   await page.getByText("Locked").waitFor();
-  await captureScreen(page, "editor-read-only");
+  await captureScreen(page, "editor-special-teams");
 });
 
-test("custom item editor", async ({ page }) => {
-  await signIn(
-    page,
-    await createAccount(),
-    "/custom-item-editor/front?formationId=i-pro&frontId=4-3-over",
-  );
-  await getPlayer(page, "M", "defense").waitFor();
-  await captureScreen(page, "custom-item-editor");
+test("editor sheets with long text and a large font", async ({ page }) => {
+  const documents = buildRouteDocuments({ hasLongText: true });
+  const { name, notes } = documents.find((document) => document.kind === "card")!;
+  const customsAndTerms = documents.filter(({ kind }) => ["front", "termOverride"].includes(kind));
+  await simulateFontScale(page, 1.5);
+  await openEditor(page, createFloodCard({ name, notes }), customsAndTerms);
+
+  await clickPlayer(page, "H");
+  await captureScreen(page, "editor-long/player-selected");
+  await clickControl(page, "Edit H");
+  await captureSheet(page, "Edit H", "editor-long/player-sheet");
+  await closeSheet(page);
+  await clickControl(page, "Route", "radio");
+  await captureSheet(page, "Route for H", "editor-long/route-menu");
+  await clickControl(page, "Draw", "radio");
+  await captureScreen(page, "editor-long/draw");
+
+  await clickControl(page, "Lineup");
+  await captureSheet(page, "Lineup", "editor-long/lineup");
+  await clickControl(page, "Formation");
+  await captureSheet(page, "Formation", "editor-long/formation");
+  await closeSheet(page);
+
+  await clickControl(page, "More");
+  await clickControl(page, "Name, notes and tags");
+  await captureSheet(page, "Name, notes and tags", "editor-long/details");
+  await closeSheet(page);
+  await clickControl(page, "More");
+  await clickControl(page, "Save as copy");
+  await captureSheet(page, "Save as copy", "editor-long/save-as-copy");
+  await closeSheet(page);
+  await clickControl(page, "More");
+  await clickControl(page, "Save as custom");
+  await captureSheet(page, "Save as custom", "editor-long/save-as-custom");
+  await clickControl(page, "Save onto a custom front");
+  await captureSheet(page, "Save onto a custom front", "editor-long/save-onto-custom");
 });

@@ -33,7 +33,7 @@ export type EditorSource = {
   savedCard: CardContent | null;
   /** The `updatedAt` of the stored version that the edits started from. */
   baseUpdatedAt?: string;
-  /** The team that is shown for reference only, as the offense is while a front is edited. */
+  /** The team that is only a reference while a custom item is edited. Absent for a card. */
   lockedTeam?: Team;
 };
 
@@ -67,6 +67,8 @@ export type EditorState = EditorData & {
   abandonChanges(): void;
   selectTool(tool: EditorTool): void;
   selectTarget(target: EditTarget | null): void;
+  selectStrokeKind(kind: StrokeKind): void;
+  closeMenu(): void;
   showSheet(sheet: EditorSheet): void;
   closeSheet(): void;
   showPlayback(timeline: AnimationTimeline): void;
@@ -79,19 +81,21 @@ export function hasUnsavedChanges(state: EditorData): boolean {
   return state.card !== state.savedCard;
 }
 
+/** Only an offensive player has a shade, and only a card stores it: a custom formation does not. */
+export function canShadeTeam({ lockedTeam }: EditorData, team: Team | undefined): boolean {
+  return team === "offense" && lockedTeam === undefined;
+}
+
 function isMenuTool(tool: EditorTool): boolean {
   return tool !== "select" && tool !== "draw";
 }
 
-/** Shows `card`, and drops a selection that it no longer holds. */
-function showCard(card: CardContent, { selection }: EditorData): Partial<EditorData> {
-  const isSelectionValid = selection !== null && getTargetPosition(card, selection) !== undefined;
-  return {
-    card,
-    dragTarget: null,
-    playbackTimeline: null,
-    ...(!isSelectionValid && { selection: null }),
-  };
+/** Shows `card`, and drops a selection that it no longer holds, with that selection's sheet. */
+function showCard(card: CardContent, { selection, openSheet }: EditorData): Partial<EditorData> {
+  const shownCard = { card, dragTarget: null, playbackTimeline: null };
+  if (!selection || getTargetPosition(card, selection)) return shownCard;
+  const isSelectionSheet = openSheet === "player" || openSheet === "line" || openSheet === "zone";
+  return { ...shownCard, selection: null, openSheet: isSelectionSheet ? null : openSheet };
 }
 
 function showCardAsUndoStep(card: CardContent, state: EditorData): Partial<EditorData> {
@@ -171,6 +175,8 @@ export function createEditorStore(source: EditorSource): EditorStore {
       })),
 
     selectTarget: (selection) => set(({ tool }) => ({ selection, isMenuOpen: isMenuTool(tool) })),
+    selectStrokeKind: (strokeKind) => set({ strokeKind }),
+    closeMenu: () => set({ isMenuOpen: false }),
     showSheet: (openSheet) => set({ openSheet, playbackTimeline: null }),
     closeSheet: () => set({ openSheet: null }),
     showPlayback: (playbackTimeline) =>

@@ -9,6 +9,7 @@ import {
   listDraftNames,
   listPlayerLabels,
   renderEditor,
+  tapField,
   waitForEditor,
 } from "@/test-support/editor-driver";
 import type { FakeServices } from "@/test-support/fakes/fake-services";
@@ -62,6 +63,27 @@ describe("saving", () => {
     expectEditorClosed();
   });
 
+  it("stores a formation that starts from I Twins as it is drawn", async () => {
+    const services = await renderItemEditor("/custom-item-editor/formation?formationId=i-twins");
+    const formation = await saveNewFormation(services);
+    expect(formation?.players.find(({ slotId }) => slotId === "X")?.x).toBe(18);
+  });
+
+  it("refuses an item without players", async () => {
+    const documents = [{ ...TIGER, alignmentsByFormation: { trips: [MIKE] } }];
+    await renderApp({ path: TIGER_PATH, documents });
+    await waitForEditor();
+    await tapField(MIKE);
+    await pressControl("Remove M");
+    await pressControl("Save");
+    expect(screen.getByText("Add a player to this front first.")).toBeOnTheScreen();
+  });
+
+  it("shows a stored alignment without changes as saved", async () => {
+    await renderItemEditor(TIGER_PATH);
+    expect(screen.getByRole("button", { name: "Saved" })).toBeOnTheScreen();
+  });
+
   it("asks before leaving with changes", async () => {
     await renderEditedFront();
     await pressControl("Back");
@@ -70,6 +92,27 @@ describe("saving", () => {
 });
 
 describe("tools", () => {
+  it("offers no shade, which a custom formation does not store", async () => {
+    await renderItemEditor(NEW_FORMATION_PATH);
+    await tapField(H_POSITION);
+    expect(screen.queryByRole("button", { name: "Shade" })).toBeNull();
+    await pressControl("Edit H");
+    expect(screen.queryByText("Shade")).toBeNull();
+  });
+
+  it("offers a coverage only the kinds of line that it stores", async () => {
+    await renderItemEditor(
+      "/custom-item-editor/coverage?formationId=trips&frontId=4-3-over&coverageId=cover-2",
+    );
+    await pressControl("Draw", "radio");
+    const buttons = screen.getAllByRole("radio", { name: /^Draw \w+$/ });
+    expect(buttons.map((button) => button.props.accessibilityLabel)).toEqual([
+      "Draw coverage",
+      "Draw blitz",
+      "Draw stunt",
+    ]);
+  });
+
   it("keeps the offense still while a front is edited", async () => {
     await renderItemEditor(TIGER_PATH);
     await dragOnField(H_POSITION, { x: 14, y: -6 });

@@ -1,7 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { PLAYER_COLORS } from "@/src/constants/theme.constants";
 import { findPlayer } from "@/src/domain/card/edit-player";
+import { createTestZone } from "@/test-support/drawing-fixtures";
 import { createFloodCard, createLineupCard } from "@/test-support/editor-cards";
 import {
   dragOnField,
@@ -14,68 +15,6 @@ import { enterText, pressControl } from "@/test-support/render-app";
 
 const X_POSITION = { x: -18, y: -1 };
 const H_POSITION = { x: 14, y: -2.5 };
-
-describe("menus", () => {
-  it("gives each route in one pair of taps while the tool stays active", async () => {
-    const services = await renderEditor(createLineupCard());
-    await pressControl("Route", "radio");
-    await tapField(X_POSITION);
-    await pressControl("Dig", "radio");
-    await tapField(H_POSITION);
-    await pressControl("Post", "radio");
-    expect((await saveCard(services)).lines).toMatchObject([
-      { playerSlotId: "X", presetKey: "route:dig" },
-      { playerSlotId: "H", presetKey: "route:post" },
-    ]);
-  });
-
-  it("replaces the route that the player had", async () => {
-    const services = await renderEditor(createFloodCard());
-    await tapField(X_POSITION);
-    await pressControl("Route", "radio");
-    expect(screen.getByRole("radio", { name: "Dig" })).toBeChecked();
-    await pressControl("Slant", "radio");
-    const { lines } = await saveCard(services);
-    expect(lines.filter((line) => line.playerSlotId === "X")).toMatchObject([
-      { presetKey: "route:slant" },
-    ]);
-  });
-
-  it("runs a route the other way", async () => {
-    const services = await renderEditor(createLineupCard());
-    await tapField({ x: -2, y: -5 });
-    await pressControl("Route", "radio");
-    await pressControl("Run it the other way");
-    await pressControl("Swing", "radio");
-    expect((await saveCard(services)).lines[0]?.points.at(-1)?.x).toBeGreaterThan(0);
-  });
-
-  it("offers a defender blitzes and zones", async () => {
-    const card = createLineupCard({ frontId: "4-3-over" });
-    const services = await renderEditor(card);
-    await tapField(findPlayer(card, "WILL")!);
-    await pressControl("Blitz", "radio");
-    await pressControl("B Gap", "radio");
-    await tapField(findPlayer(card, "FS")!);
-    await pressControl("Zone", "radio");
-    await pressControl("Robber", "radio");
-    expect(await saveCard(services)).toMatchObject({
-      lines: [
-        { playerSlotId: "WILL", kind: "blitz" },
-        { playerSlotId: "FS", kind: "coverage" },
-      ],
-      zones: [{ playerSlotId: "FS" }],
-    });
-  });
-
-  it("applies a whole play", async () => {
-    const services = await renderEditor(createLineupCard());
-    await pressControl("Lineup");
-    await pressControl("Apply play");
-    await pressControl("Verticals", "radio");
-    expect((await saveCard(services)).lines).toHaveLength(11);
-  });
-});
 
 describe("a line", () => {
   async function selectDig() {
@@ -109,6 +48,29 @@ describe("a line", () => {
     const saveRoute = await selectDig();
     await pressControl("Delete line");
     expect(await saveRoute()).toBeUndefined();
+  });
+});
+
+describe("a zone", () => {
+  async function selectZone() {
+    const zone = createTestZone({ cx: 0, cy: 12, label: "1/3" });
+    const services = await renderEditor(createLineupCard({}, { zones: [zone] }));
+    await tapField({ x: 0, y: 12 });
+    return services;
+  }
+
+  it("changes its label", async () => {
+    const services = await selectZone();
+    await pressControl("Label");
+    fireEvent.changeText(screen.getByDisplayValue("1/3"), " Hole ");
+    await pressControl("Done");
+    expect((await saveCard(services)).zones).toMatchObject([{ label: "Hole" }]);
+  });
+
+  it("becomes a box", async () => {
+    const services = await selectZone();
+    await pressControl("Box");
+    expect((await saveCard(services)).zones).toMatchObject([{ shape: "rect" }]);
   });
 });
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 
-import { useEditorState, useEditorStore } from "@/app/editor/EditorContext";
+import { useEditorState } from "@/app/editor/EditorContext";
 import { AppText } from "@/component/AppText";
 import { ScenePrimitives } from "@/component/card/ScenePrimitives";
 import { SceneSvg } from "@/component/card/SceneSvg";
@@ -9,6 +9,7 @@ import { COLORS } from "@/src/constants/theme.constants";
 import { STROKE_APPEARANCES } from "@/src/domain/editor/draw-stroke";
 import { buildLinePrimitives } from "@/src/domain/scene/line-primitives";
 import { toViewBox } from "@/src/domain/scene/scene-units";
+import type { Side, Team } from "@/src/types/document.types";
 import type { StrokeKind } from "@/src/types/editor.types";
 import { capitalizeText } from "@/src/utils/format.util";
 
@@ -22,7 +23,7 @@ const SAMPLE_POINTS = [
 ];
 
 function StrokeKindButton({ kind }: { kind: StrokeKind }): ReactElement {
-  const store = useEditorStore();
+  const selectStrokeKind = useEditorState((state) => state.selectStrokeKind);
   const isSelected = useEditorState((state) => state.strokeKind === kind);
   const color = isSelected ? COLORS.night : COLORS.progress;
   const sample = buildLinePrimitives(
@@ -34,8 +35,8 @@ function StrokeKindButton({ kind }: { kind: StrokeKind }): ReactElement {
       role="radio"
       aria-label={`Draw ${kind}`}
       aria-checked={isSelected}
-      onPress={() => store.setState({ strokeKind: kind })}
-      className={`min-w-14 grow items-center justify-center px-1.5 active:opacity-60 ${isSelected ? "bg-accent" : "hover:bg-nightRaised"}`}
+      onPress={() => selectStrokeKind(kind)}
+      className={`min-w-12 grow items-center justify-center px-1 active:opacity-60 ${isSelected ? "bg-accent" : "hover:bg-nightRaised"}`}
     >
       <View className="h-4 w-10">
         <SceneSvg viewBox={SAMPLE_VIEW_BOX}>
@@ -53,12 +54,17 @@ function StrokeKindButton({ kind }: { kind: StrokeKind }): ReactElement {
   );
 }
 
-/** The kinds of freehand line. Those of the card's own side come first. */
-export function StrokeKindBar(): ReactElement {
-  const isDefense = useEditorState((state) => state.card.side === "defense");
-  const kinds = isDefense
+/** The kinds of the card's own side come first. A custom coverage stores no offensive line. */
+function listStrokeKinds(side: Side, lockedTeam: Team | undefined): StrokeKind[] {
+  if (lockedTeam === "offense") return DEFENSIVE_KINDS;
+  return side === "defense"
     ? [...DEFENSIVE_KINDS, ...OFFENSIVE_KINDS]
     : [...OFFENSIVE_KINDS, ...DEFENSIVE_KINDS];
+}
+
+export function StrokeKindBar(): ReactElement {
+  const side = useEditorState((state) => state.card.side);
+  const lockedTeam = useEditorState((state) => state.lockedTeam);
   return (
     <View role="radiogroup" aria-label="Kind of line" className="flex-1 bg-header">
       <ScrollView
@@ -66,7 +72,7 @@ export function StrokeKindBar(): ReactElement {
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow"
       >
-        {kinds.map((kind) => (
+        {listStrokeKinds(side, lockedTeam).map((kind) => (
           <StrokeKindButton key={kind} kind={kind} />
         ))}
       </ScrollView>

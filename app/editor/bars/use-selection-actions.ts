@@ -19,6 +19,7 @@ import {
 import { clearAssignments, cycleShade } from "@/src/domain/card/edit-player";
 import { updateZone } from "@/src/domain/card/edit-zone";
 import { removeTarget } from "@/src/domain/editor/remove-target";
+import { canShadeTeam } from "@/src/stores/editor.store";
 
 export type SelectionAction = {
   label: string;
@@ -34,8 +35,9 @@ export function useRemoveSelection(): () => void {
   return () => {
     const { selection } = store.getState();
     if (!selection) return;
-    if (selection.type === "linePoint")
+    if (selection.type === "linePoint") {
       store.setState({ selection: { type: "line", id: selection.id } });
+    }
     applyEdit((card) => removeTarget(card, selection));
   };
 }
@@ -49,12 +51,13 @@ function usePlayerActions(): SelectionAction[] {
   const hasAssignments = useEditorState(({ card }) =>
     [...card.lines, ...card.zones].some((item) => item.playerSlotId === player?.slotId),
   );
+  const canShade = useEditorState((state) => canShadeTeam(state, player?.team));
   const applyEdit = useApplyEdit();
   const showEditSheet = useShowEditSheet();
   const removeSelection = useRemoveSelection();
   if (!player) return [];
 
-  const { slotId, letter, team } = player;
+  const { slotId, letter } = player;
   const shadeAction: SelectionAction = {
     label: "Shade",
     icon: "contrast",
@@ -71,7 +74,7 @@ function usePlayerActions(): SelectionAction[] {
       icon: "person-circle-outline",
       onPress: () => showEditSheet("player"),
     },
-    ...(team === "offense" ? [shadeAction] : []),
+    ...(canShade ? [shadeAction] : []),
     ...(hasAssignments ? [clearAction] : []),
     createDeleteAction(`Remove ${letter}`, removeSelection),
   ];

@@ -1,8 +1,7 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useMemo, useState, type ReactElement } from "react";
-import { BackHandler, Platform, ScrollView, View } from "react-native";
+import { useMemo, useState, type ReactElement } from "react";
+import { ScrollView, View } from "react-native";
 
-import { useApplyEdit, useEditorState, useEditorStore } from "@/app/editor/EditorContext";
+import { useApplyEdit, useEditorState } from "@/app/editor/EditorContext";
 import { MenuTile } from "@/app/editor/menu/MenuTile";
 import { AppText } from "@/component/AppText";
 import { ChipBar } from "@/component/ChipBar";
@@ -14,27 +13,15 @@ import {
   type AssignmentMenu,
 } from "@/src/domain/editor/assignment-menu";
 import { reversePresetKey, type MenuItem } from "@/src/domain/plays/menu-items";
+import { useAndroidBack } from "@/src/hooks/use-android-back";
 import type { CardPlayer } from "@/src/types/document.types";
 import { capitalizeText } from "@/src/utils/format.util";
 
 type MenuPanelProps = { menu: AssignmentMenu; player: CardPlayer; columnCount: number };
 
-function useAndroidBack(onBack: () => void): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android") return undefined;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
-}
-
 /** The pictures of one menu for one player. A chip brings its group to the top of the list. */
 export function MenuPanel({ menu, player, columnCount }: MenuPanelProps): ReactElement {
-  const store = useEditorStore();
+  const closeMenu = useEditorState((state) => state.closeMenu);
   const card = useEditorState((state) => state.card);
   const applyEdit = useApplyEdit();
   const items = useMemo(() => listAssignments(card, player, menu), [card, player, menu]);
@@ -45,14 +32,13 @@ export function MenuPanel({ menu, player, columnCount }: MenuPanelProps): ReactE
   const [isReversed, setIsReversed] = useState(false);
   const orderedGroups = [firstGroup, ...groups.filter((group) => group !== firstGroup)];
 
-  const handleClose = useCallback(() => store.setState({ isMenuOpen: false }), [store]);
-  useAndroidBack(handleClose);
+  useAndroidBack(closeMenu);
 
   function renderTile(item: MenuItem): ReactElement {
     const presetKey = isReversed ? reversePresetKey(item.presetKey) : item.presetKey;
     function handlePress(): void {
       applyEdit((current) => setAssignment(current, player, presetKey));
-      handleClose();
+      closeMenu();
     }
     return (
       <View key={item.presetKey} className="p-[3px]" style={{ width: `${100 / columnCount}%` }}>
@@ -87,7 +73,7 @@ export function MenuPanel({ menu, player, columnCount }: MenuPanelProps): ReactE
             onPress={() => setIsReversed(!isReversed)}
           />
         )}
-        <IconButton icon="close" label="Close menu" onPress={handleClose} />
+        <IconButton icon="close" label="Close menu" onPress={closeMenu} />
       </View>
       {groups.length > 1 && (
         <ChipBar

@@ -9,6 +9,8 @@ import { buildMenuPicture, MENU_PICTURE_VIEW_BOX } from "@/src/domain/editor/men
 import type { CardContent } from "@/src/types/card.types";
 import type { CardPlayer } from "@/src/types/document.types";
 
+export const MAX_TILE_FONT_SCALE = 1.3;
+
 type MenuTileProps = {
   card: CardContent;
   player: CardPlayer;
@@ -39,7 +41,11 @@ export function MenuTile({ card, player, name, presetKey, onPress }: MenuTilePro
           <ScenePrimitives primitives={picture} />
         </SceneSvg>
       </View>
-      <AppText variant="labelTiny" maxFontSizeMultiplier={1.3} className="text-center">
+      <AppText
+        variant="labelTiny"
+        maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+        className="text-center"
+      >
         {name}
       </AppText>
     </Pressable>

@@ -1,28 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
-import { AppText } from "@/component/AppText";
+import { LabeledControl } from "@/app/editor/sheets/LabeledControl";
 import { Icon } from "@/component/Icon";
 import { PLAYER_COLORS } from "@/src/constants/theme.constants";
 import { capitalizeText } from "@/src/utils/format.util";
-
-/** A control under a label that is set like a text field's. */
-export function LabeledControl({
-  label,
-  children,
-}: {
-  label: string;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <View className="gap-1.5">
-      <AppText variant="labelSmall" tone="secondary">
-        {label}
-      </AppText>
-      {children}
-    </View>
-  );
-}
 
 type ColorPickerProps = { value: string; onChange: (color: string) => void };
 

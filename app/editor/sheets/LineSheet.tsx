@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 
 import { useApplyEdit, useSheetProps } from "@/app/editor/EditorContext";
-import { ColorPicker, LabeledControl } from "@/app/editor/sheets/ColorPicker";
+import { ColorPicker } from "@/app/editor/sheets/ColorPicker";
+import { LabeledControl } from "@/app/editor/sheets/LabeledControl";
 import { Sheet } from "@/component/modal/Sheet";
 import { SegmentedControl } from "@/component/SegmentedControl";
 import { restyleLine } from "@/src/domain/card/edit-line";

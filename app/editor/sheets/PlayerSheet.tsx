@@ -4,14 +4,17 @@ import { Controller, useForm } from "react-hook-form";
 import { View } from "react-native";
 import { z } from "zod";
 
-import { useApplyEdit, useSheetProps } from "@/app/editor/EditorContext";
-import { ColorPicker, LabeledControl } from "@/app/editor/sheets/ColorPicker";
+import { useApplyEdit, useEditorState, useSheetProps } from "@/app/editor/EditorContext";
+import { ColorPicker } from "@/app/editor/sheets/ColorPicker";
+import { LabeledControl } from "@/app/editor/sheets/LabeledControl";
 import { Button } from "@/component/Button";
 import { FormTextField } from "@/component/FormTextField";
 import { Sheet } from "@/component/modal/Sheet";
 import { SegmentedControl } from "@/component/SegmentedControl";
 import { updatePlayer } from "@/src/domain/card/edit-player";
 import { MAX_LETTER_LENGTH, MAX_PLAYER_NUMBER } from "@/src/generated/limits.gen";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
+import { canShadeTeam } from "@/src/stores/editor.store";
 import type { CardPlayer } from "@/src/types/document.types";
 
 const SHADES = [
@@ -48,6 +51,8 @@ function toFormValues({
 export function PlayerSheet({ player }: { player: CardPlayer }): ReactElement {
   const { isVisible, onClose } = useSheetProps("player");
   const applyEdit = useApplyEdit();
+  const canShade = useEditorState((state) => canShadeTeam(state, player.team));
+  const { isShort } = useWindowLayout();
   const { control, formState, handleSubmit, reset } = useForm({
     resolver: zodResolver(playerFormSchema),
     defaultValues: toFormValues(player),
@@ -61,6 +66,23 @@ export function PlayerSheet({ player }: { player: CardPlayer }): ReactElement {
     onClose();
     applyEdit((card) => updatePlayer(card, player.slotId, properties));
   });
+
+  const shadeField = canShade && (
+    <Controller
+      control={control}
+      name="shaded"
+      render={({ field }) => (
+        <LabeledControl label="Shade">
+          <SegmentedControl
+            label="Shade"
+            options={SHADES}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        </LabeledControl>
+      )}
+    />
+  );
 
   return (
     <Sheet
@@ -97,28 +119,14 @@ export function PlayerSheet({ player }: { player: CardPlayer }): ReactElement {
             onSubmitEditing={() => submitPlayer()}
           />
         </View>
+        {isShort && shadeField && <View className="flex-[2.4]">{shadeField}</View>}
       </View>
       <Controller
         control={control}
         name="color"
         render={({ field }) => <ColorPicker value={field.value} onChange={field.onChange} />}
       />
-      {player.team === "offense" && (
-        <Controller
-          control={control}
-          name="shaded"
-          render={({ field }) => (
-            <LabeledControl label="Shade">
-              <SegmentedControl
-                label="Shade"
-                options={SHADES}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            </LabeledControl>
-          )}
-        />
-      )}
+      {!isShort && shadeField}
     </Sheet>
   );
 }

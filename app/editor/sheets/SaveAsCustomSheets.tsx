@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
 
+import { listCustomItems } from "@/app/custom-items/custom-item.util";
 import { useApplyEdit, useEditorState, useSheetProps } from "@/app/editor/EditorContext";
 import { NewCustomSheet } from "@/app/editor/sheets/NewCustomSheet";
 import { useUpdateCustom } from "@/app/editor/use-update-custom";
 import { ActionSheet, type SheetAction } from "@/component/modal/ActionSheet";
-import type { NamedItem } from "@/src/domain/catalog/catalog";
 import { findSaveProblem } from "@/src/domain/customs/custom-items";
 import { getCustomUsage, LIMIT_REACHED_MESSAGE } from "@/src/domain/customs/custom-limits";
 import { CUSTOM_KINDS, type CustomKind } from "@/src/domain/customs/custom.types";
@@ -15,6 +15,12 @@ import { showToast } from "@/src/stores/toast.store";
 
 /** The kinds that hold one alignment for each formation. */
 const ALIGNED_KINDS: CustomKind[] = ["front", "coverage"];
+
+const KIND_DESCRIPTIONS: Record<CustomKind, string> = {
+  formation: "Where the offense lines up.",
+  front: "Where the defense lines up.",
+  coverage: "The defense with its zones and lines.",
+};
 
 /** Saves part of the open card as a new custom, or as one more alignment of an existing one. */
 export function SaveAsCustomSheets(): ReactElement {
@@ -27,10 +33,6 @@ export function SaveAsCustomSheets(): ReactElement {
   const [kind, setKind] = useState<CustomKind>("formation");
   const formationName = catalog.getDisplayName("formation", card.formationId);
   const alignmentName = formationName ? `alignment against ${formationName}` : "default alignment";
-
-  function listCustoms(listedKind: CustomKind): NamedItem[] {
-    return catalog.listItems(listedKind).filter((item) => item.isCustom);
-  }
 
   function handleChooseKind(chosenKind: CustomKind, sheet: EditorSheet): void {
     setKind(chosenKind);
@@ -53,24 +55,26 @@ export function SaveAsCustomSheets(): ReactElement {
   const newActions = CUSTOM_KINDS.map((newKind): SheetAction => {
     const { isAtLimit, label } = getCustomUsage(catalog, newKind, customLimit);
     const problem = isAtLimit ? LIMIT_REACHED_MESSAGE : findSaveProblem(newKind, card);
+    const usage = Number.isFinite(customLimit) ? ` ${label} used.` : "";
     return {
       title: `Save ${newKind} as custom`,
-      subtitle: problem ?? (Number.isFinite(customLimit) ? `${label} used` : undefined),
+      subtitle: problem ?? KIND_DESCRIPTIONS[newKind] + usage,
       icon: "add-circle-outline",
       isDisabled: problem !== undefined,
       onPress: () => handleChooseKind(newKind, "newCustom"),
     };
   });
   const existingActions = ALIGNED_KINDS.filter(
-    (alignedKind) => listCustoms(alignedKind).length > 0 && !findSaveProblem(alignedKind, card),
+    (alignedKind) =>
+      listCustomItems(catalog, alignedKind).length > 0 && !findSaveProblem(alignedKind, card),
   ).map((alignedKind): SheetAction => ({
     title: `Save onto a custom ${alignedKind}`,
     subtitle: `Sets its ${alignmentName}.`,
     icon: "layers-outline",
     onPress: () => handleChooseKind(alignedKind, "existingCustom"),
   }));
-  const customActions = listCustoms(kind).map(({ id }): SheetAction => ({
-    title: catalog.getDisplayName(kind, id),
+  const customActions = listCustomItems(catalog, kind).map(({ id, name }): SheetAction => ({
+    title: name,
     icon: "bookmark-outline",
     onPress: () => void handleUpdate(id),
   }));

@@ -31,7 +31,11 @@ export function createCustomItemCard(
   const { formationId, frontId = SAMPLE_FRONT_ID } = ids;
   // A card without its formation would be saved as the default alignment.
   if (formationId !== undefined && !catalog.getFormation(formationId)) return undefined;
-  if (kind === "formation") return createCard({ side: "offense", formationId: sourceId }, catalog);
+  if (kind === "formation") {
+    const card = createCard({ side: "offense", formationId: sourceId }, catalog);
+    // I Twins Rt is a flipped card. A formation that starts from it is stored as it is drawn.
+    return itemId === undefined ? { ...card, flipped: false } : card;
+  }
   if (kind === "coverage") {
     return createCard({ side: "defense", formationId, frontId, coverageId: sourceId }, catalog);
   }

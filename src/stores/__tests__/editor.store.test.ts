@@ -37,6 +37,14 @@ it("drops the selection when its item is gone", () => {
   expect(getState().selection).toBeNull();
 });
 
+it("closes the sheet of a player whom a version from another device lacks", () => {
+  const { card, loadSavedCard, selectTarget, showSheet, getState } = openCard();
+  selectTarget({ type: "player", id: "X" });
+  showSheet("player");
+  loadSavedCard(removePlayer(card, "X"), "2026-09-02T12:00:00.000Z");
+  expect(getState().openSheet).toBeNull();
+});
+
 it("undoes a restored draft back to the saved card", () => {
   const savedCard = createLineupCard();
   const store = createEditorStore({ card: flipCard(savedCard), savedCard });
