@@ -38,8 +38,9 @@ export const PresetCardGrid = memo(function PresetCardGrid(props: PresetCardGrid
   }
 
   const filterBar = <PresetFilterBar query={query} filters={filters} onChange={setFilters} />;
-  // On a phone in landscape the filters scroll away, to leave room for the cards.
-  const isFilterBarInList = isShort && presets.length > 0;
+  // In a picker's sheet and in a short window the filters scroll away, to leave room for the cards.
+  const isPicker = selectedIds !== undefined;
+  const isFilterBarInList = (isPicker || isShort) && presets.length > 0;
 
   return (
     <View className="flex-1">

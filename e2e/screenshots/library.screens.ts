@@ -1,6 +1,7 @@
 import { expect, test, type Page } from "@playwright/test";
 
 import { captureScreen } from "@/e2e/screenshots/capture-screen";
+import { simulateFontScale } from "@/e2e/screenshots/simulate-font-scale";
 import { createAccount, setPlan, signIn } from "@/e2e/support/account";
 import { clickControl } from "@/e2e/support/controls";
 import { getHandleCenter, setUpdatedNow, startRowTouchDrag } from "@/e2e/support/library";
@@ -200,4 +201,21 @@ test("script row without a plan", async ({ page }) => {
   await page.goto("/scripts/script-1");
   await page.getByRole("button", { name: /^Play 1:/ }).click();
   await captureDialog(page, "script-row-read-only");
+});
+
+test("library sheets in a large font", async ({ page }) => {
+  await simulateFontScale(page, 1.5);
+  await openLibrary(page);
+  await page.getByText("46 cards · Synced").waitFor();
+  await clickControl(page, "Select, sort and more");
+  await closeDialog(page, "Select cards");
+  await page.getByRole("checkbox").first().click();
+  await captureScreen(page, "large-font/cards-selection");
+
+  await page.goto("/scripts/script-1");
+  await page.getByRole("button", { name: /^Play 1:/ }).click();
+  await captureDialog(page, "large-font/script-row");
+  await closeDialog(page);
+  await clickControl(page, "Add cards");
+  await captureDialog(page, "large-font/script-add-cards");
 });

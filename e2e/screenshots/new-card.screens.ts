@@ -1,6 +1,7 @@
 import { test } from "@playwright/test";
 
 import { captureScreen } from "@/e2e/screenshots/capture-screen";
+import { simulateFontScale } from "@/e2e/screenshots/simulate-font-scale";
 import { createAccount, signIn } from "@/e2e/support/account";
 import { clickControl } from "@/e2e/support/controls";
 
@@ -48,6 +49,13 @@ test("special teams wizard", async ({ page }) => {
   await signIn(page, await createAccount(), "/new-card");
   await clickControl(page, "Special Teams");
   await captureScreen(page, "wizard-special-teams");
+});
+
+test("wizard footer in a large font", async ({ page }) => {
+  await simulateFontScale(page, 1.5);
+  await signIn(page, await createAccount(), "/new-card?start=defense&step=front");
+  await clickControl(page, "4-3 Over", "radio");
+  await captureScreen(page, "large-font/wizard-defense-front");
 });
 
 test("preset cards", async ({ page }) => {
