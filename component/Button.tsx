@@ -38,8 +38,9 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { container, tone } = VARIANT_STYLES[variant];
   const { isShort, isLargeFont } = useWindowLayout();
-  // A large label needs the icon's width to stay on one line in a footer of two buttons.
+  // A large label needs the width of the icon and the padding in a footer of two buttons.
   const isIconVisible = !isBusy && !isLargeFont;
+  const padding = isLargeFont ? "p-2" : "px-4 py-2";
   const height = isShort ? "min-h-11" : "min-h-[50px]";
   const opacity = isDisabled ? "opacity-40" : "hover:opacity-90 active:opacity-70";
   return (
@@ -49,7 +50,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 ${height} ${container} ${opacity} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-xl ${padding} ${height} ${container} ${opacity} ${className}`}
     >
       {isBusy && <ActivityIndicator color={COLORS[tone]} aria-hidden />}
       {icon && isIconVisible && <Icon name={icon} size={20} color={tone} />}

@@ -5,6 +5,13 @@ import { AppText } from "@/component/AppText";
 import { Icon, type IconName } from "@/component/Icon";
 import { preventNumberBreaks } from "@/src/utils/format.util";
 
+/** A disabled row keeps the contrast of its subtitle, which gives the reason. */
+const ROW_COLORS = {
+  default: { icon: "primary", title: "ink" },
+  destructive: { icon: "dangerStrong", title: "danger" },
+  disabled: { icon: "borderStrong", title: "muted" },
+} as const;
+
 type ListRowProps = {
   title: string;
   subtitle?: string;
@@ -31,12 +38,15 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const rightPadding = trailing ? "pr-2" : "pr-4";
   const contentClasses = `min-h-14 flex-1 flex-row items-center gap-3 py-2.5 pl-4 ${rightPadding}`;
+  const colors = isDisabled
+    ? ROW_COLORS.disabled
+    : ROW_COLORS[isDestructive ? "destructive" : "default"];
   const content = (
     <>
       {leading}
-      {icon && <Icon name={icon} color={isDestructive ? "dangerStrong" : "primary"} />}
+      {icon && <Icon name={icon} color={colors.icon} />}
       <View className="flex-1">
-        <AppText variant="label" tone={isDestructive ? "danger" : "ink"} numberOfLines={2}>
+        <AppText variant="label" tone={colors.title} numberOfLines={2}>
           {preventNumberBreaks(title)}
         </AppText>
         {subtitle !== undefined && (
@@ -57,7 +67,7 @@ export function ListRow({
           accessibilityHint={subtitle}
           disabled={isDisabled}
           onPress={() => onPress()}
-          className={`${contentClasses} ${isDisabled ? "opacity-60" : "hover:bg-background active:bg-primaryTint"}`}
+          className={`${contentClasses} ${isDisabled ? "" : "hover:bg-background active:bg-primaryTint"}`}
         >
           {content}
         </Pressable>

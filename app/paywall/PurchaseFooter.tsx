@@ -8,6 +8,7 @@ import { StickyFooter } from "@/component/StickyFooter";
 import { useEntitlement } from "@/src/hooks/use-entitlement";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import type { BillingProduct } from "@/src/types/services.types";
+import { TIER_NAMES } from "@/src/utils/plan-text.util";
 
 type PurchaseFooterProps = {
   /** `undefined` until the store has listed its products. */
@@ -27,7 +28,7 @@ export function PurchaseFooter(props: PurchaseFooterProps): ReactElement {
   const buttonClasses = isShort ? "flex-1" : "";
 
   function getBuyLabel(): string {
-    if (isOwned) return "This is your plan";
+    if (isOwned) return `${TIER_NAMES[entitlement.tier]} is your plan`;
     if (product && entitlement.tier === "none") return `Start 1-${product.trialPeriod} free trial`;
     return "Buy plan";
   }

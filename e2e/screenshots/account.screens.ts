@@ -60,7 +60,7 @@ test("lapsed plan", async ({ page }) => {
   await captureScreen(page, "settings-lapsed");
 });
 
-test("passkeys", async ({ page }) => {
+test("passkeys", async ({ page, context }) => {
   const createdAt = "2026-08-12T18:00:00Z";
   const passkeys = [
     { id: randomUUID(), name: "Sideline phone", createdAt, lastUsedAt: "2026-09-04T18:00:00Z" },
@@ -74,4 +74,10 @@ test("passkeys", async ({ page }) => {
   await clickControl(page, "Remove Sideline phone");
   await page.getByText("It will no longer sign you in").waitFor();
   await captureScreen(page, "passkeys-remove");
+
+  await context.setOffline(true);
+  await clickControl(page, "Remove");
+  await page.getByText("It will no longer sign you in").waitFor({ state: "hidden" });
+  await page.getByText("Could not reach Chalkdeck").waitFor();
+  await captureScreen(page, "passkeys-remove-offline");
 });

@@ -89,16 +89,27 @@ it("useRevisions is empty for a card that has never synced", async () => {
   await waitFor(() => expect(result.current).toEqual([]));
 });
 
-it("usePasskeys follows an addition and a removal", async () => {
-  const { result } = await renderDataHook(() => ({
-    passkeys: usePasskeys().data,
-    add: useAddPasskey(),
-    remove: useRemovePasskey(),
-  }));
-  await actAndFlush(() => result.current.add.mutateAsync("Phone"));
-  await waitFor(() => expect(result.current.passkeys).toMatchObject([{ name: "Phone" }]));
-  await actAndFlush(() => result.current.remove.mutateAsync(result.current.passkeys[0].id));
-  await waitFor(() => expect(result.current.passkeys).toEqual([]));
+describe("usePasskeys", () => {
+  async function renderWithAddedPasskey() {
+    const { result } = await renderDataHook(() => ({
+      passkeys: usePasskeys().data,
+      addition: useAddPasskey(),
+      removal: useRemovePasskey(),
+    }));
+    await actAndFlush(() => result.current.addition.mutateAsync("Phone"));
+    return result;
+  }
+
+  it("lists an added passkey", async () => {
+    const result = await renderWithAddedPasskey();
+    expect(result.current.passkeys).toMatchObject([{ name: "Phone" }]);
+  });
+
+  it("omits a removed passkey", async () => {
+    const result = await renderWithAddedPasskey();
+    await actAndFlush(() => result.current.removal.mutateAsync(result.current.passkeys[0].id));
+    expect(result.current.passkeys).toEqual([]);
+  });
 });
 
 it("useDrafts follows a saved draft", async () => {
