@@ -219,7 +219,7 @@ describe("wristbands", () => {
     await pressControl("Custom", "radio");
     await enterText("Width in inches", "12");
     await pressControl("Use this size");
-    expect(await screen.findByText("Enter a number from 1.5 to 7.")).toBeOnTheScreen();
+    expect(await screen.findByText("Enter 1.5 to 7.")).toBeOnTheScreen();
   });
 
   it("blocks printing while the calls do not fit", async () => {

@@ -7,7 +7,7 @@ const YOUTH_WRISTBAND_SIZE = { widthInches: 3.5, heightInches: 2.5 };
 export const WRISTBAND_SIZES: WristbandSize[] = [ADULT_WRISTBAND_SIZE, YOUTH_WRISTBAND_SIZE];
 
 function createInchesSchema(minimum: number, maximum: number): z.ZodNumber {
-  const error = `Enter a number from ${minimum} to ${maximum}.`;
+  const error = `Enter ${minimum} to ${maximum}.`;
   return z.number({ error }).min(minimum, error).max(maximum, error);
 }
 
