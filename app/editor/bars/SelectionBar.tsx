@@ -5,7 +5,10 @@ import type { SelectionAction } from "@/app/editor/bars/use-selection-actions";
 import { AppText } from "@/component/AppText";
 import { ToolIcon } from "@/component/rail/ToolIcon";
 
-function ActionButton({ label, icon, isIconOnly, onPress }: SelectionAction): ReactElement {
+type ActionButtonProps = { action: SelectionAction; maxFontScale: number };
+
+function ActionButton({ action, maxFontScale }: ActionButtonProps): ReactElement {
+  const { label, icon, isIconOnly, onPress } = action;
   return (
     <Pressable
       role="button"
@@ -15,7 +18,7 @@ function ActionButton({ label, icon, isIconOnly, onPress }: SelectionAction): Re
     >
       <ToolIcon name={icon} size={20} color="paper" />
       {!isIconOnly && (
-        <AppText variant="labelSmall" tone="paper" maxFontSizeMultiplier={1.3}>
+        <AppText variant="labelSmall" tone="paper" maxFontSizeMultiplier={maxFontScale}>
           {label}
         </AppText>
       )}
@@ -26,6 +29,8 @@ function ActionButton({ label, icon, isIconOnly, onPress }: SelectionAction): Re
 type SelectionBarProps = { actions: SelectionAction[]; isFullWidth: boolean };
 
 export function SelectionBar({ actions, isFullWidth }: SelectionBarProps): ReactElement {
+  // At the full width of a phone in portrait, larger labels would push the last action out of view.
+  const maxFontScale = isFullWidth ? 1 : 1.3;
   return (
     <View role="toolbar" className={`shrink bg-header ${isFullWidth ? "grow" : ""}`}>
       <ScrollView
@@ -34,7 +39,7 @@ export function SelectionBar({ actions, isFullWidth }: SelectionBarProps): React
         contentContainerClassName="grow justify-around pl-1.5"
       >
         {actions.map((action) => (
-          <ActionButton key={action.label} {...action} />
+          <ActionButton key={action.label} action={action} maxFontScale={maxFontScale} />
         ))}
       </ScrollView>
     </View>

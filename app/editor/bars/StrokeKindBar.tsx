@@ -36,7 +36,7 @@ function StrokeKindButton({ kind }: { kind: StrokeKind }): ReactElement {
       aria-label={`Draw ${kind}`}
       aria-checked={isSelected}
       onPress={() => selectStrokeKind(kind)}
-      className={`min-w-12 grow items-center justify-center px-1 active:opacity-60 ${isSelected ? "bg-accent" : "hover:bg-nightRaised"}`}
+      className={`min-w-[52px] grow items-center justify-center px-1 active:opacity-60 ${isSelected ? "bg-accent" : "hover:bg-nightRaised"}`}
     >
       <View className="h-4 w-10">
         <SceneSvg viewBox={SAMPLE_VIEW_BOX}>

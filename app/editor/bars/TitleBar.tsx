@@ -9,7 +9,7 @@ export const TITLE_BAR_HEIGHT = 44;
 /** The largest font scale at which two lines fit in `TITLE_BAR_HEIGHT`. */
 const MAX_TITLE_FONT_SCALE = 1.15;
 /** The display font's average character width, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.44;
+const CHARACTER_WIDTH_RATIO = 0.4;
 /** The padding, the gaps and the pencil, in points. */
 const NON_TEXT_WIDTH = 60;
 

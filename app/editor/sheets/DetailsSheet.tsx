@@ -80,15 +80,6 @@ export function DetailsSheet(): ReactElement {
       />
       <FormTextField
         control={control}
-        name="notes"
-        label="Notes"
-        placeholder="Reads, checks and coaching points"
-        maxLength={MAX_NOTES_LENGTH}
-        readOnly={!canEdit}
-        multiline
-      />
-      <FormTextField
-        control={control}
         name="tags"
         label="Tags"
         placeholder="red zone, 3rd and long"
@@ -96,6 +87,15 @@ export function DetailsSheet(): ReactElement {
         readOnly={!canEdit}
         enterKeyHint="done"
         onSubmitEditing={() => submitDetails()}
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="Reads, checks and coaching points"
+        maxLength={MAX_NOTES_LENGTH}
+        readOnly={!canEdit}
+        multiline
       />
     </Sheet>
   );

@@ -52,7 +52,8 @@ export function PlayerSheet({ player }: { player: CardPlayer }): ReactElement {
   const { isVisible, onClose } = useSheetProps("player");
   const applyEdit = useApplyEdit();
   const canShade = useEditorState((state) => canShadeTeam(state, player.team));
-  const { isShort } = useWindowLayout();
+  const { isShort, isLargeFont } = useWindowLayout();
+  const isShadeInFirstRow = isShort && !isLargeFont;
   const { control, formState, handleSubmit, reset } = useForm({
     resolver: zodResolver(playerFormSchema),
     defaultValues: toFormValues(player),
@@ -119,14 +120,14 @@ export function PlayerSheet({ player }: { player: CardPlayer }): ReactElement {
             onSubmitEditing={() => submitPlayer()}
           />
         </View>
-        {isShort && shadeField && <View className="flex-[2.4]">{shadeField}</View>}
+        {isShadeInFirstRow && shadeField && <View className="flex-[2.4]">{shadeField}</View>}
       </View>
       <Controller
         control={control}
         name="color"
         render={({ field }) => <ColorPicker value={field.value} onChange={field.onChange} />}
       />
-      {!isShort && shadeField}
+      {!isShadeInFirstRow && shadeField}
     </Sheet>
   );
 }
