@@ -1,6 +1,7 @@
 import { createCard } from "@/src/domain/card/create-card";
 import { getTermOverrideId, PRESET_CATALOG } from "@/src/domain/catalog/catalog";
-import { createCustom, type CustomKind } from "@/src/domain/customs/custom-items";
+import { createCustom } from "@/src/domain/customs/custom-items";
+import type { CustomKind } from "@/src/domain/customs/custom.types";
 import type { DocumentOfKind, TermKind, TermOverride } from "@/src/types/document.types";
 import { completeDocument } from "@/test-support/fakes/sample-documents";
 

@@ -24,7 +24,12 @@ export function useEditorShortcuts(onSave: () => void): void {
 
   function findCommand({ key, hasCommandKey, hasShiftKey }: KeyPress): (() => void) | undefined {
     const { undo, redo, selection, selectTarget } = store.getState();
-    if (hasCommandKey) return { z: hasShiftKey ? redo : undo, y: redo, s: onSave }[key];
+    const commandsByKey: Record<string, () => void> = {
+      z: hasShiftKey ? redo : undo,
+      y: redo,
+      s: onSave,
+    };
+    if (hasCommandKey) return commandsByKey[key];
     if (!selection) return undefined;
     if (key === "Delete" || key === "Backspace") return removeSelection;
     if (key === "Escape") return () => selectTarget(null);

@@ -1,5 +1,6 @@
 import { useEditorStore } from "@/app/editor/EditorContext";
-import { updateCustom, type CustomKind } from "@/src/domain/customs/custom-items";
+import { updateCustom } from "@/src/domain/customs/custom-items";
+import type { CustomKind } from "@/src/domain/customs/custom.types";
 import { useDocumentStore } from "@/src/hooks/use-documents";
 import { getErrorMessage } from "@/src/services/error-messages";
 import { showToast } from "@/src/stores/toast.store";

@@ -79,6 +79,14 @@ describe("saving", () => {
     expect(screen.getByText("Add a player to this front first.")).toBeOnTheScreen();
   });
 
+  it("says so and stays open when the save fails", async () => {
+    const services = await renderEditedFront();
+    services.databases.failStatements(/INSERT/);
+    await pressControl("Save");
+    expect(screen.getByText(/^This front is not saved\./)).toBeOnTheScreen();
+    expect(listPlayerLabels()).toContain(MOVED_MIKE_LABEL);
+  });
+
   it("shows a stored alignment without changes as saved", async () => {
     await renderItemEditor(TIGER_PATH);
     expect(screen.getByRole("button", { name: "Saved" })).toBeOnTheScreen();

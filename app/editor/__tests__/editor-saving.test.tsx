@@ -153,28 +153,28 @@ describe("drafts", () => {
 });
 
 describe("a change from another device", () => {
-  async function changeElsewhere(services: FakeServices, changes: object) {
+  async function changeOnOtherDevice(services: FakeServices, changes: object) {
     const updatedAt = new Date(services.clock.now() + 1_000).toISOString();
     act(() => services.server.storeDocuments([createLineupCard({}, { ...changes, updatedAt })]));
     await advanceClock(services, 30_000);
   }
 
   it("shows in a card without edits, and cannot be undone", async () => {
-    await changeElsewhere(await renderEditor(createLineupCard()), { name: "From the office" });
+    await changeOnOtherDevice(await renderEditor(createLineupCard()), { name: "From the office" });
     expect(screen.getByText("From the office")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Undo" })).toBeDisabled();
   });
 
   it("never replaces unsaved edits", async () => {
     const services = await renderEditedCard();
-    await changeElsewhere(services, { name: "From the office" });
+    await changeOnOtherDevice(services, { name: "From the office" });
     expect(listStoredNames(services)).toEqual(["From the office"]);
     expect(await saveCard(services)).toMatchObject({ name: "Trips Lt" });
   });
 
   it("leaves a deleted card open, so that Save brings it back", async () => {
     const services = await renderEditedCard();
-    await changeElsewhere(services, { deleted: true });
+    await changeOnOtherDevice(services, { deleted: true });
     expect(await saveCard(services)).toMatchObject({ name: "Trips Lt", deleted: false });
   });
 });
@@ -207,6 +207,13 @@ it("waits for the first sync before it calls a card unknown", async () => {
   expect(await screen.findByRole("button", { name: "Back" })).toBeOnTheScreen();
   expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
   expect(screen.queryByText("We could not find that card")).toBeNull();
+});
+
+it("edits and saves a card while offline", async () => {
+  const services = await renderEditor(createLineupCard());
+  act(() => services.network.setOnline(false));
+  await pressControl("Flip");
+  expect(await saveCard(services)).toMatchObject({ name: "Trips Lt" });
 });
 
 it("offers Retry when the draft cannot be read", async () => {

@@ -55,7 +55,7 @@ function useHint(): HintProps | undefined {
   return problem && { icon: "flag", message: problem.message, isWarning: problem.isIllegal };
 }
 
-/** One quiet note under the title, where no player aligns. It takes no touches and blocks nothing. */
+/** One note under the title, where no player aligns. Touches pass through it. */
 export function CanvasHint(): ReactElement | null {
   const hint = useHint();
   if (!hint) return null;

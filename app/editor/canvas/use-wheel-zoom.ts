@@ -6,7 +6,7 @@ import { useServices } from "@/src/context/ServicesContext";
 import { moveCamera } from "@/src/domain/editor/camera";
 
 const PIXELS_PER_ZOOM_DOUBLING = 400;
-/** A wheel sends no end event, so this much silence counts as one. */
+/** A wheel sends no end event, so the zoom ends after this long without a wheel event. */
 const WHEEL_IDLE_MS = 150;
 
 /** Zooms around the mouse pointer while the wheel turns over `viewRef`. */

@@ -14,12 +14,18 @@ import { getConcept } from "@/src/domain/card/concepts";
 import { useCatalog } from "@/src/hooks/use-catalog";
 import type { CardRequest } from "@/src/types/card.types";
 
+/** The part of the lineup that a play of the card's side needs, if the card lacks it. */
+function findMissingPart({ side, formationId, frontId }: CardRequest): string | undefined {
+  if (side === "offense" && !formationId) return "formation";
+  if (side === "defense" && !frontId) return "front";
+  return undefined;
+}
+
 function LineupMenu({ request }: { request: CardRequest }): ReactElement {
   const catalog = useCatalog();
   const showSheet = useEditorState((state) => state.showSheet);
   const { side, formationId, frontId, coverageId, conceptId } = request;
-  const missingPart =
-    side === "defense" ? !frontId && "front" : side === "offense" && !formationId && "formation";
+  const missingPart = findMissingPart(request);
 
   const lineupActions: SheetAction[] = [
     {
@@ -50,7 +56,7 @@ function LineupMenu({ request }: { request: CardRequest }): ReactElement {
       title: "Apply play",
       subtitle: missingPart
         ? `Add a ${missingPart} first.`
-        : ((conceptId && getConcept(conceptId)?.name) ?? "Draws every assignment at once."),
+        : (getConcept(conceptId)?.name ?? "Draws every assignment at once."),
       icon: "git-branch-outline",
       isDisabled: Boolean(missingPart),
       onPress: () => showSheet("play"),

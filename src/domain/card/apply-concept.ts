@@ -1,7 +1,7 @@
 import { setCardCall } from "@/src/domain/card/card-call";
 import { getCardRequest, updateCardName } from "@/src/domain/card/card-name";
 import { realignCard } from "@/src/domain/card/change-lineup";
-import { listCardConcepts } from "@/src/domain/card/concepts";
+import { listCardConcepts, type Concept } from "@/src/domain/card/concepts";
 import { createCard } from "@/src/domain/card/create-card";
 import { findOffensiveCall, getCallFields } from "@/src/domain/card/place-lineup";
 import { drawConceptAtSnap } from "@/src/domain/card/snap-alignment";
@@ -17,7 +17,10 @@ function belongsToTeam(card: CardContent, slotId: string | undefined, team: Team
   return card.players.some((player) => player.slotId === slotId && player.team === team);
 }
 
-/** Replaces the offense's lines. A motion that the coach added stays, and its player runs the play from its end. */
+/**
+ * Replaces the offense's lines. A motion that the coach added stays, and its player runs the play
+ * from its end.
+ */
 function applyOffensiveConcept<T extends CardContent>(
   card: T,
   conceptId: string,
@@ -76,6 +79,22 @@ function applySpecialTeamsPlay<T extends CardContent>(
   return setCardCall({ ...card, players, lines, zones, flipped }, { conceptId });
 }
 
+function drawConceptOnCard<T extends CardContent>(
+  card: T,
+  concept: Concept,
+  catalog: Catalog,
+  playDirection?: Direction,
+): T {
+  switch (concept.side) {
+    case "offense":
+      return applyOffensiveConcept(card, concept.id, playDirection);
+    case "defense":
+      return applyPressure(card, concept.id, catalog);
+    case "special":
+      return applySpecialTeamsPlay(card, concept.id, catalog);
+  }
+}
+
 /**
  * Puts a whole concept on `card`, drawn from where its players stand. Returns `card` itself when
  * `conceptId` or `playDirection` is not among `listCardConcepts(card, catalog)`.
@@ -88,10 +107,6 @@ export function applyConcept<T extends CardContent>(
 ): T {
   const concept = listCardConcepts(card, catalog).find(({ id }) => id === conceptId);
   if (!concept) return card;
-  const editedCard = {
-    offense: () => applyOffensiveConcept(card, conceptId, playDirection),
-    defense: () => applyPressure(card, conceptId, catalog),
-    special: () => applySpecialTeamsPlay(card, conceptId, catalog),
-  }[concept.side]();
+  const editedCard = drawConceptOnCard(card, concept, catalog, playDirection);
   return editedCard === card ? card : updateCardName(card, editedCard, catalog);
 }

@@ -33,7 +33,7 @@ import type { ActionLine } from "@/src/types/document.types";
 /** The whole new lineup: an absent id removes that part. An absent `direction` keeps the card's. */
 export type Lineup = Pick<CardRequest, "formationId" | "frontId" | "coverageId" | "direction">;
 
-/** Draws `call` again for the players who still have their line of it, in the look that they had. */
+/** Draws `call` again for the players who still have their line of it, with their old style. */
 function redrawConcept(
   card: MenuCard & Alignment,
   call: OffensiveCall,
@@ -117,28 +117,30 @@ export function realignCard<T extends CardContent>(
   };
 
   const defaults = getDefaultDrawing(card, catalog);
-  const coachDrawing = removeCalledAssignments(card, defaults);
+  const userDrawing = removeCalledAssignments(card, defaults);
   const drawnRequest = { side: card.side, ...call };
-  const hasAssignments =
-    coverageId === card.coverageId && call.conceptId === card.conceptId
-      ? coachDrawing.lines.length + coachDrawing.zones.length <
-        card.lines.length + card.zones.length
-      : showsDefensiveAssignments(drawnRequest);
+  const isSameCall = coverageId === card.coverageId && call.conceptId === card.conceptId;
+  const hadCalledAssignments =
+    userDrawing.lines.length < card.lines.length || userDrawing.zones.length < card.zones.length;
+  // Assignments that the coach has cleared stay cleared until the call changes.
+  const hasAssignments = isSameCall
+    ? hadCalledAssignments
+    : showsDefensiveAssignments(drawnRequest);
   const defense = placeDefense(offense, drawnRequest, catalog, hasAssignments);
   const hasOwnDefenders = frontId === undefined && card.frontId === undefined;
   const defenders = hasOwnDefenders ? listTeamPlayers(card.players, "defense") : defense.players;
 
   const drawing = substitutePlayers(
-    coachDrawing,
+    userDrawing,
     [...offense.players, ...defenders],
     defaults.players,
   );
   const { flipped } = offense;
   const playDirection = call.playDirection ?? card.playDirection;
   const lines = redrawLines({ ...drawing, flipped, playDirection }, offensiveCall);
-  const finished = addCalledAssignments({ ...drawing, lines }, defense);
+  const finishedDrawing = addCalledAssignments({ ...drawing, lines }, defense);
   return setCardCall(
-    { ...card, ...finished, lines: makeLineIdsUnique(finished.lines), flipped },
+    { ...card, ...finishedDrawing, lines: makeLineIdsUnique(finishedDrawing.lines), flipped },
     call,
   );
 }
@@ -152,14 +154,14 @@ export function changeLineup<T extends CardContent>(card: T, lineup: Lineup, cat
   const currentDirection = getCardRequest(card, catalog).direction;
   const { formationId, frontId, direction = currentDirection } = lineup;
   const coverageId = frontId === undefined ? undefined : lineup.coverageId;
-  const turnedCard = direction === currentDirection ? card : flipCard(card);
+  const orientedCard = direction === currentDirection ? card : flipCard(card);
   if (
     formationId === card.formationId &&
     frontId === card.frontId &&
     coverageId === card.coverageId
   ) {
-    return turnedCard;
+    return orientedCard;
   }
-  const request = { ...getCardRequest(turnedCard, catalog), formationId, frontId, coverageId };
-  return updateCardName(turnedCard, realignCard(turnedCard, request, catalog), catalog);
+  const request = { ...getCardRequest(orientedCard, catalog), formationId, frontId, coverageId };
+  return updateCardName(orientedCard, realignCard(orientedCard, request, catalog), catalog);
 }

@@ -96,8 +96,9 @@ function listPressures(
 
 /** The concepts of `request.side` that fit its formation and front. */
 export function listConcepts(request: CardRequest, catalog: Catalog): AvailableConcept[] {
-  if (request.side === "special")
+  if (request.side === "special") {
     return SPECIAL_TEAMS_PLAYS.map(({ id }) => toAvailableConcept(id));
+  }
   const alignment = placeOffense(request, catalog);
   return request.side === "offense"
     ? listOffensiveConcepts(alignment)

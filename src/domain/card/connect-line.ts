@@ -1,5 +1,5 @@
 /** Joins the ends of a hand-drawn or hand-moved line to the players that they touch. */
-import { withoutTarget } from "@/src/domain/card/edit-line";
+import { omitLineTarget } from "@/src/domain/card/edit-line";
 import { clampToField } from "@/src/domain/card/field-bounds";
 import { getDistance } from "@/src/domain/geometry/geometry.util";
 import { CONTACT_DISTANCE } from "@/src/domain/plays/block-path";
@@ -29,13 +29,13 @@ export function connectLineEnd(card: CardDrawing, line: ActionLine): ActionLine 
   const owner = card.players.find((player) => player.slotId === line.playerSlotId);
   const [previous, end] = line.points.slice(-2);
   const canTakeOpponent = line.kind === "block" || line.kind === "coverage";
-  if (!owner || !previous || !end || !canTakeOpponent) return withoutTarget(line);
+  if (!owner || !previous || !end || !canTakeOpponent) return omitLineTarget(line);
 
   const opponents = card.players.filter(
     (player) => player.team !== owner.team && getDistance(player, end) <= CONTACT_DISTANCE,
   );
   const target = findLowestCost(opponents, (player) => getDistance(player, end));
-  if (!target) return withoutTarget(line);
+  if (!target) return omitLineTarget(line);
   const contact = offsetPoint(target, getUnitVector(target, previous), CONTACT_DISTANCE, 0);
   return {
     ...line,

@@ -61,7 +61,7 @@ export function toFreehandLine({ presetKey: _presetKey, ...line }: ActionLine): 
   return line;
 }
 
-export function withoutTarget({ targetSlotId: _targetSlotId, ...line }: ActionLine): ActionLine {
+export function omitLineTarget({ targetSlotId: _targetSlotId, ...line }: ActionLine): ActionLine {
   return line;
 }
 
@@ -76,7 +76,7 @@ function changeLinePoints<T extends CardDrawing>(
   if (points.length < MIN_LINE_POINT_COUNT || points.length > MAX_LINE_POINTS) return card;
   const keepsEnd =
     getDistance(points[points.length - 1]!, line.points[line.points.length - 1]!) === 0;
-  const changedLine = { ...toFreehandLine(keepsEnd ? line : withoutTarget(line)), points };
+  const changedLine = { ...toFreehandLine(keepsEnd ? line : omitLineTarget(line)), points };
   return followMotion(
     replaceLine(card, lineId, () => changedLine),
     line,

@@ -1,6 +1,6 @@
 import { MAX_PLAYERS_PER_TEAM, MIN_PLAYER_DISTANCE } from "@/src/constants/field.constants";
 import { PLAYER_COLORS } from "@/src/constants/theme.constants";
-import { withoutTarget } from "@/src/domain/card/edit-line";
+import { omitLineTarget } from "@/src/domain/card/edit-line";
 import { snapPlayerPosition } from "@/src/domain/card/field-bounds";
 import { getDistance } from "@/src/domain/geometry/geometry.util";
 import type { CardDrawing, Point } from "@/src/types/card.types";
@@ -64,7 +64,7 @@ export function removePlayer<T extends CardDrawing>(card: T, slotId: string): T 
     ...clearedCard,
     players: card.players.filter((player) => player.slotId !== slotId),
     lines: clearedCard.lines.map((line) =>
-      line.targetSlotId === slotId ? withoutTarget(line) : line,
+      line.targetSlotId === slotId ? omitLineTarget(line) : line,
     ),
   };
 }

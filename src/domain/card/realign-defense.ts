@@ -17,7 +17,9 @@ export function getDefaultDrawing(card: CardContent, catalog: Catalog): CardDraw
 export function removeCalledAssignments(drawing: CardDrawing, defaults: CardDrawing): CardDrawing {
   // A preset coverage's line has a key, which it loses when the coach reshapes it.
   const isCalledLine = (line: ActionLine): boolean =>
-    defaults.lines.some(({ id, presetKey }) => id === line.id && !presetKey === !line.presetKey);
+    defaults.lines.some(
+      ({ id, presetKey }) => id === line.id && Boolean(presetKey) === Boolean(line.presetKey),
+    );
   const lines = drawing.lines.filter((line) => !isCalledLine(line));
   const zones = drawing.zones.filter(
     (zone) =>

@@ -9,9 +9,9 @@ type MotionCard = Alignment & { lines: ActionLine[] };
 
 /** Moves each player whose motion ends as a receiver to the end of that motion. */
 function getSnapAlignment({ players, lines, flipped }: MotionCard): Alignment {
-  const coachLines = lines.filter((line) => !isConceptLine(line));
+  const userLines = lines.filter((line) => !isConceptLine(line));
   const snapPlayers = players.map((player) => {
-    const position = getSnapPosition(coachLines, player);
+    const position = getSnapPosition(userLines, player);
     return isInBackfield(position) ? player : { ...player, ...position };
   });
   return { players: snapPlayers, flipped };

@@ -10,7 +10,7 @@ export type Successors = Map<string, CardPlayer>;
 const TEAMS: Team[] = ["offense", "defense"];
 const UNMATCHED_COST = 1000;
 
-/** A player who stays succeeds himself; the nearest newcomer succeeds one who leaves. */
+/** A player who stays succeeds himself; the nearest added player succeeds a removed one. */
 function findSuccessors(oldPlayers: CardPlayer[], newPlayers: CardPlayer[]): Successors {
   const successors: Successors = new Map();
   const oldSlotIds = new Set(oldPlayers.map((player) => player.slotId));
@@ -18,19 +18,19 @@ function findSuccessors(oldPlayers: CardPlayer[], newPlayers: CardPlayer[]): Suc
     if (oldSlotIds.has(player.slotId)) successors.set(player.slotId, player);
   }
   for (const team of TEAMS) {
-    const leavers = listTeamPlayers(oldPlayers, team).filter(
+    const removedPlayers = listTeamPlayers(oldPlayers, team).filter(
       ({ slotId }) => !successors.has(slotId),
     );
-    const newcomers = listTeamPlayers(newPlayers, team).filter(
+    const addedPlayers = listTeamPlayers(newPlayers, team).filter(
       ({ slotId }) => !oldSlotIds.has(slotId),
     );
-    const costs = leavers.map((leaver) => [
-      ...newcomers.map((newcomer) => getDistance(leaver, newcomer)),
-      ...leavers.map(() => UNMATCHED_COST),
+    const costs = removedPlayers.map((removedPlayer) => [
+      ...addedPlayers.map((addedPlayer) => getDistance(removedPlayer, addedPlayer)),
+      ...removedPlayers.map(() => UNMATCHED_COST),
     ]);
     solveAssignment(costs).forEach((column, row) => {
-      const newcomer = newcomers[column];
-      if (newcomer) successors.set(leavers[row]!.slotId, newcomer);
+      const addedPlayer = addedPlayers[column];
+      if (addedPlayer) successors.set(removedPlayers[row]!.slotId, addedPlayer);
     });
   }
   return successors;

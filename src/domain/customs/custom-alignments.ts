@@ -14,7 +14,7 @@ import { countUtf8Bytes } from "@/src/utils/json.util";
 
 export type OwnAlignment = { key: string; formationId: string; frontId?: string };
 
-/** Leaves room for the fields that the document store and the sync request add. */
+/** Reserves bytes for the fields that the document store and the sync request add. */
 const MAX_CONTENT_BYTES = MAX_DOCUMENT_BYTES - 10_000;
 
 function listAlignmentKeys(custom: CustomContent): string[] {
@@ -26,7 +26,7 @@ function getJsonByteCount(value: unknown): number {
   return countUtf8Bytes(JSON.stringify(value));
 }
 
-export function hasAlignmentRoom(custom: CustomContent): boolean {
+export function isWithinAlignmentLimits(custom: CustomContent): boolean {
   return (
     listAlignmentKeys(custom).length <= MAX_ALIGNMENTS &&
     getJsonByteCount(custom) <= MAX_CONTENT_BYTES

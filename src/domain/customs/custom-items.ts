@@ -4,7 +4,7 @@ import { readDrawnFront } from "@/src/domain/alignment/drawn-front";
 import { analyzeOpponent } from "@/src/domain/alignment/reference-formation";
 import type { Catalog } from "@/src/domain/catalog/catalog";
 import { splitCard, type CardSides, type DefenseDrawing } from "@/src/domain/customs/card-sides";
-import { fillAlignments, hasAlignmentRoom } from "@/src/domain/customs/custom-alignments";
+import { fillAlignments, isWithinAlignmentLimits } from "@/src/domain/customs/custom-alignments";
 import type {
   CoverageContent,
   CustomContent,
@@ -17,8 +17,6 @@ import { findLowestCost } from "@/src/domain/plays/player-positions";
 import { DEFENSIVE_PERSONNELS, OFFENSIVE_PERSONNELS } from "@/src/domain/presets/personnels";
 import type { PlayerRole } from "@/src/types/card.types";
 import type { PlayerSlot } from "@/src/types/document.types";
-
-export type { CustomContent, CustomKind, SourceCard };
 
 export type CustomRequest = {
   card: SourceCard;
@@ -123,7 +121,7 @@ export function updateCustom<Custom extends CustomContent>(
   const update =
     custom.kind === "front" ? getFrontUpdate(custom, card) : getCoverageUpdate(custom, card);
   const updated = { ...custom, ...update };
-  if (!hasAlignmentRoom(updated)) {
+  if (!isWithinAlignmentLimits(updated)) {
     throw new RangeError(`This ${custom.kind} is full. Remove one of its alignments first.`);
   }
   return updated;

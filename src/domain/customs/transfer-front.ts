@@ -35,7 +35,7 @@ import type { CardSides } from "@/src/domain/customs/card-sides";
 import type { Point } from "@/src/types/card.types";
 import type { PlayerSlot } from "@/src/types/document.types";
 
-/** A defense drawn against `source`, on its way to `target`. */
+/** The formation that a defense was drawn against, and the one to align it to. */
 export type Transfer = { source: FormationAnalysis; target: FormationAnalysis };
 
 /** A safety this close to the middle of the formation is a single high safety. */
@@ -111,7 +111,7 @@ function restoreLinebackers(
         player.role === "linebacker" &&
         !player.isRushing &&
         !isAtLineDepth(player) &&
-        !isHigh(player),
+        !isHighDefender(player),
     ),
     source.runStrong,
   );
@@ -136,7 +136,7 @@ function mapCornerPosition(transfer: Transfer, corner: Defender): Point {
   return getCornerPosition(target, mapPassSide(transfer, side), { offset, depth: corner.y });
 }
 
-function isHigh(defender: Defender | undefined): boolean {
+function isHighDefender(defender: Defender | undefined): boolean {
   return defender !== undefined && defender.y > MAX_DOWN_SAFETY_DEPTH;
 }
 
@@ -144,7 +144,7 @@ function mapSafetyPosition(transfer: Transfer, safety: Defender, isTwoHigh: bool
   const { source, target } = transfer;
   const side = mapPassSide(transfer, getSideAt(source, safety.x, source.passStrong));
   const isNearMiddle = getWidth(source, safety) <= MAX_MIDDLE_SAFETY_WIDTH;
-  if (isHigh(safety)) {
+  if (isHighDefender(safety)) {
     if (!isNearMiddle) return { x: getHighSafetyX(side), y: safety.y };
     if (isTwoHigh) return { x: target.centerX + side.sign * getWidth(source, safety), y: safety.y };
     return { x: getMiddleSafetyX(target), y: safety.y };
@@ -178,13 +178,16 @@ export function mapDefenders(transfer: Transfer, players: PlayerSlot[]): Defende
 }
 
 function hasTwoHigh(defenders: Defender[]): boolean {
-  return isHigh(findUnit(defenders, "strongSafety")) && isHigh(findUnit(defenders, "freeSafety"));
+  return (
+    isHighDefender(findUnit(defenders, "strongSafety")) &&
+    isHighDefender(findUnit(defenders, "freeSafety"))
+  );
 }
 
 /** Walks the free under players out to the slots, and separates everyone. */
 export function adjustToReceivers(formation: FormationAnalysis, defenders: Defender[]): void {
   const candidates = defenders.filter(
-    (defender) => isUnassigned(defender) && !isCorner(defender) && !isHigh(defender),
+    (defender) => isUnassigned(defender) && !isCorner(defender) && !isHighDefender(defender),
   );
   const boxPlayers = walkOutToSlots(formation, defenders, candidates, {
     isTwoHigh: hasTwoHigh(defenders),

@@ -7,7 +7,7 @@ import { MAX_LINE_POINTS } from "@/src/generated/limits.gen";
 import type { Point } from "@/src/types/card.types";
 import type { LinePoint } from "@/src/types/document.types";
 
-/** Samples are one tolerance apart. A stroke with no more than this many is a tap that slipped. */
+/** Samples are one tolerance apart. A stroke with no more than this many counts as a tap. */
 const MIN_SAMPLE_COUNT = 4;
 /** A stretch between breaks is straight while it bows by less than this fraction of its length. */
 const MAX_STRAIGHT_BOW = 0.06;
@@ -100,8 +100,8 @@ function traceSamples(samples: Point[], start: Point, tolerance: number): LinePo
 }
 
 /**
- * Turns a shaky stroke into straight stems, sharp breaks and smooth curves that begin at `start`.
- * `tolerance` is the largest wobble to remove, in yards. Empty for a stroke as short as a tap.
+ * Turns a noisy stroke into straight stems, sharp breaks and smooth curves that begin at `start`.
+ * `tolerance` is the largest deviation to remove, in yards. Empty for a stroke as short as a tap.
  */
 export function cleanStroke(stroke: Point[], start: Point, tolerance: number): LinePoint[] {
   const samples = resampleStroke(stroke.map(clampToField), tolerance);

@@ -52,15 +52,16 @@ function reconnectLinePoint<T extends CardDrawing>(card: T, lineId: string, poin
   );
 }
 
-/** Moves `target` to `position` for good, and repairs what the move disconnected. */
+/** Moves `target` to `position`, and reconnects the lines that the move affects. */
 export function commitDrag<T extends CardDrawing>(card: T, target: EditTarget, position: Point): T {
   const movedCard = moveTarget(card, target, position);
   const start = getTargetPosition(card, target);
   const end = getTargetPosition(movedCard, target);
   if (!start || !end || getDistance(start, end) === 0) return card;
+  const hasCrossedBall = start.x * end.x < 0;
   switch (target.type) {
     case "player":
-      return start.x * end.x < 0 ? redrawMenuLines(movedCard, target.id) : movedCard;
+      return hasCrossedBall ? redrawMenuLines(movedCard, target.id) : movedCard;
     case "line":
       return reassignLine(movedCard, target.id);
     case "linePoint":

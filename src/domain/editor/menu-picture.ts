@@ -55,7 +55,11 @@ function buildDots(centers: Point[], radius: number, fill: string): PathPrimitiv
 }
 
 /** Draws the item on a card without other lines. A blocker gets no opponents, to show its plain shape. */
-function drawAlone(card: CardContent, player: CardPlayer, presetKey: string): CardDrawing {
+function drawAssignmentInIsolation(
+  card: CardContent,
+  player: CardPlayer,
+  presetKey: string,
+): CardDrawing {
   const players = card.players.filter(
     (other) => player.team === "defense" || other.team === "offense",
   );
@@ -115,7 +119,7 @@ export function buildMenuPicture(
   player: CardPlayer,
   presetKey: string,
 ): PathPrimitive[] {
-  const drawing = drawAlone(card, player, presetKey);
+  const drawing = drawAssignmentInIsolation(card, player, presetKey);
   const lines = drawing.lines.map(emphasizeBreak);
   const projection = fitIntoBox(listFramedPoints(lines, drawing.zones));
   const projectedLines = lines.map((line) => ({

@@ -5,7 +5,7 @@ import type { Catalog } from "@/src/domain/catalog/catalog";
 import type { CardContent } from "@/src/types/card.types";
 import type { CardPlayer } from "@/src/types/document.types";
 
-/** The players of the card's formation and front who are off the card and have room on it. */
+/** The players of the card's formation and front who were removed, if their team is not full. */
 export function listRemovedPlayers(card: CardContent, catalog: Catalog): CardPlayer[] {
   const { players } = createCard(getCardRequest(card, catalog), catalog);
   return players.filter(

@@ -1,5 +1,5 @@
 /**
- * Finds the breaks of a stroke. Angles between nearby samples are too noisy to tell a shaky break
+ * Finds the breaks of a stroke. Angles between nearby samples are too noisy to tell an uneven break
  * from a curve, so the stroke is split into the straight and parabolic pieces with the least
  * squared error plus a cost per piece. A break is where two pieces meet at an angle.
  */
@@ -9,7 +9,7 @@ import type { Point } from "@/src/types/card.types";
 const STRAIGHT_PIECE_COST = 5;
 const CURVED_PIECE_COST = 7;
 const MIN_CURVE_SAMPLE_COUNT = 7;
-/** Bounds the time that a long scribble takes. A longer stem becomes several collinear pieces. */
+/** Bounds the time that a long stroke takes. A longer stem becomes several collinear pieces. */
 const MAX_PIECE_SAMPLE_COUNT = 120;
 
 const MIN_STRAIGHT_CORNER_DEGREES = 20;

@@ -32,12 +32,12 @@ export function buildCardScene(drawing: SceneDrawing, options: SceneOptions = {}
   const theme = { variant, isBlackAndWhite };
 
   const placedDrawing = placeOnHash(drawing, hash, fieldOptions.hashLevel);
-  const shownDrawing = isScoutDefense ? rotateDrawing(placedDrawing) : placedDrawing;
-  const { players, lines, zones } = shownDrawing;
+  const orientedDrawing = isScoutDefense ? rotateDrawing(placedDrawing) : placedDrawing;
+  const { players, lines, zones } = orientedDrawing;
   const ballX = getBallX(hash, fieldOptions.hashLevel) * (isScoutDefense ? -1 : 1);
   const aspectRatio = options.aspectRatio ?? DEFAULT_CARD_ASPECT_RATIO;
   const region =
-    options.viewport ?? fitViewport(getDrawingBounds(shownDrawing, ballX), aspectRatio);
+    options.viewport ?? fitViewport(getDrawingBounds(orientedDrawing, ballX), aspectRatio);
 
   return {
     variant,

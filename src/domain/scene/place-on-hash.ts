@@ -28,7 +28,7 @@ function shiftX(x: number, ballX: number): number {
 }
 
 /** An offensive player widens while there is room, since deepening would take him off the line. */
-function stepAway(player: CardPlayer): CardPlayer {
+function offsetPlayerOutward(player: CardPlayer): CardPlayer {
   const widerX = player.x + Math.sign(player.x) * (GRID_STEP / 2);
   if (player.team === "defense") return { ...player, y: player.y + GRID_STEP };
   if (Math.abs(widerX) <= MAX_PLAYER_X && widerX !== player.x) return { ...player, x: widerX };
@@ -48,7 +48,7 @@ function movePlayers(players: CardPlayer[], ballX: number): Map<string, PlayerMo
     );
     let to = { ...from, x: shiftX(from.x, ballX) };
     while (neighbors.some((move) => getDistance(move.to, to) < MIN_PLAYER_DISTANCE)) {
-      to = stepAway(to);
+      to = offsetPlayerOutward(to);
     }
     moves.set(from.slotId, { from, to });
   }

@@ -14,11 +14,11 @@ import { getLine, getPosition } from "@/test-support/defense-cards";
 import { createTestLine } from "@/test-support/drawing-fixtures";
 import { getCoordinates, getPlayer, listMissedBlockIds } from "@/test-support/play-invariants";
 
-function create(request: Partial<CardRequest>) {
+function createPresetCard(request: Partial<CardRequest>) {
   return createCard({ side: "offense", ...request }, PRESET_CATALOG);
 }
 
-function change(card: CardContent, lineup: Lineup) {
+function changePresetLineup(card: CardContent, lineup: Lineup) {
   return changeLineup(card, lineup, PRESET_CATALOG);
 }
 
@@ -32,20 +32,22 @@ function editPlayer(card: CardContent, slotId: string, fields: Partial<CardPlaye
 describe("the defense", () => {
   it("realigns to a new formation", () => {
     const lineup = { formationId: "trips", frontId: "4-3-over" };
-    expect(change(create({ ...lineup, formationId: "i-pro" }), lineup)).toEqual(create(lineup));
+    expect(
+      changePresetLineup(createPresetCard({ ...lineup, formationId: "i-pro" }), lineup),
+    ).toEqual(createPresetCard(lineup));
   });
 
   it("realigns on a flipped card", () => {
-    const card = flipCard(create({ formationId: "i-pro", frontId: "4-3-over" }));
+    const card = flipCard(createPresetCard({ formationId: "i-pro", frontId: "4-3-over" }));
     const lineup = { formationId: "doubles", frontId: "4-3-over" };
-    expect(change(card, lineup)).toEqual(flipCard(create(lineup)));
+    expect(changePresetLineup(card, lineup)).toEqual(flipCard(createPresetCard(lineup)));
   });
 
   it("takes the zones of a new coverage", () => {
     const request = { side: "defense", formationId: "trips", frontId: "4-3-over" } as const;
-    const card = create({ ...request, coverageId: "cover-2" });
+    const card = createPresetCard({ ...request, coverageId: "cover-2" });
     const lineup = { ...request, coverageId: "cover-3-sky" };
-    expect(change(card, lineup)).toEqual(create(lineup));
+    expect(changePresetLineup(card, lineup)).toEqual(createPresetCard(lineup));
   });
 
   it("replaces the zones of a custom coverage on a flipped card", () => {
@@ -56,33 +58,33 @@ describe("the defense", () => {
       direction: "left",
     } as const;
     const catalog = createCatalogOf(
-      createCustomDocument("coverage", create({ ...request, coverageId: "cover-2" })),
+      createCustomDocument("coverage", createPresetCard({ ...request, coverageId: "cover-2" })),
     );
     const card = createCard({ ...request, coverageId: "custom" }, catalog);
     const lineup = { ...request, coverageId: "cover-4" };
-    expect(changeLineup(card, lineup, catalog)).toEqual(create(lineup));
+    expect(changeLineup(card, lineup, catalog)).toEqual(createPresetCard(lineup));
   });
 
   it("keeps its pressure against a new formation", () => {
-    const card = create({
+    const card = createPresetCard({
       side: "defense",
       formationId: "trips",
       frontId: "nickel-over",
       conceptId: "strong-fire",
     });
-    expect(change(card, { ...card, formationId: "doubles" }).name).toBe(
+    expect(changePresetLineup(card, { ...card, formationId: "doubles" }).name).toBe(
       "Nickel Over Strong Fire vs Doubles Rt",
     );
   });
 
   it("keeps an assignment that the coach picked", () => {
-    const card = create({
+    const card = createPresetCard({
       side: "defense",
       formationId: "trips",
       frontId: "4-3-over",
       coverageId: "cover-2",
     });
-    const changedCard = change(setDefenseAssignment(card, "MIKE", "zone:spy"), {
+    const changedCard = changePresetLineup(setDefenseAssignment(card, "MIKE", "zone:spy"), {
       ...card,
       formationId: "ace",
     });
@@ -91,42 +93,54 @@ describe("the defense", () => {
   });
 
   it("leaves with its coverage when the front is removed", () => {
-    const card = create({ formationId: "trips", frontId: "4-3-over", coverageId: "cover-2" });
-    expect(change(card, { formationId: "trips", coverageId: "cover-2" })).toEqual(
-      create({ formationId: "trips" }),
+    const card = createPresetCard({
+      formationId: "trips",
+      frontId: "4-3-over",
+      coverageId: "cover-2",
+    });
+    expect(changePresetLineup(card, { formationId: "trips", coverageId: "cover-2" })).toEqual(
+      createPresetCard({ formationId: "trips" }),
     );
   });
 });
 
 describe("the offense", () => {
   it("keeps the coach's positions when only the front changes", () => {
-    const card = editPlayer(create({ formationId: "trips" }), "Z", { x: 22 });
-    expect(getPosition(change(card, { formationId: "trips", frontId: "4-3-over" }), "Z")).toEqual([
-      22, -1,
-    ]);
+    const card = editPlayer(createPresetCard({ formationId: "trips" }), "Z", { x: 22 });
+    expect(
+      getPosition(changePresetLineup(card, { formationId: "trips", frontId: "4-3-over" }), "Z"),
+    ).toEqual([22, -1]);
   });
 
   it("keeps a letter, a number and a color", () => {
     const edits = { letter: "W", number: 0, color: "#7C3AED" };
-    const card = editPlayer(create({ formationId: "trips" }), "Z", edits);
-    expect(getPlayer(change(card, { formationId: "i-pro" }), "Z")).toMatchObject(edits);
+    const card = editPlayer(createPresetCard({ formationId: "trips" }), "Z", edits);
+    expect(getPlayer(changePresetLineup(card, { formationId: "i-pro" }), "Z")).toMatchObject(edits);
   });
 
   it("leaves with its lines when the formation is removed", () => {
-    const card = create({ formationId: "trips", conceptId: "flood", frontId: "4-3-over" });
-    expect(change(card, { frontId: "4-3-over" })).toEqual(create({ frontId: "4-3-over" }));
+    const card = createPresetCard({
+      formationId: "trips",
+      conceptId: "flood",
+      frontId: "4-3-over",
+    });
+    expect(changePresetLineup(card, { frontId: "4-3-over" })).toEqual(
+      createPresetCard({ frontId: "4-3-over" }),
+    );
   });
 
   it("flips when only the direction changes", () => {
-    const card = create({ formationId: "trips", conceptId: "flood" });
-    expect(change(card, { formationId: "trips", direction: "left" })).toEqual(flipCard(card));
+    const card = createPresetCard({ formationId: "trips", conceptId: "flood" });
+    expect(changePresetLineup(card, { formationId: "trips", direction: "left" })).toEqual(
+      flipCard(card),
+    );
   });
 });
 
 describe("lines", () => {
   it("redraws a menu route with its break at the same depth", () => {
-    const card = setMenuLine(create({ formationId: "trips" }), "Z", "route:dig");
-    const line = getLine(change(card, { formationId: "i-pro" }), "Z");
+    const card = setMenuLine(createPresetCard({ formationId: "trips" }), "Z", "route:dig");
+    const line = getLine(changePresetLineup(card, { formationId: "i-pro" }), "Z");
     expect(getCoordinates(line)).toEqual([
       [18, -2.5],
       [18, 12],
@@ -140,63 +154,74 @@ describe("lines", () => {
       { x: 15, y: 9 },
     ];
     const card = {
-      ...create({ formationId: "trips" }),
+      ...createPresetCard({ formationId: "trips" }),
       lines: [createTestLine({ playerSlotId: "Z", points })],
     };
-    expect(getCoordinates(getLine(change(card, { formationId: "i-pro" }), "Z"))).toEqual([
+    expect(
+      getCoordinates(getLine(changePresetLineup(card, { formationId: "i-pro" }), "Z")),
+    ).toEqual([
       [18, -2.5],
       [14, 7.5],
     ]);
   });
 
   it("hands the route of a player who leaves to the one who replaces him", () => {
-    const card = setMenuLine(create({ formationId: "trips" }), "H", "route:flat");
-    expect(getLine(change(card, { formationId: "i-pro" }), "F").presetKey).toBe("route:flat");
+    const card = setMenuLine(createPresetCard({ formationId: "trips" }), "H", "route:flat");
+    expect(getLine(changePresetLineup(card, { formationId: "i-pro" }), "F").presetKey).toBe(
+      "route:flat",
+    );
   });
 
   it("finds a menu block its new defender", () => {
     const card = setMenuLine(
-      create({ formationId: "i-pro", frontId: "4-3-over" }),
+      createPresetCard({ formationId: "i-pro", frontId: "4-3-over" }),
       "RT",
       "block:climb",
     );
     expect(
-      getLine(change(card, { formationId: "i-pro", frontId: "3-4-okie" }), "RT").targetSlotId,
+      getLine(changePresetLineup(card, { formationId: "i-pro", frontId: "3-4-okie" }), "RT")
+        .targetSlotId,
     ).toBe("MIKE");
   });
 
   it("blocks a run again for a new front", () => {
     const request = { formationId: "i-pro", conceptId: "power" };
-    const card = create({ ...request, frontId: "4-3-over" });
-    expect(change(card, { ...request, frontId: "3-4-okie" })).toEqual(
-      create({ ...request, frontId: "3-4-okie" }),
+    const card = createPresetCard({ ...request, frontId: "4-3-over" });
+    expect(changePresetLineup(card, { ...request, frontId: "3-4-okie" })).toEqual(
+      createPresetCard({ ...request, frontId: "3-4-okie" }),
     );
   });
 
   it("ends the blocks of a run at the defenders of an added front", () => {
-    const card = change(create({ formationId: "i-pro", conceptId: "power" }), {
-      formationId: "i-pro",
-      frontId: "3-3-stack",
-    });
+    const card = changePresetLineup(
+      createPresetCard({ formationId: "i-pro", conceptId: "power" }),
+      {
+        formationId: "i-pro",
+        frontId: "3-3-stack",
+      },
+    );
     expect(listMissedBlockIds(card)).toEqual([]);
   });
 
   it("keeps a route that the coach put in place of the concept's", () => {
     const card = setMenuLine(
-      create({ formationId: "trips", conceptId: "flood" }),
+      createPresetCard({ formationId: "trips", conceptId: "flood" }),
       "Z",
       "route:post",
     );
-    const lines = change(card, { formationId: "trey" }).lines.filter(
+    const lines = changePresetLineup(card, { formationId: "trey" }).lines.filter(
       ({ playerSlotId }) => playerSlotId === "Z",
     );
     expect(lines.map(({ presetKey }) => presetKey)).toEqual(["route:post"]);
   });
 
   it("keeps the lines but not the name of a concept that no longer fits", () => {
-    const { name, lines } = change(create({ formationId: "trips", conceptId: "flood" }), {
-      formationId: "diamond",
-    });
+    const { name, lines } = changePresetLineup(
+      createPresetCard({ formationId: "trips", conceptId: "flood" }),
+      {
+        formationId: "diamond",
+      },
+    );
     expect([name, lines.length]).toEqual(["Diamond Rt", 11]);
   });
 });
@@ -215,7 +240,7 @@ it("leaves unique ids and no dangling reference after any changes to any preset"
     fc.array(randomLineup, { maxLength: 4 }),
     (preset, lineups) => {
       const { players, lines, zones } = lineups.reduce(
-        change,
+        changePresetLineup,
         buildPresetCard(preset, PRESET_CATALOG),
       );
       const slotIds = players.map(({ slotId }) => slotId);

@@ -8,7 +8,7 @@ import { getPosition } from "@/test-support/defense-cards";
 import { listUnassignedSlotIds } from "@/test-support/play-invariants";
 import { buildTermOverride } from "@/test-support/sample-customs";
 
-function create(request: Partial<CardRequest>, catalog = PRESET_CATALOG) {
+function createPresetCard(request: Partial<CardRequest>, catalog = PRESET_CATALOG) {
   return createCard({ side: "offense", ...request }, catalog);
 }
 
@@ -33,17 +33,19 @@ describe("names", () => {
     ["Punt Return Wall Lt", { side: "special", conceptId: "punt-return-wall", direction: "left" }],
     ["New Card", {}],
   ])("names a card %s", (expectedName, request) => {
-    expect(create(request).name).toBe(expectedName);
+    expect(createPresetCard(request).name).toBe(expectedName);
   });
 
   it("uses the team's term for a formation", () => {
     const catalog = createCatalogOf(buildTermOverride("formation", "trips", "Rip"));
-    expect(create({ formationId: "trips", conceptId: "flood" }, catalog).name).toBe("Rip Rt Flood");
+    expect(createPresetCard({ formationId: "trips", conceptId: "flood" }, catalog).name).toBe(
+      "Rip Rt Flood",
+    );
   });
 
   it("drops the defense from a name over 60 characters", () => {
     const catalog = createCatalogOf(buildTermOverride("formation", "trips", "T".repeat(50)));
-    expect(create({ formationId: "trips", frontId: "4-3-over" }, catalog).name).toBe(
+    expect(createPresetCard({ formationId: "trips", frontId: "4-3-over" }, catalog).name).toBe(
       `${"T".repeat(50)} Rt`,
     );
   });
@@ -52,37 +54,43 @@ describe("names", () => {
 describe("createCard", () => {
   it("draws a left formation as the flip of the right one", () => {
     const request = { formationId: "doubles", conceptId: "counter", frontId: "3-3-stack" };
-    expect(create({ ...request, direction: "left" })).toEqual(flipCard(create(request)));
+    expect(createPresetCard({ ...request, direction: "left" })).toEqual(
+      flipCard(createPresetCard(request)),
+    );
   });
 
   it("puts the receivers of I Twins Rt on the right", () => {
-    expect(getPosition(create({ formationId: "i-twins" }), "X")).toEqual([18, -1]);
+    expect(getPosition(createPresetCard({ formationId: "i-twins" }), "X")).toEqual([18, -1]);
   });
 
   it("sets a shotgun back away from the run", () => {
-    const card = create({ formationId: "doubles", conceptId: "zone-read", playDirection: "left" });
+    const card = createPresetCard({
+      formationId: "doubles",
+      conceptId: "zone-read",
+      playDirection: "left",
+    });
     expect(getPosition(card, "R")).toEqual([2, -5]);
   });
 
   it("leaves out a concept that the formation cannot run", () => {
-    expect(create({ formationId: "empty", conceptId: "iso" })).toEqual(
-      create({ formationId: "empty" }),
+    expect(createPresetCard({ formationId: "empty", conceptId: "iso" })).toEqual(
+      createPresetCard({ formationId: "empty" }),
     );
   });
 
   it("leaves out a coverage without a front", () => {
-    expect(create({ formationId: "trips", coverageId: "cover-2" })).not.toHaveProperty(
+    expect(createPresetCard({ formationId: "trips", coverageId: "cover-2" })).not.toHaveProperty(
       "coverageId",
     );
   });
 
   it("gives every defender of a pressure an assignment", () => {
-    const card = create({ side: "defense", frontId: "4-3-over", conceptId: "mike-plug" });
+    const card = createPresetCard({ side: "defense", frontId: "4-3-over", conceptId: "mike-plug" });
     expect(listUnassignedSlotIds(card, "defense")).toEqual([]);
   });
 
   it("draws no zones under an offensive play", () => {
-    const card = create({
+    const card = createPresetCard({
       formationId: "trips",
       conceptId: "flood",
       frontId: "4-3-over",
@@ -93,9 +101,9 @@ describe("createCard", () => {
 
   it("runs a concept from a custom formation", () => {
     const catalog = createCatalogOf(
-      createCustomDocument("formation", create({ formationId: "trips" })),
+      createCustomDocument("formation", createPresetCard({ formationId: "trips" })),
     );
-    expect(create({ formationId: "custom", conceptId: "flood" }, catalog).name).toBe(
+    expect(createPresetCard({ formationId: "custom", conceptId: "flood" }, catalog).name).toBe(
       "Custom Rt Flood",
     );
   });

@@ -6,7 +6,7 @@ import type { Point } from "@/src/types/card.types";
 
 /** 4 screen points on a phone at 1× zoom. */
 const TOLERANCE = 0.38;
-const SHAKE_COUNT = 40;
+const NOISE_SEED_COUNT = 40;
 
 /** Samples the polyline through `vertices` every 0.2 yards. */
 function traceVertices(vertices: Point[]) {
@@ -27,18 +27,18 @@ function traceArc(center: Point, radius: number, startDegrees: number, endDegree
   });
 }
 
-/** Cleans `stroke` under several seeded shakes: a slow wobble plus jitter, 0.25 yards in all. */
-function cleanShakyStrokes(stroke: Point[]) {
-  return Array.from({ length: SHAKE_COUNT }, (_, seed) => {
+/** Cleans `stroke` under seeded noise: a slow oscillation plus jitter, 0.25 yards in all. */
+function cleanNoisyStrokes(stroke: Point[]) {
+  return Array.from({ length: NOISE_SEED_COUNT }, (_, seed) => {
     const noise = fc.sample(fc.noBias(fc.integer({ min: -100, max: 100 })), {
       seed,
       numRuns: 2 * stroke.length,
     });
-    const shakyStroke = stroke.map(({ x, y }, index) => ({
+    const noisyStroke = stroke.map(({ x, y }, index) => ({
       x: x + 0.15 * Math.sin(index / 3 + seed) + noise[2 * index]! / 1000,
       y: y + 0.15 * Math.cos(index / 4 + seed) + noise[2 * index + 1]! / 1000,
     }));
-    return cleanStroke(shakyStroke, stroke[0]!, TOLERANCE);
+    return cleanStroke(noisyStroke, stroke[0]!, TOLERANCE);
   });
 }
 
@@ -73,8 +73,8 @@ it.each([
     ],
     "curve",
   ],
-])("cleans a shaky %s", (_, stroke, expectedShape) => {
-  expect(new Set(cleanShakyStrokes(stroke).map(describeShape))).toEqual(new Set([expectedShape]));
+])("cleans a noisy %s", (_, stroke, expectedShape) => {
+  expect(new Set(cleanNoisyStrokes(stroke).map(describeShape))).toEqual(new Set([expectedShape]));
 });
 
 it("makes one break of a corner that the finger rounded", () => {

@@ -6,12 +6,14 @@ import { createTestCard } from "@/test-support/drawing-fixtures";
 
 const CARD = createTestCard({ lines: [] });
 
-function draw<T extends CardDrawing>(card: T, kind: StrokeKind, ...points: Point[]) {
+function drawTestStroke<T extends CardDrawing>(card: T, kind: StrokeKind, ...points: Point[]) {
   return drawStroke(card, { lineId: kind, kind, points, scale: 10 });
 }
 
 it("gives a stroke that starts near a player to him, from his center", () => {
-  expect(draw(CARD, "route", { x: -17, y: -0.5 }, { x: -17.5, y: 10 }).lines).toMatchObject([
+  expect(
+    drawTestStroke(CARD, "route", { x: -17, y: -0.5 }, { x: -17.5, y: 10 }).lines,
+  ).toMatchObject([
     {
       playerSlotId: "X",
       color: PLAYER_COLORS.blue,
@@ -24,17 +26,17 @@ it("gives a stroke that starts near a player to him, from his center", () => {
 });
 
 it("gives a stroke on open field to nobody", () => {
-  expect(draw(CARD, "route", { x: 0, y: 0 }, { x: 0, y: 10 }).lines[0]).not.toHaveProperty(
-    "playerSlotId",
-  );
+  expect(
+    drawTestStroke(CARD, "route", { x: 0, y: 0 }, { x: 0, y: 10 }).lines[0],
+  ).not.toHaveProperty("playerSlotId");
 });
 
 it.each([
   ["on the player", { x: -18, y: -1 }, { x: -18, y: 9 }],
   ["on the end of the motion", { x: -8, y: -1 }, { x: -8, y: 9 }],
 ])("starts a route drawn %s where the motion ends", (_, start, end) => {
-  const motionCard = draw(CARD, "motion", { x: -18, y: -1 }, { x: -8, y: -1 });
-  expect(draw(motionCard, "route", start, end).lines[1]).toMatchObject({
+  const motionCard = drawTestStroke(CARD, "motion", { x: -18, y: -1 }, { x: -8, y: -1 });
+  expect(drawTestStroke(motionCard, "route", start, end).lines[1]).toMatchObject({
     playerSlotId: "X",
     points: [
       { x: -8, y: -1 },
@@ -44,14 +46,16 @@ it.each([
 });
 
 it("keeps a stroke that leaves the field in bounds", () => {
-  expect(draw(CARD, "route", { x: -18, y: -1 }, { x: -35, y: -1 }).lines[0]?.points[1]).toEqual({
+  expect(
+    drawTestStroke(CARD, "route", { x: -18, y: -1 }, { x: -35, y: -1 }).lines[0]?.points[1],
+  ).toEqual({
     x: -26.5,
     y: -1,
   });
 });
 
 it("makes no line of a stroke that lies outside the field", () => {
-  expect(draw(CARD, "route", { x: 30, y: 5 }, { x: 35, y: 5 })).toBe(CARD);
+  expect(drawTestStroke(CARD, "route", { x: 30, y: 5 }, { x: 35, y: 5 })).toBe(CARD);
 });
 
 it.each([
@@ -63,5 +67,7 @@ it.each([
   ["blitz", { kind: "blitz" }],
   ["stunt", { kind: "stunt" }],
 ] as const)("draws a %s in its own style", (kind, expectedLine) => {
-  expect(draw(CARD, kind, { x: 0, y: 0 }, { x: 0, y: 10 }).lines[0]).toMatchObject(expectedLine);
+  expect(drawTestStroke(CARD, kind, { x: 0, y: 0 }, { x: 0, y: 10 }).lines[0]).toMatchObject(
+    expectedLine,
+  );
 });

@@ -101,7 +101,7 @@ describe("lines", () => {
     );
   });
 
-  it("gives each kind and purpose its own look in black and white", () => {
+  it("gives each kind and purpose its own appearance in black and white", () => {
     const lines = [
       ...["route", "coverage", "blitz", "stunt", "motion"].map((kind) => ({ kind })),
       { kind: "block", end: "tee" },
@@ -109,8 +109,10 @@ describe("lines", () => {
       { purpose: "fake", style: "dashed" },
       { purpose: "ballFlight", style: "dashed" },
     ];
-    const looks = lines.map((line) => JSON.stringify(buildLine(line, { isBlackAndWhite: true })));
-    expect(new Set(looks).size).toBe(9);
+    const appearances = lines.map((line) =>
+      JSON.stringify(buildLine(line, { isBlackAndWhite: true })),
+    );
+    expect(new Set(appearances).size).toBe(9);
   });
 
   it("draws nothing for a line whose points coincide", () => {
