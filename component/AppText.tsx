@@ -33,7 +33,7 @@ const TONE_CLASSES = {
 /** The largest system font scale that the layouts are built for; WCAG asks for 200%. */
 export const MAX_FONT_SCALE = 2;
 
-/** The largest font scale in headers, search fields and segmented controls, which have little room. */
+/** The largest font scale in headers, tabs, search fields and segmented controls. */
 export const MAX_BAR_FONT_SCALE = 1.2;
 
 export type TextTone = keyof typeof TONE_CLASSES;

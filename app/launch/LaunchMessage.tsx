@@ -15,7 +15,7 @@ export function LaunchMessage({ title, message, action }: LaunchMessageProps): R
       contentContainerClassName="grow items-center justify-center gap-3 p-6"
     >
       <Logo size={72} />
-      <AppText role="heading" variant="title" tone="paper" className="max-w-xs text-center">
+      <AppText role="heading" variant="title" tone="paper" className="max-w-[312px] text-center">
         {title}
       </AppText>
       <AppText tone="headerMuted" className="max-w-sm text-center">

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
 import { TABS } from "@/app/navigation/tabs.config";
-import { AppText } from "@/component/AppText";
+import { AppText, MAX_BAR_FONT_SCALE } from "@/component/AppText";
 import { Icon, type IconName } from "@/component/Icon";
 import { Logo } from "@/component/Logo";
 
@@ -13,7 +13,7 @@ export function Sidebar({ state, navigation, insets }: BottomTabBarProps): React
       <View className="w-56 gap-3 p-3">
         <View className="flex-row items-center gap-2 px-2 py-2">
           <Logo size={34} />
-          <AppText variant="cardTitle" tone="paper">
+          <AppText variant="cardTitle" tone="paper" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             Chalkdeck
           </AppText>
         </View>
@@ -59,7 +59,7 @@ function SidebarItem({ label, icon, isActive, onPress }: SidebarItemProps): Reac
       className={`min-h-11 flex-row items-center gap-3 rounded-xl px-3 active:opacity-70 ${isActive ? "bg-nightAction" : "hover:bg-nightRaised"}`}
     >
       <Icon name={icon} color={tone} />
-      <AppText variant="label" tone={tone}>
+      <AppText variant="label" tone={tone} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {label}
       </AppText>
     </Pressable>

@@ -4,6 +4,8 @@ import { captureScreen } from "@/e2e/screenshots/capture-screen";
 import { createAccount, pushDocuments, signIn } from "@/e2e/support/account";
 import { clickControl } from "@/e2e/support/controls";
 import { openEditor } from "@/e2e/support/editor";
+import { buildRouteDocuments } from "@/e2e/support/route-documents";
+import { navigateInApp } from "@/e2e/support/routes";
 import { createFloodCard } from "@/test-support/editor-cards";
 import { buildSampleCards } from "@/test-support/sample-library";
 
@@ -33,6 +35,22 @@ test("conflict", async ({ page }) => {
   await clickControl(page, "Review");
   await page.getByRole("button", { name: "Restore this version" }).first().waitFor();
   await captureScreen(page, "version-history");
+});
+
+test("earlier versions with long text", async ({ page }) => {
+  const documents = buildRouteDocuments({ hasLongText: true });
+  const account = await createAccount(documents);
+  const editedDocuments = documents
+    .filter(({ id }) => ["card-1", "script-1", "playbook-1"].includes(id))
+    .map((document) => ({ ...document, name: "Renamed", updatedAt: new Date().toISOString() }));
+  await pushDocuments(account, editedDocuments);
+  await signIn(page, account, "/settings");
+  await page.getByText("Everything is synced").waitFor();
+  for (const { id, kind } of editedDocuments) {
+    await navigateInApp(page, `/history/${id}`);
+    await page.getByRole("button", { name: "Restore this version" }).waitFor();
+    await captureScreen(page, `version-history-${kind}`);
+  }
 });
 
 test("rejected document", async ({ page }) => {
