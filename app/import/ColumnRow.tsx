@@ -7,7 +7,9 @@ import { StatusPill } from "@/component/StatusPill";
 import { COLUMN_ROLE_LABELS } from "@/src/domain/play-calls/import/column-roles";
 import type { ColumnRole, TableColumn } from "@/src/domain/play-calls/import/import.types";
 
-export const UNUSED_LABEL = "Not used";
+export function getRoleLabel(role: ColumnRole | null): string {
+  return role ? COLUMN_ROLE_LABELS[role] : "Not used";
+}
 
 export function formatSampleValues(column: TableColumn): string {
   return column.sampleValues.join(", ") || "Empty";
@@ -17,7 +19,7 @@ type ColumnRowProps = { column: TableColumn; role: ColumnRole | null; onPress: (
 
 /** A column of the file: its title, its first values and what it is read as. */
 export function ColumnRow({ column, role, onPress }: ColumnRowProps): ReactElement {
-  const roleLabel = role ? COLUMN_ROLE_LABELS[role] : UNUSED_LABEL;
+  const roleLabel = getRoleLabel(role);
   return (
     <Pressable
       role="button"

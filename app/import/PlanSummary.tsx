@@ -8,15 +8,24 @@ import { formatCount } from "@/src/utils/format.util";
 type PlanSummaryProps = {
   plan: ImportPlan;
   filteredOutRowCount: number;
-  untickedRowCount: number;
+  unselectedRowCount: number;
 };
+
+function describeOmittedRows({
+  filteredOutRowCount,
+  unselectedRowCount,
+}: PlanSummaryProps): string {
+  if (unselectedRowCount === 0) return "By your filters";
+  if (filteredOutRowCount === 0) return "Not ticked";
+  return `${formatCount(filteredOutRowCount, "row")} by your filters, the rest not ticked`;
+}
 
 /** What the import will create, and how many rows of the file it leaves out. */
 export function PlanSummary(props: PlanSummaryProps): ReactElement {
-  const { plan, filteredOutRowCount, untickedRowCount } = props;
+  const { plan, filteredOutRowCount, unselectedRowCount } = props;
   const { script, newCards, reusedCardIds } = plan;
   const undrawnCount = newCards.filter((card) => card.call.needsDrawing).length;
-  const omittedRowCount = filteredOutRowCount + untickedRowCount;
+  const omittedRowCount = filteredOutRowCount + unselectedRowCount;
   return (
     <ListSection title="What you get" footnote="You can undo the whole import afterward.">
       <ListRow
@@ -49,7 +58,7 @@ export function PlanSummary(props: PlanSummaryProps): ReactElement {
         <ListRow
           icon="funnel-outline"
           title={`${formatCount(omittedRowCount, "row")} left out`}
-          subtitle={`${filteredOutRowCount} filtered out, ${untickedRowCount} not ticked`}
+          subtitle={describeOmittedRows(props)}
         />
       )}
     </ListSection>

@@ -31,7 +31,10 @@ export function PlaySummary(props: PlaySummaryProps): ReactElement {
   const { play, origin, context, existingCardId, trailing } = props;
   const { call, hash, situation, isEmpty, warnings } = play;
   const isNewCard = !isEmpty && existingCardId === undefined;
-  const details = [origin, hash && HASH_LABELS[hash], situation].filter(Boolean);
+  // No-break spaces keep a detail such as "1st & 10" on one line.
+  const details = [origin, hash ? HASH_LABELS[hash] : "", situation]
+    .filter(Boolean)
+    .map((detail) => detail.replaceAll(" ", "\u00a0"));
   return (
     <View className="gap-2 p-2.5">
       <View className="flex-row items-center gap-3">
@@ -44,7 +47,7 @@ export function PlaySummary(props: PlaySummaryProps): ReactElement {
           />
         </Panel>
         <View className="flex-1 items-start gap-0.5">
-          <AppText variant="labelSmall" tone={isEmpty ? "muted" : "ink"} numberOfLines={2}>
+          <AppText variant="labelSmall" tone={isEmpty ? "muted" : "ink"} numberOfLines={3}>
             {getPlayTitle(play)}
           </AppText>
           <AppText variant="caption" tone="secondary">

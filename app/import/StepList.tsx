@@ -2,6 +2,8 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { useScreenInsets } from "@/src/hooks/use-screen-insets";
+
 const ROW_CLASSES = "w-full max-w-3xl self-center px-4 py-1";
 
 type StepListProps<Item> = {
@@ -17,6 +19,7 @@ export function StepList<Item extends { id: string | number }>(
   props: StepListProps<Item>,
 ): ReactElement {
   const { items, renderRow, getItemType, header } = props;
+  const insets = useScreenInsets();
   return (
     <FlashList
       data={items}
@@ -26,7 +29,7 @@ export function StepList<Item extends { id: string | number }>(
       ListHeaderComponent={header && <View className={ROW_CLASSES}>{header}</View>}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingVertical: 8 }}
+      contentContainerStyle={{ paddingTop: 8, paddingBottom: 8 + insets.bottom }}
     />
   );
 }

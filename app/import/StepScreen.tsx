@@ -1,57 +1,63 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { IMPORT_STEPS, STEP_TITLES } from "@/app/import/import-steps";
+import { StepHeader } from "@/app/import/StepHeader";
 import { useStepNavigation } from "@/app/import/use-step-navigation";
 import { AppText } from "@/component/AppText";
 import { Button, type ButtonProps } from "@/component/Button";
-import { Header } from "@/component/Header";
 import { Screen } from "@/component/Screen";
-import { StepProgress } from "@/component/StepProgress";
 import { StickyFooter } from "@/component/StickyFooter";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 type StepScreenProps = {
   /** Follows the step number in the header. */
   summary?: string;
-  /** Why the coach cannot go on yet. It shows above the button, and disables it. */
+  /** Why the coach cannot go on yet. It shows in the footer, and disables the button. */
   problem?: string;
-  /** Overrides parts of the footer's button, which by default opens the next step. */
+  /** Overrides parts of the main button, which by default opens the next step. */
   button?: Partial<ButtonProps>;
-  /** Shown above the button. */
+  /** Shown in the footer, above the button. */
   footerContent?: ReactNode;
   children: ReactNode;
 };
 
-/** The header and footer around an import step. */
+/** The header and footer around an import step. A short window has the button in the header. */
 export function StepScreen(props: StepScreenProps): ReactElement {
   const { summary, problem, button, footerContent, children } = props;
-  const { step, stepNumber, goForward, goBack } = useStepNavigation();
-  const position = `Step ${stepNumber} of ${IMPORT_STEPS.length}`;
+  const { step, goForward, goBack } = useStepNavigation();
+  const { isShort } = useWindowLayout();
+  const hasProblem = problem !== undefined;
+  const hasFooter = !isShort || hasProblem || Boolean(footerContent);
+  const mainButton = (
+    <Button
+      label="Continue"
+      variant={isShort ? "night" : "primary"}
+      isDisabled={hasProblem}
+      onPress={goForward}
+      {...button}
+    />
+  );
   return (
     <Screen
       header={
-        <Header
-          title={STEP_TITLES[step]}
-          subtitle={summary ? `${position} · ${summary}` : position}
-          onBack={goBack}
-        >
-          <StepProgress stepNumber={stepNumber} stepCount={IMPORT_STEPS.length} />
-        </Header>
+        <StepHeader step={step} summary={summary} actions={isShort && mainButton} onBack={goBack} />
       }
       footer={
-        <StickyFooter isStacked>
-          {problem !== undefined && (
-            <AppText aria-live="polite" variant="bodySmall" tone="warning" className="text-center">
-              {problem}
-            </AppText>
-          )}
-          {footerContent}
-          <Button
-            label="Continue"
-            isDisabled={problem !== undefined}
-            onPress={goForward}
-            {...button}
-          />
-        </StickyFooter>
+        hasFooter && (
+          <StickyFooter isStacked>
+            {hasProblem && (
+              <AppText
+                aria-live="polite"
+                variant="bodySmall"
+                tone="warning"
+                className="text-center"
+              >
+                {problem}
+              </AppText>
+            )}
+            {footerContent}
+            {!isShort && mainButton}
+          </StickyFooter>
+        )
       }
     >
       {children}

@@ -11,6 +11,7 @@ import { guessScoutedSide } from "@/src/domain/play-calls/import/scouted-side";
 import { createTable } from "@/src/domain/play-calls/import/table";
 import { MAX_NAME_LENGTH } from "@/src/generated/limits.gen";
 import type { Team } from "@/src/types/document.types";
+import { limitTextLength } from "@/src/utils/format.util";
 
 const FILE_EXTENSION = /\.\w+$/;
 
@@ -25,7 +26,7 @@ export type ImportDraft = ItemOptions & {
   mapping: ColumnMapping;
   filters: ColumnFilter[];
   scoutedSide: Team | undefined;
-  /** The ticked items. Absent until he changes the default, which is every item with a call. */
+  /** The selected items. Absent until the coach changes the default, which is every item with a call. */
   selectedIds: ReadonlySet<number> | undefined;
   scriptName: string;
 };
@@ -65,11 +66,14 @@ export function createDraft(
     scoutedSide: guessScoutedSide(mapping),
     // A list of whole calls is a script already, so its order and its repeats are kept.
     grouping: mapping.includes("call") ? "everyRow" : "distinctCalls",
-    scriptName: (source.fileName ?? "").replace(FILE_EXTENSION, "").slice(0, MAX_NAME_LENGTH),
+    scriptName: limitTextLength(
+      (source.fileName ?? "").replace(FILE_EXTENSION, ""),
+      MAX_NAME_LENGTH,
+    ),
   };
 }
 
-/** Applies `changes`. Ticks are reset by a change that makes a different list of items. */
+/** Applies `changes`. `selectedIds` is reset by a change that makes a different list of items. */
 export function updateDraft(draft: ImportDraft, changes: Partial<ImportDraft>): ImportDraft {
   const keepsItems = Object.keys(changes).every((key) => key === "scriptName");
   return { ...draft, selectedIds: keepsItems ? draft.selectedIds : undefined, ...changes };

@@ -5,6 +5,7 @@ import { EMPTY_DRAFT, updateDraft } from "@/app/import/import-draft";
 import { IMPORT_STEPS, STEP_TITLES, type ImportStep } from "@/app/import/import-steps";
 import { MissingDraftScreen } from "@/app/import/MissingDraftScreen";
 import type { StepProps } from "@/app/import/step.types";
+import { StepHeader } from "@/app/import/StepHeader";
 import { ColumnsStep } from "@/app/import/steps/columns-step";
 import { FiltersStep } from "@/app/import/steps/filters-step";
 import { PlaysStep } from "@/app/import/steps/plays-step";
@@ -14,7 +15,6 @@ import { WordsStep } from "@/app/import/steps/words-step";
 import { useDraftResults } from "@/app/import/use-draft-results";
 import { renderScreenFrame, STACK_PRESENTATION } from "@/app/navigation/covered-screens";
 import { ErrorState } from "@/component/ErrorState";
-import { Header } from "@/component/Header";
 import { Screen } from "@/component/Screen";
 import { Skeleton } from "@/component/Skeleton";
 import { useCallContext } from "@/src/hooks/use-call-context";
@@ -34,7 +34,7 @@ export function ImportScreen({ navigation }: RootScreenProps<"Import">): ReactEl
 
   if (!isLoaded) {
     return (
-      <Screen header={<Header title={STEP_TITLES.Source} onBack={navigation.goBack} />}>
+      <Screen header={<StepHeader step="Source" onBack={navigation.goBack} />}>
         {isError ? (
           <ErrorState title="Could not load your cards and words" onRetry={refetch} />
         ) : (

@@ -6,7 +6,6 @@ import type { ImportParamList } from "@/src/types/navigation.types";
 
 type StepNavigation = {
   step: ImportStep;
-  stepNumber: number;
   goForward: () => void;
   goBack: () => void;
 };
@@ -14,11 +13,9 @@ type StepNavigation = {
 export function useStepNavigation(): StepNavigation {
   const navigation = useNavigation<NativeStackNavigationProp<ImportParamList>>();
   const step = useRoute<RouteProp<ImportParamList>>().name;
-  const stepIndex = IMPORT_STEPS.indexOf(step);
-  const nextStep = IMPORT_STEPS[stepIndex + 1];
+  const nextStep = IMPORT_STEPS[IMPORT_STEPS.indexOf(step) + 1];
   return {
     step,
-    stepNumber: stepIndex + 1,
     goForward: () => nextStep && navigation.navigate(nextStep),
     goBack: () => navigation.goBack(),
   };

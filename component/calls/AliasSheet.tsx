@@ -6,6 +6,7 @@ import { Banner } from "@/component/Banner";
 import { AliasCardGrid } from "@/component/calls/AliasCardGrid";
 import { AliasTargetGrid } from "@/component/calls/AliasTargetGrid";
 import { Button } from "@/component/Button";
+import { Chip } from "@/component/Chip";
 import { ChipBar } from "@/component/ChipBar";
 import { Sheet } from "@/component/modal/Sheet";
 import type {
@@ -24,6 +25,8 @@ import { useDocumentStore } from "@/src/hooks/use-documents";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import { getErrorMessage } from "@/src/services/error-messages";
 import type { AliasColumnKind } from "@/src/types/document.types";
+
+const IGNORED_TARGET: AliasTarget = { targetKind: "ignored" };
 
 type AliasSheetProps = {
   /** The sheet is open while this is defined. */
@@ -50,7 +53,17 @@ export function AliasSheet({ word, meaning, context, onClose }: AliasSheetProps)
       title={`What is “${word?.text}”?`}
       onClose={onClose}
       onHidden={saving.reset}
-      footer={!isShort && <IgnoreButton onSelect={saving.mutate} />}
+      footer={
+        !isShort && (
+          <Button
+            variant="secondary"
+            icon="eye-off-outline"
+            label="Ignore this word"
+            onPress={() => saving.mutate(IGNORED_TARGET)}
+            className="grow"
+          />
+        )
+      }
     >
       {word && (
         <TargetPicker
@@ -91,7 +104,14 @@ function TargetPicker(props: TargetPickerProps): ReactElement {
         value={targetKind}
         onChange={setTargetKind}
       >
-        {isShort && <IgnoreButton onSelect={props.onSelect} />}
+        {isShort && (
+          <Chip
+            role="button"
+            isSelected={false}
+            label="Ignore"
+            onPress={() => props.onSelect(IGNORED_TARGET)}
+          />
+        )}
       </ChipBar>
       {targetKind === "card" ? (
         <AliasCardGrid currentTarget={props.currentTarget} onSelect={props.onSelect} />
@@ -99,17 +119,5 @@ function TargetPicker(props: TargetPickerProps): ReactElement {
         <AliasTargetGrid key={targetKind} targetKind={targetKind} {...props} />
       )}
     </>
-  );
-}
-
-function IgnoreButton({ onSelect }: Pick<TargetPickerProps, "onSelect">): ReactElement {
-  return (
-    <Button
-      variant="secondary"
-      icon="eye-off-outline"
-      label="Ignore this word"
-      onPress={() => onSelect({ targetKind: "ignored" })}
-      className="grow"
-    />
   );
 }

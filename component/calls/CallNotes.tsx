@@ -11,7 +11,7 @@ function CallNote({ text, tone }: { text: string; tone: Tone }): ReactElement {
   return (
     <View className="flex-row gap-1.5">
       <Icon name={icon} size={16} color={foreground} />
-      <AppText variant="caption" tone={foreground} className="flex-1">
+      <AppText variant="caption" tone={foreground} className="min-w-0 flex-1">
         {text}
       </AppText>
     </View>

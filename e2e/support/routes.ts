@@ -30,7 +30,7 @@ export const ROUTES: Route[] = [
   },
   { name: "print", path: "/print?scriptId=script-1", loadedText: "2 pages", readsData: true },
   { name: "print-sources", path: "/print", loadedText: "Varsity", readsData: true },
-  { name: "import", path: "/import", loadedText: "Step 1", readsData: true },
+  { name: "import", path: "/import", loadedText: "Choose a file", readsData: true },
   { name: "terminology", path: "/terminology", loadedText: "Imported words" },
   { name: "custom-items", path: "/custom-items", loadedText: "Rhino" },
   { name: "custom-item", path: "/custom-items/tiger", loadedText: "Tiger" },

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildWorkbook } from "@/test-support/breakdown-builder";
+import { buildBreakdownCsv, buildWorkbook } from "@/test-support/breakdown-builder";
 import {
   chooseFile,
   continueToStep,
@@ -103,6 +103,15 @@ describe("filters", () => {
     await keepWestview();
     await createScript();
     expect(listScriptPlays(services).map((play) => play.name)).toEqual(["Doubles Lt Mesh"]);
+  });
+
+  it("filters by a column that has hundreds of values", async () => {
+    await openStep("Choose what to scout", buildBreakdownCsv({ rowCount: 300 }));
+    await pressControl("Filter by a column");
+    await pressControl("PLAY #");
+    await pressControl("2", "checkbox");
+    await pressControl("Done");
+    expect(screen.getByText("Step 3 of 6 · 1 of 300 rows")).toBeOnTheScreen();
   });
 
   it("removes a filter", async () => {

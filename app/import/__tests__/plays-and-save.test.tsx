@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { buildBreakdownCsv } from "@/test-support/breakdown-builder";
 import { buildTypedCard } from "@/test-support/call-documents";
@@ -8,6 +9,7 @@ import {
   createScript,
   listScriptPlays,
   openStep,
+  renderImport,
   renderStalledImport,
 } from "@/test-support/import-driver";
 import { enterText, pressControl } from "@/test-support/render-app";
@@ -90,6 +92,21 @@ describe("saving", () => {
     await openStep(STEP, FILE);
     await createScript();
     expect(screen.getByRole("heading", { name: "Week 4" })).toBeOnTheScreen();
+  });
+
+  it("shortens a long file name without splitting an emoji", async () => {
+    const services = await renderImport();
+    services.filePicker.setFile(`${"x".repeat(59)}🏈.csv`, FILE);
+    await pressControl("Choose a file");
+    await continueToStep(STEP);
+    expect(screen.getByLabelText("Script name")).toHaveDisplayValue("x".repeat(59));
+  });
+
+  it("creates the script on a phone in landscape", async () => {
+    Dimensions.set({ window: { width: 640, height: 360, scale: 2, fontScale: 1 } });
+    const services = await openStep(STEP, FILE);
+    await createScript();
+    expect(listScriptPlays(services)).toHaveLength(3);
   });
 
   it("asks for a name", async () => {

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from "react";
+import { View } from "react-native";
 
-import { ChoiceSheet, type Choice } from "@/app/import/ChoiceSheet";
-import { ColumnRow, UNUSED_LABEL } from "@/app/import/ColumnRow";
+import { ColumnRoleSheet } from "@/app/import/ColumnRoleSheet";
+import { ColumnRow } from "@/app/import/ColumnRow";
 import { RowPreview } from "@/app/import/RowPreview";
 import type { StepProps } from "@/app/import/step.types";
 import { StepScreen } from "@/app/import/StepScreen";
@@ -13,19 +14,16 @@ import {
   listUnusedColumns,
   setColumnRole,
 } from "@/src/domain/play-calls/import/column-mapping";
-import { COLUMN_ROLE_LABELS, COLUMN_ROLES } from "@/src/domain/play-calls/import/column-roles";
 import type { ColumnRole, TableColumn } from "@/src/domain/play-calls/import/import.types";
 import { guessScoutedSide } from "@/src/domain/play-calls/import/scouted-side";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import { formatCount } from "@/src/utils/format.util";
-
-const ROLE_CHOICES: Choice<ColumnRole | null>[] = [
-  { value: null, title: UNUSED_LABEL },
-  ...COLUMN_ROLES.map((role) => ({ value: role, title: COLUMN_ROLE_LABELS[role] })),
-];
 
 export function ColumnsStep(props: StepProps): ReactElement {
   const { draft, onChange } = props;
   const { table, mapping } = draft;
+  const { isLandscape } = useWindowLayout();
+  const paneClass = isLandscape ? "flex-1" : "";
   const [editedColumn, setEditedColumn] = useState<TableColumn>();
   const getRole = (column: TableColumn): ColumnRole | null => mapping[column.index] ?? null;
   const usedColumns = table.columns.filter(getRole);
@@ -55,22 +53,26 @@ export function ColumnsStep(props: StepProps): ReactElement {
       problem={findMappingProblem(mapping)}
     >
       <ScrollContent>
-        <RowPreview {...props} />
-        {usedColumns.length > 0 && (
-          <ListSection title="Columns in use">{usedColumns.map(renderColumn)}</ListSection>
-        )}
-        {unusedColumns.length > 0 && (
-          <ListSection title="Unused columns" footnote="You can still filter by these, next.">
-            {unusedColumns.map(renderColumn)}
-          </ListSection>
-        )}
-        <TableSection {...props} />
+        <View className={`gap-5 ${isLandscape ? "flex-row-reverse" : ""}`}>
+          <View className={paneClass}>
+            <RowPreview {...props} />
+          </View>
+          <View className={`gap-5 ${paneClass}`}>
+            {usedColumns.length > 0 && (
+              <ListSection title="Columns in use">{usedColumns.map(renderColumn)}</ListSection>
+            )}
+            {unusedColumns.length > 0 && (
+              <ListSection title="Unused columns" footnote="You can still filter by these, next.">
+                {unusedColumns.map(renderColumn)}
+              </ListSection>
+            )}
+            <TableSection {...props} />
+          </View>
+        </View>
       </ScrollContent>
-      <ChoiceSheet
-        isVisible={editedColumn !== undefined}
-        title={`What is in “${editedColumn?.title}”?`}
-        choices={ROLE_CHOICES}
-        value={editedColumn ? getRole(editedColumn) : null}
+      <ColumnRoleSheet
+        column={editedColumn}
+        role={editedColumn ? getRole(editedColumn) : null}
         onChange={(role) => editedColumn && changeRole(editedColumn, role)}
         onClose={() => setEditedColumn(undefined)}
       />

@@ -31,7 +31,7 @@ export function SaveStep(props: SaveStepProps): ReactElement {
     [items, cards, createId, context],
   );
   const keptRowCount = results.filteredTable.rows.length;
-  const tickedRowCount = items.reduce((count, item) => count + item.rows.length, 0);
+  const selectedRowCount = items.reduce((count, item) => count + item.rows.length, 0);
   const isBusy = saving.isPending || saving.isSuccess;
   // Once the new cards are saved, `plan` counts them as reused.
   const shownPlan = isBusy ? saving.variables : plan;
@@ -79,7 +79,7 @@ export function SaveStep(props: SaveStepProps): ReactElement {
         <PlanSummary
           plan={shownPlan}
           filteredOutRowCount={draft.table.rows.length - keptRowCount}
-          untickedRowCount={keptRowCount - tickedRowCount}
+          unselectedRowCount={keptRowCount - selectedRowCount}
         />
       </ScrollContent>
     </StepScreen>
