@@ -46,8 +46,9 @@ export function createCardFinder(cards: readonly CardSummary[], context: CallCon
   const cardsByName = groupByKey(cardsByKey.get(undefined) ?? [], (card) => card.name);
   return (call) => {
     const wholeCard = getWholeCard(call.parts, context);
-    if (wholeCard && !call.needsDrawing && hasDirection(wholeCard, call, context))
+    if (wholeCard && !call.needsDrawing && hasDirection(wholeCard, call, context)) {
       return wholeCard.id;
+    }
     const candidates = [
       ...(cardsByKey.get(call.callKey) ?? []),
       ...(cardsByName.get(call.name) ?? []),

@@ -30,8 +30,9 @@ export function getWholeCard(parts: CallParts, context: CallContext): PlayCard |
 /** The called formation before its modifiers: one of the catalog, or the offense of a coach's card. */
 export function getBaseFormation(parts: CallParts, context: CallContext): Formation | undefined {
   const card = getAliasCard(parts, context);
-  if (!card || !isCardFormation(card, parts))
+  if (!card || !isCardFormation(card, parts)) {
     return context.catalog.getFormation(parts.formationId);
+  }
   const { direction } = getCardRequest(card, context.catalog);
   return {
     id: card.id,

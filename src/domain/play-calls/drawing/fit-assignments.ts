@@ -81,8 +81,9 @@ export function fitMotion(
       motionId === "jet" &&
       (letter === undefined || player?.slotId === runner?.slotId) &&
       (side ?? layout.play.playSide) === layout.play.playSide;
-    if (!layout.isMotionInPlay)
+    if (!layout.isMotionInPlay) {
       fitting.issues.push(`Jet Sweep already has ${runner?.letter} in motion.`);
+    }
     return;
   }
   if (!player || !canRunMotion(player, motionId) || !canMoveToward(player, motionId, side)) {

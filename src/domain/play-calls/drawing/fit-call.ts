@@ -51,8 +51,9 @@ function fitModifiers(fitting: Fitting, formation: Formation, parts: CallParts):
     const modifiedPlayers = isFirstOfGroup ? applyModifier(players, id) : undefined;
     if (modifiedPlayers !== players) fitting.layout.modifierIds.push(id);
     if (modifiedPlayers) players = modifiedPlayers;
-    else
+    else {
       fitting.issues.push(`${FORMATION_MODIFIERS[id]!.name} doesn't fit ${fitting.formationName}.`);
+    }
   }
   fitting.layout.offense = fitting.flipped ? players.map(mirrorPoint) : players;
 }

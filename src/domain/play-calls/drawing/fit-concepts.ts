@@ -37,8 +37,9 @@ function findFeaturedLetter(
 ): string | undefined {
   const formation = analyzeToward(fitting, playSide);
   const { quarterback, right } = formation;
-  if ("carrier" in concept)
+  if ("carrier" in concept) {
     return quarterback && getRunRoles(formation, concept, quarterback).carrier.letter;
+  }
   if (concept.playType === "screen") return undefined;
   const routeIndex = getStrongRoutes(concept, right).findIndex(
     (id) => id === FEATURED_ROUTES[concept.id],

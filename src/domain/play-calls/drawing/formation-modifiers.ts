@@ -119,8 +119,9 @@ function createBackfield(
   return ({ quarterback, quarterbackAlignment, backs }) => {
     if (quarterbackAlignment === alignment) return [];
     const positions = backs.length === 0 ? [] : backPositions[backs.length - 1];
-    if (!quarterback || !positions || (alignment === "pistol" && backs.length === 0))
+    if (!quarterback || !positions || (alignment === "pistol" && backs.length === 0)) {
       return undefined;
+    }
     const orderedBacks = [...backs].sort(
       (first, second) => first.y - second.y || first.x - second.x,
     );

@@ -43,8 +43,9 @@ export function addFormationDirection(
   direction: Direction,
 ): void {
   parts.direction ??= direction;
-  if (parts.direction !== direction)
+  if (parts.direction !== direction) {
     sourceIssues.push("The row gives the formation both directions.");
+  }
 }
 
 /**

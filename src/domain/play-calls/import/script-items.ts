@@ -6,7 +6,6 @@ import type {
   ScriptItem,
 } from "@/src/domain/play-calls/import/import.types";
 import { isEmptyCall, resolveCall } from "@/src/domain/play-calls/parse-call";
-
 import { groupByKey } from "@/src/utils/array.util";
 
 export const TOP_ITEM_COUNT = 40;
@@ -32,8 +31,8 @@ function getScoutedCall(
   return resolveCall({ words: scoutedWords, parts: getScoutedParts(parts), sourceIssues }, context);
 }
 
-/** The first of the largest group. */
-function findMostFrequent<Item>(items: Item[], getKey: (item: Item) => unknown): Item[] {
+/** The items that have the most frequent key. The earliest key wins a tie. */
+function findLargestGroup<Item>(items: Item[], getKey: (item: Item) => unknown): Item[] {
   const groups = [...groupByKey(items, getKey).values()];
   return groups.reduce((largest, group) => (group.length > largest.length ? group : largest));
 }
@@ -48,8 +47,8 @@ function createItem(call: ParsedCall, rows: ImportRow[], typicalRow: ImportRow):
  * shows the other side only if all of those rows agree on it.
  */
 function createGroupItem(group: { row: ImportRow; scoutedCall: ParsedCall }[]): ScriptItem {
-  const directedGroup = findMostFrequent(group, ({ scoutedCall }) => scoutedCall.layout.direction);
-  const { row, scoutedCall } = findMostFrequent(
+  const directedGroup = findLargestGroup(group, ({ scoutedCall }) => scoutedCall.layout.direction);
+  const { row, scoutedCall } = findLargestGroup(
     directedGroup,
     (member) => member.row.situation,
   )[0]!;
@@ -58,10 +57,7 @@ function createGroupItem(group: { row: ImportRow; scoutedCall: ParsedCall }[]): 
   const isLookUsable = hasOneLook && row.call.needsDrawing === scoutedCall.needsDrawing;
   const rows = group.map((member) => member.row);
   const item = createItem(isLookUsable ? row.call : scoutedCall, rows, row);
-  return {
-    ...item,
-    isEmpty: isEmptyCall(scoutedCall),
-  };
+  return { ...item, isEmpty: isEmptyCall(scoutedCall) };
 }
 
 /** Every row in file order, or the distinct calls of the scouted side, the most frequent first. */

@@ -116,8 +116,9 @@ export function matchWords(
     const start = isContinued ? state.words.pop()!.start : tokens[index]!.start;
     const { end } = tokens[endIndex - 1]!;
     if (entry?.meaning.kind === "versus") state.team = getOtherTeam(firstTeam);
-    else if (!hasVersus && entry?.team && entry.meaning.kind !== "direction")
+    else if (!hasVersus && entry?.team && entry.meaning.kind !== "direction") {
       state.team = entry.team;
+    }
     state.words.push({
       text: toStorableText(text.slice(start, end)),
       token: joinTokens(tokens.filter((token) => token.start >= start && token.end <= end)),

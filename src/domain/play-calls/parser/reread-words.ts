@@ -40,31 +40,30 @@ function rereadSurplusWords(
   });
 }
 
+function isFormationHalf(word: CallWord | undefined): word is CallWord {
+  return (
+    word?.team === "offense" &&
+    (word.columnKind === "call" || word.columnKind === "formation") &&
+    !word.entry?.aliasColumnKind
+  );
+}
+
 /** Gives both halves of a formation's name that a direction splits, as in "I Rt Twins", its meaning. */
 function joinSplitFormation(words: CallWord[], lexicon: Lexicon): CallWord[] {
   const index = words.findIndex((word) => word.entry?.meaning.kind === "direction");
-  const halves = [words[index - 1], words[index + 1]];
-  if (!halves.every((word) => word?.team === "offense" && !word.entry?.aliasColumnKind))
-    return words;
+  const firstHalf = words[index - 1];
+  const secondHalf = words[index + 1];
+  if (!isFormationHalf(firstHalf) || !isFormationHalf(secondHalf)) return words;
   const entry = lexicon.entriesByPhrase
-    .get(halves.map((word) => word?.token).join(" "))
+    .get(`${firstHalf.token} ${secondHalf.token}`)
     ?.find(({ meaning, aliasColumnKind }) => meaning.kind === "formation" && !aliasColumnKind);
-  const hasFormation = halves[0]?.columnKind === "call" || halves[0]?.columnKind === "formation";
-  if (!entry || !hasFormation) return words;
+  if (!entry) return words;
   // In "Pro Rt Weak Iso", "Weak" may be the side of the play instead.
-  const isAssumed = (word: CallWord): boolean =>
-    word === halves[1] && findSecondEntry(word, "direction", lexicon) !== undefined;
-  return words.map((word) =>
-    halves.includes(word)
-      ? {
-          ...word,
-          entry: {
-            ...entry,
-            isAssumed: isAssumed(word) || (word === halves[0] && entry.isAssumed),
-          },
-        }
-      : word,
-  );
+  const isAssumed = findSecondEntry(secondHalf, "direction", lexicon) !== undefined;
+  return words.map((word) => {
+    if (word === firstHalf) return { ...word, entry };
+    return word === secondHalf ? { ...word, entry: { ...entry, isAssumed } } : word;
+  });
 }
 
 /** "Bunch" is a formation alone and a modifier in "Trips Bunch". "Jet" is a motion in "Jet Power". */

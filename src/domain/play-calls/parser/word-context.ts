@@ -62,8 +62,9 @@ function isOnWrongTeam({ entry, endIndex }: Candidate, state: MatchState): boole
   if (!entry.team || entry.team === state.team || entry.aliasColumnKind) return false;
   if (state.hasVersus) return true;
   // "Strong" and "Zone" are the defense's own words too.
-  if (entry.team === "offense")
+  if (entry.team === "offense") {
     return entry.isAssumed === true && entry.meaning.kind !== "direction";
+  }
   const nextCandidates = state.candidates[endIndex] ?? [];
   return (
     entry.meaning.kind === "front" &&
