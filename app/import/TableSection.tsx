@@ -27,7 +27,7 @@ function describeSkippedRows(rows: SheetRow[]): string | undefined {
   if (rows.length === 0) return undefined;
   const rowNumbers = rows.slice(0, MAX_LISTED_ROW_COUNT).map((row) => row.rowNumber);
   const ellipsis = rows.length > rowNumbers.length ? "…" : ".";
-  return `Titles and repeated headers are not plays: row ${rowNumbers.join(", ")}${ellipsis}`;
+  return `Titles, units and repeated headers are not plays: row ${rowNumbers.join(", ")}${ellipsis}`;
 }
 
 /** Which sheet and which header row are read. A change guesses the columns again. */

@@ -22,7 +22,7 @@ export type ImportTable = {
   columns: TableColumn[];
   /** `hasExtraCells` marks a row that is wider than the header, so its cells may be shifted. */
   rows: (SheetRow & { hasExtraCells: boolean })[];
-  /** The titles above the header and the repeats of the header. */
+  /** The titles above the header, a row of units under it, and its repeats. */
   skippedRows: SheetRow[];
 };
 

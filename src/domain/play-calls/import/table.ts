@@ -17,6 +17,8 @@ export type HeaderMatch = { index: number; roleCount: number };
 export type ColumnValue = { value: string; rowCount: number };
 
 const SAMPLE_VALUE_COUNT = 3;
+/** A unit in brackets, such as "(yds)", or a rule or placeholder of dashes. */
+const UNIT_CELL_PATTERN = /^(\(.*\)|\[.*\]|[-–—=_: ]+)$/;
 
 /** The first row with the most known titles. One known title is enough only in the first row. */
 export function findHeader(rows: SheetRow[]): HeaderMatch | undefined {
@@ -42,6 +44,16 @@ function isHeaderRepeat(cells: string[], header: string[]): boolean {
   return header.length > 0 && header.every((title, index) => (cells[index] ?? "") === title);
 }
 
+function hasOnlyUnits(row: SheetRow | undefined): boolean {
+  const cells = row?.cells.filter(Boolean) ?? [];
+  return cells.length > 1 && cells.every((cell) => UNIT_CELL_PATTERN.test(cell));
+}
+
+/** The row under the header, unless the next one is alike, as in a file that brackets every cell. */
+function findUnitsRow([firstRow, secondRow]: SheetRow[]): SheetRow | undefined {
+  return hasOnlyUnits(firstRow) && !hasOnlyUnits(secondRow) ? firstRow : undefined;
+}
+
 /** Splits `sheet` at its header. `headerIndex` overrides the one found; `null` means it has none. */
 export function createTable(
   sheet: Sheet,
@@ -50,9 +62,11 @@ export function createTable(
   const header = headerIndex === null ? [] : (sheet.rows[headerIndex]?.cells ?? []);
   const skippedRows = sheet.rows.slice(0, headerIndex ?? 0);
   const rows: ImportTable["rows"] = [];
-  for (const row of sheet.rows.slice((headerIndex ?? -1) + 1)) {
+  const bodyRows = sheet.rows.slice((headerIndex ?? -1) + 1);
+  const unitsRow = headerIndex === null ? undefined : findUnitsRow(bodyRows);
+  for (const row of bodyRows) {
     const hasExtraCells = headerIndex !== null && row.cells.slice(header.length).some(Boolean);
-    if (isHeaderRepeat(row.cells, header)) skippedRows.push(row);
+    if (row === unitsRow || isHeaderRepeat(row.cells, header)) skippedRows.push(row);
     else rows.push({ ...row, hasExtraCells });
   }
   if (rows.length === 0) throw new ImportError("There are no plays below the header row.");

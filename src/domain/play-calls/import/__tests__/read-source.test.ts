@@ -156,3 +156,11 @@ describe("text without a header", () => {
     ]);
   });
 });
+
+it.each([
+  ["one bracketed cell", [HEADER, "(TRIPS),MESH", "ACE,ISO"]],
+  ["a bracketed whole call", ["CALL", "(Trips Mesh)", "Ace Iso"]],
+  ["brackets around every cell, like the next row", [HEADER, "(TRIPS),(MESH)", "(ACE),(ISO)"]],
+])("keeps a first play that has %s", (_, lines) => {
+  expect(parseLines(lines)[0].call.name).toBe("Trips Rt Mesh");
+});

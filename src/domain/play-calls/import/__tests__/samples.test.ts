@@ -63,6 +63,8 @@ describe("breakdown.csv", () => {
     ["CR line ends", text.replace(/\n/g, "\r")],
     ["title rows", `Central, week 4\nsep=,\n\n${text}`],
     ["a repeated header", text.replace("\n4,", `\n${text.split("\n")[0]}\n4,`)],
+    ["a row of units", text.replace("\n", "\n,,,(yds),[L/M/R],(yds),,,,,,\n")],
+    ["a rule under the header", text.replace("\n", `\n${"---,".repeat(11)}---\n`)],
     ["numbers written as decimals", text.replace(/,(\d+)(?=[,\n])/g, ",$1.0")],
     ["a code fence", `\`\`\`csv\n${text}\`\`\``],
     [
