@@ -10,6 +10,7 @@ import type { CardSortOrder } from "@/src/domain/library/card-sort";
 import { areAllSelected } from "@/src/domain/library/selection";
 import type { CardSearch } from "@/src/hooks/use-card-search";
 import { useLibrarySubtitle } from "@/src/hooks/use-library-subtitle";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import { formatCount } from "@/src/utils/format.util";
 
 const SORT_ORDERS: { order: CardSortOrder; title: string }[] = [
@@ -22,10 +23,11 @@ type CardsHeaderProps = { search: CardSearch; selection: CardSelection };
 
 export function CardsHeader({ search, selection }: CardsHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const { isShort, isLargeFont } = useWindowLayout();
   const subtitle = useLibrarySubtitle(search.summaries.data?.length, "card");
   const searchField = (
     <SearchField
-      label="Search, or type a call"
+      label={selection.selectedIds ? "Search cards" : "Search, or type a call"}
       value={search.query}
       onChangeText={search.setQuery}
     />
@@ -57,7 +59,7 @@ export function CardsHeader({ search, selection }: CardsHeaderProps): ReactEleme
       searchField={searchField}
       actions={
         <HeaderButton
-          isLabelVisible
+          isLabelVisible={!(isShort && isLargeFont)}
           icon="grid-outline"
           label="Preset Cards"
           onPress={() => navigation.navigate("Presets")}

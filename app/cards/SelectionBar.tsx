@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
-import { AppText } from "@/component/AppText";
+import { AppText, MAX_BAR_FONT_SCALE } from "@/component/AppText";
 import { Icon } from "@/component/Icon";
 import type { SheetAction } from "@/component/modal/ActionSheet";
 import { useScreenInsets } from "@/src/hooks/use-screen-insets";
@@ -33,6 +33,7 @@ export function SelectionBar({ actions, isDisabled }: SelectionBarProps): ReactE
             <AppText
               variant="labelTiny"
               tone={isDestructive ? "danger" : "primary"}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               className="shrink text-center"
             >
               {title}

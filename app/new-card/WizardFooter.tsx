@@ -36,6 +36,7 @@ export function WizardFooter({
       label={continueLabel}
       isDisabled={isIncomplete}
       onPress={onContinue}
+      className="shrink"
     />
   );
   return (
@@ -45,7 +46,7 @@ export function WizardFooter({
         <View className="flex-row items-center gap-2">
           <DirectionControl value={draft.direction} onChange={onChangeDirection} />
           {isSingleRow && continueButton}
-          <Button label="Create" isDisabled={isIncomplete} onPress={onCreate} className="flex-1" />
+          <Button label="Create" isDisabled={isIncomplete} onPress={onCreate} className="grow" />
         </View>
       </View>
     </StickyFooter>

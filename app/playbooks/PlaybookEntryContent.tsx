@@ -75,7 +75,7 @@ function SectionCard({ card, isCompact, onOpenMenu }: SectionCardProps): ReactEl
         role="button"
         aria-label={card.name}
         onPress={() => navigation.navigate("Editor", { cardId: card.id })}
-        className="flex-1 flex-row items-center gap-2.5 self-stretch pl-2 hover:bg-background active:bg-primaryTint"
+        className="flex-1 flex-row items-center gap-2.5 self-stretch pl-2.5 hover:bg-background active:bg-primaryTint"
       >
         {hasThumbnail && (
           <RowThumbnail cardId={card.id} width={isCompact ? SMALL_THUMBNAIL_WIDTH : undefined} />

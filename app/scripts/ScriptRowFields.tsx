@@ -83,7 +83,7 @@ export function ScriptRowFields({
           control={control}
           name="situation"
           label="Down and distance"
-          placeholder="Type it, or pick one below"
+          placeholder="Type it or pick below"
           maxLength={MAX_SITUATION_LENGTH}
           autoCorrect={false}
         />
@@ -98,7 +98,7 @@ export function ScriptRowFields({
           control={control}
           name="ownCall"
           label="Our call"
-          placeholder="What your unit runs against this card"
+          placeholder="What your unit runs"
           maxLength={MAX_OWN_CALL_LENGTH}
           autoCapitalize="words"
           autoCorrect={false}

@@ -16,6 +16,7 @@ import {
 } from "@/src/domain/scripts/row-details";
 import { useEditGuard } from "@/src/hooks/use-edit-guard";
 import { getSaveErrorMessage } from "@/src/hooks/use-save-change";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 export type ScriptRowSheetProps = {
   isVisible: boolean;
@@ -33,6 +34,7 @@ export type ScriptRowSheetProps = {
 export function ScriptRowSheet(props: ScriptRowSheetProps): ReactElement {
   const { isVisible, row, nextRow, ownCalls, actions, onShowRow, onClose, onHidden } = props;
   const guardEdit = useEditGuard();
+  const { isLargeFont } = useWindowLayout();
   const initialDetails = getRowDetails(row);
   const { control, formState, handleSubmit, reset, setError } = useForm({
     resolver: zodResolver(rowDetailsSchema),
@@ -75,6 +77,7 @@ export function ScriptRowSheet(props: ScriptRowSheetProps): ReactElement {
     pendingAction.current?.(row);
   }
 
+  const handleRepeat = (): void => saveAndClose(actions.repeatRow);
   const footer = (
     <>
       <IconButton
@@ -83,7 +86,11 @@ export function ScriptRowSheet(props: ScriptRowSheetProps): ReactElement {
         label="Remove from script"
         onPress={() => saveAndClose(actions.removeRow)}
       />
-      <Button variant="secondary" label="Repeat" onPress={() => saveAndClose(actions.repeatRow)} />
+      {isLargeFont ? (
+        <IconButton icon="repeat" label="Repeat" onPress={handleRepeat} />
+      ) : (
+        <Button variant="secondary" label="Repeat" onPress={handleRepeat} />
+      )}
       {nextRow && <Button variant="secondary" label="Next" onPress={saveAndAdvance} />}
       <Button
         label="Save"

@@ -12,8 +12,6 @@ import { useEditGuard } from "@/src/hooks/use-edit-guard";
 import { useScreenInsets } from "@/src/hooks/use-screen-insets";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
-const FOOTER_BUTTON_CLASSES = "flex-1 self-stretch";
-
 type CollectionScreenProps = {
   collection: Collection;
   subtitle: string;
@@ -34,7 +32,7 @@ export function CollectionScreen(props: CollectionScreenProps): ReactElement {
   const { practiceCollection } = useCollectionNavigation(collection.kind);
   const guardEdit = useEditGuard();
   const insets = useScreenInsets();
-  const { isShort } = useWindowLayout();
+  const { isShort, isLargeFont } = useWindowLayout();
   const addAction = { icon: "add", label: addLabel, onPress: () => guardEdit(onAdd) } as const;
   const practiceAction = {
     icon: "play",
@@ -48,12 +46,14 @@ export function CollectionScreen(props: CollectionScreenProps): ReactElement {
       {hasCards && <HeaderButton isLabelVisible {...practiceAction} />}
     </>
   );
+  // Equal halves would wrap the longer label in a large font.
+  const buttonClasses = `self-stretch ${isLargeFont ? "shrink grow" : "flex-1"}`;
   const footer = isShort ? (
     <View style={{ height: insets.bottom }} />
   ) : (
     <StickyFooter>
-      <Button variant="secondary" className={FOOTER_BUTTON_CLASSES} {...addAction} />
-      <Button isDisabled={!hasCards} className={FOOTER_BUTTON_CLASSES} {...practiceAction} />
+      <Button variant="secondary" className={buttonClasses} {...addAction} />
+      <Button isDisabled={!hasCards} className={buttonClasses} {...practiceAction} />
     </StickyFooter>
   );
   return (

@@ -6,7 +6,7 @@ import { clamp } from "react-native-reanimated";
 
 import { MAX_FONT_SCALE } from "@/component/AppText";
 import { getMoveActions } from "@/component/library/move-actions";
-import { getRowOffset, LIST_PADDING } from "@/component/library/reorder-geometry";
+import { getRowHeight, getRowOffset, LIST_PADDING } from "@/component/library/reorder-geometry";
 import { DragHandle, LiftedRow, ShiftingRow } from "@/component/library/ReorderableRow";
 import { createRowDragGesture, NO_GESTURE, useRowDrag } from "@/component/library/row-drag";
 import { useAutoScroll } from "@/component/library/use-auto-scroll";
@@ -51,7 +51,7 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>): ReactE
   const items =
     lift?.items ?? (pendingOrder?.source === props.items ? pendingOrder.items : props.items);
   const { fontScale } = useWindowDimensions();
-  const rowHeight = Math.round(baseRowHeight * clamp(fontScale, 1, MAX_FONT_SCALE));
+  const rowHeight = getRowHeight(baseRowHeight, clamp(fontScale, 1, MAX_FONT_SCALE));
   const startsWithHeading = items[0] !== undefined && getName(items[0], 0) === undefined;
   const bounds = { rowHeight, minIndex: startsWithHeading ? 1 : 0, maxIndex: items.length - 1 };
   const drag = useRowDrag(bounds);

@@ -6,6 +6,9 @@ const AUTO_SCROLL_BASE_SPEED = 600;
 const AUTO_SCROLL_ACCELERATION = 1.5;
 const AUTO_SCROLL_MAX_SPEED = 4_000;
 
+/** The part of a row's height that is margin, border and padding. */
+const ROW_SPACING = 24;
+
 export const LIST_PADDING = 8;
 
 export type DraggedRowPosition = {
@@ -16,6 +19,11 @@ export type DraggedRowPosition = {
   rowHeight: number;
   viewportHeight: number;
 };
+
+/** Returns the height of a row at `fontScale`. Its text grows, and its spacing does not. */
+export function getRowHeight(baseRowHeight: number, fontScale: number): number {
+  return Math.round(ROW_SPACING + (baseRowHeight - ROW_SPACING) * fontScale);
+}
 
 export function getRowOffset(index: number, rowHeight: number): number {
   "worklet";

@@ -2,6 +2,7 @@ import {
   getAutoScrollIntensity,
   getAutoScrollSpeed,
   getDropIndex,
+  getRowHeight,
   getRowShift,
 } from "@/component/library/reorder-geometry";
 
@@ -34,4 +35,11 @@ it.each([
 
 it("accelerates the auto-scroll up to a maximum speed", () => {
   expect([0, 2, 60].map((seconds) => getAutoScrollSpeed(1, seconds))).toEqual([600, 2400, 4000]);
+});
+
+it.each([
+  [1, 104],
+  [1.5, 144],
+])("scales only the text of a 104-point row at a font scale of %d", (fontScale, expectedHeight) => {
+  expect(getRowHeight(104, fontScale)).toBe(expectedHeight);
 });
