@@ -5,20 +5,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/component/AppText";
 import { RAISED_SHADOW } from "@/src/constants/theme.constants";
 import { useBottomControlsHeight } from "@/src/hooks/use-toast-clearance";
-import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import { hideToast, useToastStore } from "@/src/stores/toast.store";
 
 const MESSAGE_DURATION_MILLISECONDS = 3_000;
 /** An error or an Undo offer needs time to read and to reach. */
 const EXTENDED_DURATION_MILLISECONDS = 10_000;
 const CONTROL_GAP = 12;
-/** Clears the tools and playback controls of the dark screens in portrait. */
-const TALL_WINDOW_MIN_OFFSET = 144;
 
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
-  const { isShort } = useWindowLayout();
   const controlsHeight = useBottomControlsHeight();
 
   useEffect(() => {
@@ -34,13 +30,12 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   const { message, tone, action } = toast;
-  const bottomOffset = Math.max(controlsHeight + CONTROL_GAP, isShort ? 0 : TALL_WINDOW_MIN_OFFSET);
   return (
     <View
       testID="toast"
       pointerEvents={action ? "box-none" : "none"}
       className="absolute inset-x-4 items-center"
-      style={{ bottom: insets.bottom + bottomOffset }}
+      style={{ bottom: insets.bottom + controlsHeight + CONTROL_GAP }}
     >
       <View
         style={RAISED_SHADOW}
