@@ -31,7 +31,7 @@ export function SessionGate(): ReactElement {
       return (
         <LaunchMessage
           title="Could not open your library"
-          message="Chalkdeck could not read this device's storage. Check that it has free space."
+          message="Chalkdeck could not read this device's storage. Check that it has free space, and that this is not a private browser window."
           action={{ label: "Retry", onPress: session.restoreSession }}
         />
       );
