@@ -10,12 +10,10 @@ import { formatCount } from "@/src/utils/format.util";
 
 const PREVIEW_ROW_COUNT = 8;
 
-function describeRow(
-  { seq, hash, situation, ownCall, notes }: ScriptRow,
-  cardName: string,
-): string {
-  const parts = [cardName, hash, situation, ownCall && `Our call: ${ownCall}`, notes];
-  return `${seq}. ${parts.filter(Boolean).join(" · ")}`;
+/** The text after the card's name. Each part starts with a separator. */
+function formatRowDetails({ hash, situation, ownCall, notes }: ScriptRow): string {
+  const parts = [hash, situation, ownCall && `Our call: ${ownCall}`, notes].filter(Boolean);
+  return parts.map((part) => ` · ${part}`).join("");
 }
 
 /** The rows in which an earlier version differs from the current script, or else its first rows. */
@@ -26,15 +24,20 @@ export function ScriptRevisionRows({ script }: { script: PlayScript }): ReactEle
   const hasChanges = changedRows.length > 0;
   const previewRows = (hasChanges ? changedRows : script.rows).slice(0, PREVIEW_ROW_COUNT);
   return (
-    <View className="gap-1">
+    <View className="gap-2">
       <AppText variant="labelSmall" tone="secondary">
         {formatCount(script.rows.length, "play")}
         {hasChanges && `, ${changedRows.length} different from now`}
       </AppText>
       {previewRows.map((row) => (
-        <AppText key={row.id} variant="bodySmall" tone="secondary" numberOfLines={3}>
-          {describeRow(row, cardsById.get(row.cardId)?.name ?? "Deleted card")}
-        </AppText>
+        <View key={row.id} className="border-t border-border pt-2">
+          <AppText variant="bodySmall" tone="secondary" numberOfLines={3}>
+            <AppText variant="labelSmall">
+              {row.seq}. {cardsById.get(row.cardId)?.name ?? "Deleted card"}
+            </AppText>
+            {formatRowDetails(row)}
+          </AppText>
+        </View>
       ))}
     </View>
   );
