@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { Chip } from "@/component/Chip";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 export type Option<Value> = { value: Value; label: string };
 
@@ -13,21 +14,16 @@ type ChipBarProps<Value> = {
   children?: ReactNode;
 };
 
-/** A scrolling row of single-choice chips that spans the screen gutter. */
+/** A row of single-choice chips that spans the screen gutter, and scrolls or wraps. */
 export function ChipBar<Value>({
   options,
   value,
   onChange,
   children,
 }: ChipBarProps<Value>): ReactElement {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="shrink-0 grow-0"
-      contentContainerClassName="items-center gap-2 px-4 py-3"
-    >
+  const { isWide, isShort } = useWindowLayout();
+  const chips = (
+    <>
       {options.map((option) => (
         <Chip
           key={option.label}
@@ -37,6 +33,21 @@ export function ChipBar<Value>({
         />
       ))}
       {children}
+    </>
+  );
+  // A wide window may have only a mouse, whose wheel does not scroll sideways.
+  if (isWide && !isShort) {
+    return <View className="flex-row flex-wrap items-center gap-2 px-4 py-3">{chips}</View>;
+  }
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="shrink-0 grow-0"
+      contentContainerClassName="items-center gap-2 px-4 py-3"
+    >
+      {chips}
     </ScrollView>
   );
 }
