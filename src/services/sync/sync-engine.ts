@@ -34,6 +34,8 @@ export type SyncEngine = {
   /** Resolves when a sync that started after this call has ended. Failures go to `status`. */
   syncNow(): Promise<void>;
   acknowledgeConflicts(ids: string[]): Promise<void>;
+  /** Sets `isOffline` until a sync that starts after this call reaches the server. */
+  reportDisconnect(): void;
   stop(): void;
 };
 
@@ -69,6 +71,7 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
   const enqueue = createTaskQueue();
   let queuedSync: Promise<void> | undefined;
   let hasReportedFailure = false;
+  let hasDisconnectedDuringSync = false;
   let isStopped = false;
 
   async function refreshStoredStatus(): Promise<void> {
@@ -111,6 +114,7 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
   async function runSync(): Promise<void> {
     queuedSync = undefined;
     if (isStopped) return;
+    hasDisconnectedDuringSync = false;
     status.setState({ isSyncing: true });
     const errors: unknown[] = [];
     for (const runStep of [runPush, runPull, refreshStoredStatus]) {
@@ -120,7 +124,7 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
     if (errors.length === 0) hasReportedFailure = false;
     status.setState(({ failureCount }) => ({
       isSyncing: false,
-      isOffline: errors.some((error) => error instanceof NetworkError),
+      isOffline: hasDisconnectedDuringSync || errors.some((error) => error instanceof NetworkError),
       failureCount: errors.length > 0 ? failureCount + 1 : 0,
     }));
   }
@@ -134,6 +138,10 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
     async acknowledgeConflicts(ids) {
       await records.write(({ sql }) => acknowledgeConflicts(sql, ids));
       await refreshStoredStatus();
+    },
+    reportDisconnect() {
+      hasDisconnectedDuringSync = true;
+      status.setState({ isOffline: true });
     },
     stop() {
       isStopped = true;

@@ -47,7 +47,7 @@ export function startSyncScheduler(
     }),
     services.network.subscribe((isOnline) => {
       if (isOnline) resumeSync();
-      else engine.status.setState({ isOffline: true });
+      else engine.reportDisconnect();
     }),
     services.foreground.subscribe((isForeground) => {
       if (isForeground) resumeSync();

@@ -34,6 +34,17 @@ it("syncs at once on reconnect", async () => {
   expect(device.getStatus()).toMatchObject({ pendingCount: 0, isOffline: false });
 });
 
+it("stays offline when the connection drops after a sync's last response", async () => {
+  const { network, account, getStatus } = await startDevice();
+  network.interceptor = (_request, forward) => {
+    const response = forward();
+    network.setOnline(false);
+    return response;
+  };
+  await account.sync.syncNow();
+  expect(getStatus()).toMatchObject({ failureCount: 0, isOffline: true });
+});
+
 it("syncs at once on foreground", async () => {
   const device = await startDeviceWithoutSocket();
   device.server.storeDocuments([buildCard()]);
