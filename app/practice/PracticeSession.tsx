@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState, type ReactElement } from "react";
+import { useEffect, useMemo, useState, type ReactElement } from "react";
 import { AccessibilityInfo } from "react-native";
 
 import { EntryListSheet } from "@/app/practice/EntryListSheet";
@@ -45,8 +45,15 @@ export function PracticeSession(props: PracticeSessionProps): ReactElement {
     () => (card ? buildPracticeDiagram(card, hash, view, catalog) : undefined),
     [card, hash, view, catalog],
   );
-  const canPlay = diagram !== undefined && diagram.timeline.durationSeconds > 0;
-  const isPlaying = isPlaybackShown && canPlay;
+  const hasNothingToPlay = diagram?.timeline.durationSeconds === 0;
+  const isPlaying = isPlaybackShown && diagram !== undefined && !hasNothingToPlay;
+
+  // Play can be pressed before the card has loaded, so the request is checked when it arrives.
+  useEffect(() => {
+    if (!isPlaybackShown || !hasNothingToPlay) return;
+    showToast({ message: NOTHING_TO_PLAY_MESSAGE });
+    setIsPlaybackShown(false);
+  }, [hasNothingToPlay, isPlaybackShown, setIsPlaybackShown]);
 
   function showEntry(nextIndex: number): void {
     const nextEntry = entries[nextIndex];
@@ -57,12 +64,7 @@ export function PracticeSession(props: PracticeSessionProps): ReactElement {
   const showPrevious = (): void => showEntry(index - 1);
   const showNext = (): void => showEntry(index + 1);
   const closeSheet = (): void => setOpenSheet(undefined);
-
-  function togglePlayback(): void {
-    // While the card is still loading, the request is kept, and playback starts when it arrives.
-    if (diagram && !canPlay) showToast({ message: NOTHING_TO_PLAY_MESSAGE });
-    else setIsPlaybackShown(!isPlaybackShown);
-  }
+  const togglePlayback = (): void => setIsPlaybackShown(!isPlaybackShown);
 
   // Presentation remotes send Page Up and Page Down. During playback its controls take the space bar.
   const commandsByKey: Record<string, (() => void) | undefined> = {

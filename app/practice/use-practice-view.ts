@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 import type { PracticeView } from "@/src/domain/practice/practice-diagram";
 
@@ -24,10 +24,14 @@ export function usePracticeView(entryId: string): PracticeViewState {
     () => ({ isFlipped, isScoutDefense, isSevenOnSeven }),
     [isFlipped, isScoutDefense, isSevenOnSeven],
   );
+  const setIsPlaybackShown = useCallback(
+    (isShown: boolean) => setRep((current) => ({ ...current, isPlaybackShown: isShown })),
+    [],
+  );
   return {
     view,
     isPlaybackShown,
-    setIsPlaybackShown: (isShown) => setRep({ ...rep, isPlaybackShown: isShown }),
+    setIsPlaybackShown,
     toggleFlip: () => setRep({ ...rep, isFlipped: !isFlipped }),
     toggleScoutDefense: () => setIsScoutDefense(!isScoutDefense),
     toggleSevenOnSeven: () => setIsSevenOnSeven(!isSevenOnSeven),

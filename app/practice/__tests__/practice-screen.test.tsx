@@ -7,7 +7,11 @@ import { SWIPE_GESTURE_ID, TAP_GESTURE_ID } from "@/app/practice/PagingArea";
 import { launchDuringFirstSync } from "@/test-support/editor-driver";
 import { buildCard, buildCards, buildScript } from "@/test-support/fakes/sample-documents";
 import { buildScriptOfCards } from "@/test-support/library-fixtures";
-import { buildPracticeDocuments, drawPresetAgainst } from "@/test-support/practice-documents";
+import {
+  buildPracticeDocuments,
+  drawPreset,
+  drawPresetAgainst,
+} from "@/test-support/practice-documents";
 import { flushUpdates, launchApp, pressControl, renderApp } from "@/test-support/render-app";
 
 jest.mock("expo-keep-awake", () => ({
@@ -221,6 +225,18 @@ describe("playback", () => {
     await pressControl("7-on-7", "switch");
     await pressControl("Play");
     expect(screen.getAllByTestId(/^playback-player-/)).toHaveLength(14);
+  });
+
+  it("says so when 7-on-7 hides the only players who move", async () => {
+    const power = drawPreset(/i-pro.*power$/);
+    const card = buildCard({
+      ...power,
+      lines: power.lines.filter((line) => line.playerSlotId === "LG"),
+    });
+    await renderPractice({ documents: [card, buildScriptOfCards(card.id)] });
+    await pressControl("Play");
+    await pressControl("7-on-7", "switch");
+    expect(screen.getByText("Nobody on this card has a line to run yet.")).toBeOnTheScreen();
   });
 
   it("says so when a card has nothing to play", async () => {
