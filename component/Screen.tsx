@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 
-import { useIsKeyboardVisible } from "@/src/hooks/use-is-keyboard-visible";
+import { useIsKeyboardVisible } from "@/src/hooks/use-keyboard";
 import { useScreenInsets } from "@/src/hooks/use-screen-insets";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 

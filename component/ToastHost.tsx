@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/component/AppText";
 import { RAISED_SHADOW } from "@/src/constants/theme.constants";
+import { useKeyboardHeight } from "@/src/hooks/use-keyboard";
 import { useBottomControlsHeight } from "@/src/hooks/use-toast-clearance";
 import { hideToast, useToastStore } from "@/src/stores/toast.store";
 
@@ -16,6 +17,7 @@ export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
   const controlsHeight = useBottomControlsHeight();
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -35,7 +37,7 @@ export function ToastHost(): ReactElement | null {
       testID="toast"
       pointerEvents={action ? "box-none" : "none"}
       className="absolute inset-x-4 items-center"
-      style={{ bottom: insets.bottom + controlsHeight + CONTROL_GAP }}
+      style={{ bottom: insets.bottom + Math.max(controlsHeight, keyboardHeight) + CONTROL_GAP }}
     >
       <View
         style={RAISED_SHADOW}

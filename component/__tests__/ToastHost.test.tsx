@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { DeviceEventEmitter, Dimensions } from "react-native";
 
 import { showToast } from "@/src/stores/toast.store";
 import { pressControl, renderApp } from "@/test-support/render-app";
@@ -17,6 +17,15 @@ function renderToast() {
 
 beforeEach(() => {
   Dimensions.set({ window: { width: 640, height: 360, scale: 2, fontScale: 1 } });
+});
+
+afterEach(() => act(async () => DeviceEventEmitter.emit("keyboardDidHide", {})));
+
+it("stays above the keyboard", async () => {
+  await renderApp();
+  const endCoordinates = { screenY: 160, height: 200 };
+  await act(async () => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates }));
+  expect(renderToast()).toHaveStyle({ bottom: 212 });
 });
 
 it("stays above a sticky footer in landscape", async () => {

@@ -6,7 +6,7 @@ import { AppText } from "@/component/AppText";
 import { IconButton } from "@/component/IconButton";
 import { Dialog } from "@/component/modal/Dialog";
 import { ModalLayer, type ModalPlacement } from "@/component/modal/ModalLayer";
-import { useIsKeyboardVisible } from "@/src/hooks/use-is-keyboard-visible";
+import { useIsKeyboardVisible } from "@/src/hooks/use-keyboard";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 const PANEL_CLASSES: Record<ModalPlacement, { fitted: string; large: string }> = {

@@ -12,3 +12,11 @@ function subscribeToKeyboard(onChange: () => void): () => void {
 export function useIsKeyboardVisible(): boolean {
   return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
 }
+
+/** Returns 0 while the keyboard is hidden. On Android, the height excludes the bottom inset. */
+export function useKeyboardHeight(): number {
+  // react-native-web has no `metrics`, and never reports a visible keyboard.
+  return useSyncExternalStore(subscribeToKeyboard, () =>
+    Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0,
+  );
+}
