@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { SelectionBar } from "@/app/editor/bars/SelectionBar";
 import { StrokeKindBar } from "@/app/editor/bars/StrokeKindBar";
@@ -7,21 +7,23 @@ import { TITLE_BAR_HEIGHT, TitleBar, type TitleBarProps } from "@/app/editor/bar
 import { useSelectionActions } from "@/app/editor/bars/use-selection-actions";
 import { useEditorState } from "@/app/editor/EditorContext";
 import { useOpenMenu } from "@/app/editor/menu/ToolMenu";
-import { useWindowLayout } from "@/src/hooks/use-window-layout";
+
+/** From this window width, the selection bar fits beside the title. */
+const SHARED_ROW_MIN_WIDTH = 560;
 
 function HeaderContent(titleBarProps: TitleBarProps): ReactElement {
   const isPlaying = useEditorState((state) => Boolean(state.playbackTimeline));
   const isDrawToolActive = useEditorState((state) => state.tool === "draw");
   const isMenuOpen = useOpenMenu() !== undefined;
   const actions = useSelectionActions();
-  const { isLandscape } = useWindowLayout();
+  const isRowShared = useWindowDimensions().width >= SHARED_ROW_MIN_WIDTH;
 
   if (isDrawToolActive && !isPlaying) return <StrokeKindBar />;
   if (actions.length === 0 || isMenuOpen || isPlaying) return <TitleBar {...titleBarProps} />;
   return (
     <>
-      {isLandscape && <TitleBar {...titleBarProps} info="" />}
-      <SelectionBar actions={actions} isFullWidth={!isLandscape} />
+      {isRowShared && <TitleBar {...titleBarProps} info="" />}
+      <SelectionBar actions={actions} isFullWidth={!isRowShared} />
     </>
   );
 }

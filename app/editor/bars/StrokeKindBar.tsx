@@ -9,6 +9,7 @@ import { COLORS } from "@/src/constants/theme.constants";
 import { STROKE_APPEARANCES } from "@/src/domain/editor/draw-stroke";
 import { buildLinePrimitives } from "@/src/domain/scene/line-primitives";
 import { toViewBox } from "@/src/domain/scene/scene-units";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import type { Side, Team } from "@/src/types/document.types";
 import type { StrokeKind } from "@/src/types/editor.types";
 import { capitalizeText } from "@/src/utils/format.util";
@@ -25,6 +26,8 @@ const SAMPLE_POINTS = [
 function StrokeKindButton({ kind }: { kind: StrokeKind }): ReactElement {
   const selectStrokeKind = useEditorState((state) => state.selectStrokeKind);
   const isSelected = useEditorState((state) => state.strokeKind === kind);
+  // In landscape all kinds fit. In portrait the last visible one is cut off, to show that it scrolls.
+  const minWidthClass = useWindowLayout().isLandscape ? "min-w-12" : "min-w-14";
   const color = isSelected ? COLORS.night : COLORS.progress;
   const sample = buildLinePrimitives(
     { id: kind, ...STROKE_APPEARANCES[kind], points: SAMPLE_POINTS, color },
@@ -36,7 +39,7 @@ function StrokeKindButton({ kind }: { kind: StrokeKind }): ReactElement {
       aria-label={`Draw ${kind}`}
       aria-checked={isSelected}
       onPress={() => selectStrokeKind(kind)}
-      className={`min-w-[52px] grow items-center justify-center px-1 active:opacity-60 ${isSelected ? "bg-accent" : "hover:bg-nightRaised"}`}
+      className={`${minWidthClass} grow items-center justify-center px-1 active:opacity-60 ${isSelected ? "bg-accent" : "hover:bg-nightRaised"}`}
     >
       <View className="h-4 w-10">
         <SceneSvg viewBox={SAMPLE_VIEW_BOX}>
