@@ -27,6 +27,8 @@ export function CardPicker({ selectedIds, onChange, emptyAction }: CardPickerPro
   const { isShort } = useWindowLayout();
   const resultIds = search.cards.map((card) => card.id);
   const hasCards = search.allCards.length > 0;
+  // In a short window the filters scroll with the cards, and make way for "No cards match".
+  const hasFilterHeader = isShort && hasCards && (resultIds.length > 0 || search.query === "");
   return (
     <>
       {hasCards && (
@@ -50,7 +52,7 @@ export function CardPicker({ selectedIds, onChange, emptyAction }: CardPickerPro
       {hasCards && !isShort && <CardFilterBar search={search} />}
       <CardGrid
         search={search}
-        header={hasCards && isShort && <CardFilterBar search={search} />}
+        header={hasFilterHeader && <CardFilterBar search={search} />}
         renderTile={(card) => (
           <CardTile
             card={card}

@@ -41,10 +41,12 @@ export const PresetCardGrid = memo(function PresetCardGrid(props: PresetCardGrid
   // In a picker's sheet and in a short window the filters scroll away, to leave room for the cards.
   const isPicker = selectedIds !== undefined;
   const isFilterBarInList = (isPicker || isShort) && presets.length > 0;
+  // A short sheet cannot fit both the filters and the no-results state.
+  const isFilterBarFixed = !isFilterBarInList && !(isPicker && isShort);
 
   return (
     <View className="flex-1">
-      {!isFilterBarInList && filterBar}
+      {isFilterBarFixed && filterBar}
       {presets.length === 0 ? (
         <EmptyState
           icon="search"

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { buildScript } from "@/test-support/fakes/sample-documents";
 import { buildNamedCards, buildRows, buildScriptOfCards } from "@/test-support/library-fixtures";
@@ -67,4 +68,11 @@ describe("without a plan", () => {
     await pressControl("Open card");
     expect(await screen.findByText("Locked")).toBeOnTheScreen();
   });
+});
+
+it("repeats a play in a large font", async () => {
+  Dimensions.set({ window: { width: 360, height: 640, scale: 1, fontScale: 1.5 } });
+  const services = await enterFirstCall();
+  await pressControl("Repeat");
+  expect(listStoredCalls(services)).toEqual(["Eagle Sky", "Eagle Sky", undefined]);
 });

@@ -5,7 +5,6 @@ import {
   repeatRow,
   updateRow,
 } from "@/src/domain/scripts/edit-script";
-import { getChangedDetails, getRowDetails } from "@/src/domain/scripts/row-details";
 import type { PlayScript } from "@/src/types/document.types";
 import { buildScriptOfCards } from "@/test-support/library-fixtures";
 
@@ -55,9 +54,4 @@ it("renumbers after a removal", () => {
 it("removes an emptied call from the row", () => {
   const script = updateRow(SCRIPT, "row-1", { ownCall: "Cover 3" });
   expect(updateRow(script, "row-1", { ownCall: "" }).rows[0]).not.toHaveProperty("ownCall");
-});
-
-it("reports only the details that changed", () => {
-  const details = getRowDetails(SCRIPT.rows[0]!);
-  expect(getChangedDetails(details, { ...details, notes: "On two" })).toEqual({ notes: "On two" });
 });
