@@ -8,7 +8,7 @@ import { parseSheet } from "@/src/domain/play-calls/import/preview";
 import { readImportFile, readPastedText } from "@/src/domain/play-calls/import/read-source";
 import { parseCall } from "@/src/domain/play-calls/parse-call";
 import { createAlias, toAliasTarget } from "@/src/domain/play-calls/term-aliases";
-import { completeDocument } from "@/test-support/fakes/sample-documents";
+import { buildCard } from "@/test-support/fakes/sample-documents";
 
 export const PRESET_CONTEXT = createCallContext(PRESET_CATALOG);
 
@@ -16,9 +16,9 @@ export function drawText(text, context = PRESET_CONTEXT) {
   return drawCall(parseCall(text, context), context);
 }
 
-/** The stored card of the call `text`, with the id "card" unless `fields` says otherwise. */
-export function buildCallCard(text, fields = {}) {
-  return completeDocument({ ...drawText(text), id: "card", kind: "card", ...fields });
+/** The stored card that typing `text` creates. */
+export function buildTypedCard(text, fields = {}) {
+  return buildCard({ ...drawText(text), ...fields });
 }
 
 /** Each alias is `[columnKind, token, meaningKind, meaningId]`. */

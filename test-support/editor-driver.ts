@@ -8,19 +8,8 @@ import { CARD_PAPER_ID } from "@/app/editor/CardPaper";
 import type { Point } from "@/src/types/card.types";
 import type { PlayCard } from "@/src/types/document.types";
 import type { Pointer } from "@/src/types/editor.types";
-import { TEST_CODE, TEST_EMAIL } from "@/test-support/fakes/fake-server";
-import {
-  createFakeServices,
-  type FakeServices,
-  type FakeServicesOptions,
-} from "@/test-support/fakes/fake-services";
-import {
-  enterText,
-  flushUpdates,
-  launchApp,
-  pressControl,
-  renderApp,
-} from "@/test-support/render-app";
+import type { FakeServices, FakeServicesOptions } from "@/test-support/fakes/fake-services";
+import { flushUpdates, pressControl, renderApp } from "@/test-support/render-app";
 
 const LANDSCAPE_WINDOW = { width: 844, height: 390, scale: 3, fontScale: 1 };
 const PAPER_LAYOUT = { x: 0, y: 0, width: 708, height: 378 };
@@ -45,35 +34,8 @@ export async function renderEditor(card: PlayCard, options: FakeServicesOptions 
   return services;
 }
 
-/** Signs in at `path` on a new device. Its first pull of `documents` waits for `finishSync`. */
-export async function launchDuringFirstSync(
-  path: string,
-  documents: FakeServicesOptions["documents"] = [],
-) {
-  const services = await createFakeServices({ isSignedIn: false, documents });
-  const { pullDocuments } = services.api;
-  let resolvePull!: () => void;
-  const pullAllowed = new Promise<void>((resolve) => (resolvePull = resolve));
-  services.api.pullDocuments = (...request) => pullAllowed.then(() => pullDocuments(...request));
-  await launchApp(services, path);
-  await enterText("Email", TEST_EMAIL);
-  await pressControl("Email me a code");
-  await enterText("Six-digit code", TEST_CODE);
-  return {
-    async finishSync() {
-      resolvePull();
-      await flushUpdates();
-    },
-  };
-}
-
 export function expectEditorClosed() {
   expect(screen.queryByTestId(CARD_PAPER_ID)).toBeNull();
-}
-
-export async function advanceClock(services: FakeServices, milliseconds: number) {
-  await act(() => services.clock.advance(milliseconds));
-  await flushUpdates();
 }
 
 /** The card name in each stored draft. */

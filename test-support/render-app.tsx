@@ -10,6 +10,7 @@ import { getLinkingURL } from "expo-linking";
 
 import { App } from "@/app/App";
 import { flushPromises } from "@/test-support/fakes/fake-clock";
+import { TEST_CODE, TEST_EMAIL } from "@/test-support/fakes/fake-server";
 import {
   createFakeServices,
   type FakeServices,
@@ -40,6 +41,33 @@ export async function renderApp({
   const services = await createFakeServices(options);
   await launchApp(services, path);
   return services;
+}
+
+/** Signs in at `path` on a new device. Its first pull of `documents` waits for `finishSync`. */
+export async function launchDuringFirstSync(
+  path: string,
+  documents: FakeServicesOptions["documents"] = [],
+) {
+  const services = await createFakeServices({ isSignedIn: false, documents });
+  const { pullDocuments } = services.api;
+  let resolvePull!: () => void;
+  const pullAllowed = new Promise<void>((resolve) => (resolvePull = resolve));
+  services.api.pullDocuments = (...request) => pullAllowed.then(() => pullDocuments(...request));
+  await launchApp(services, path);
+  await enterText("Email", TEST_EMAIL);
+  await pressControl("Email me a code");
+  await enterText("Six-digit code", TEST_CODE);
+  return {
+    async finishSync() {
+      resolvePull();
+      await flushUpdates();
+    },
+  };
+}
+
+export async function advanceClock(services: FakeServices, milliseconds: number) {
+  await act(() => services.clock.advance(milliseconds));
+  await flushUpdates();
 }
 
 /** Waits for the control, and presses it. */

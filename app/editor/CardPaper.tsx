@@ -11,7 +11,7 @@ import { EditorPlayback } from "@/app/editor/EditorPlayback";
 import { ToolMenu } from "@/app/editor/menu/ToolMenu";
 import { Icon } from "@/component/Icon";
 import { isDrawingClipped } from "@/src/domain/editor/camera";
-import type { Size } from "@/src/types/editor.types";
+import type { Size } from "@/src/types/card.types";
 
 export const CARD_PAPER_ID = "card-paper";
 

@@ -15,7 +15,7 @@ import { getFittedCamera, getVisibleRegion } from "@/src/domain/editor/camera";
 import { buildCardScene } from "@/src/domain/scene/build-card-scene";
 import { useCatalog } from "@/src/hooks/use-catalog";
 import { showToast } from "@/src/stores/toast.store";
-import type { Size } from "@/src/types/editor.types";
+import type { Size } from "@/src/types/card.types";
 
 /** Playing changes nothing, so it needs no plan. */
 export function PlayButton(): ReactElement {

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import type { Size } from "@/src/types/editor.types";
+import type { Size } from "@/src/types/card.types";
 
 export const SWIPE_GESTURE_ID = "practice-swipe";
 export const TAP_GESTURE_ID = "practice-tap";

@@ -19,7 +19,7 @@ import {
 import { listEntryNotes, type PracticeEntry } from "@/src/domain/practice/practice-entries";
 import { useCatalog } from "@/src/hooks/use-catalog";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
-import type { Size } from "@/src/types/editor.types";
+import type { Size } from "@/src/types/card.types";
 
 /** The short side of the window, in points, at which the card's text has its base size. */
 const PHONE_SHORT_SIDE = 400;

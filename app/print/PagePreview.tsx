@@ -4,7 +4,8 @@ import { G } from "react-native-svg";
 import { ScenePrimitives } from "@/component/card/ScenePrimitives";
 import { SceneSvg } from "@/component/card/SceneSvg";
 import { buildPageLayers } from "@/src/domain/print/page-layers";
-import type { Page, Size } from "@/src/domain/print/print.types";
+import type { Page } from "@/src/domain/print/print.types";
+import type { Size } from "@/src/types/card.types";
 
 type PagePreviewProps = { page: Page; pageSize: Size };
 

@@ -2,7 +2,8 @@ import { useState, type ReactElement } from "react";
 import { FlatList, Pressable, useWindowDimensions, View } from "react-native";
 
 import { PagePreview } from "@/app/print/PagePreview";
-import type { Page, PrintDocument, Size } from "@/src/domain/print/print.types";
+import type { Page, PrintDocument } from "@/src/domain/print/print.types";
+import type { Size } from "@/src/types/card.types";
 
 const GAP = 16;
 const MAX_PAGE_SCALE = 1.25;

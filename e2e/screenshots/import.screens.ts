@@ -6,7 +6,7 @@ import { createAccount, signIn } from "@/e2e/support/account";
 import { clickControl } from "@/e2e/support/controls";
 import { chooseFile, continueToStep } from "@/e2e/support/import";
 import { buildBreakdownCsv } from "@/test-support/breakdown-builder";
-import { buildTypedCard } from "@/test-support/call-documents";
+import { buildTypedCard } from "@/test-support/call-fixtures";
 import { buildScript } from "@/test-support/fakes/sample-documents";
 
 const BREAKDOWN = buildBreakdownCsv({ rowCount: 120 });

@@ -3,6 +3,8 @@ import type { Direction, PlayCard, Side } from "@/src/types/document.types";
 /** A position in yards from the ball: +x is the offense's right, +y is downfield. */
 export type Point = { x: number; y: number };
 
+export type Size = { width: number; height: number };
+
 /** The values that the app writes to `PlayerSlot.role`. */
 export type PlayerRole =
   | "center"

@@ -15,8 +15,6 @@ export type EditTarget =
   /** `corner` holds the signs of the corner's offset from the zone's center. */
   | { type: "zoneCorner"; id: string; corner: Point };
 
-export type Size = { width: number; height: number };
-
 /** The field position at the center of the canvas, and the screen points per yard. */
 export type Camera = Point & { scale: number };
 

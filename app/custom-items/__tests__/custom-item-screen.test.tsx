@@ -2,13 +2,15 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createCard } from "@/src/domain/card/create-card";
 import { PRESET_CATALOG } from "@/src/domain/catalog/catalog";
-import {
-  launchDuringFirstSync,
-  listPlayerLabels,
-  waitForEditor,
-} from "@/test-support/editor-driver";
+import { listPlayerLabels, waitForEditor } from "@/test-support/editor-driver";
 import { buildCard } from "@/test-support/fakes/sample-documents";
-import { enterText, launchApp, pressControl, renderApp } from "@/test-support/render-app";
+import {
+  enterText,
+  launchApp,
+  launchDuringFirstSync,
+  pressControl,
+  renderApp,
+} from "@/test-support/render-app";
 import { buildCustom, buildTermOverride } from "@/test-support/sample-customs";
 
 const FORMATION_SCREEN = {

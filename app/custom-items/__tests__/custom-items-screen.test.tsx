@@ -1,8 +1,12 @@
 import { screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
-import { launchDuringFirstSync } from "@/test-support/editor-driver";
-import { enterText, pressControl, renderApp } from "@/test-support/render-app";
+import {
+  enterText,
+  launchDuringFirstSync,
+  pressControl,
+  renderApp,
+} from "@/test-support/render-app";
 import { buildCustom, buildCustoms } from "@/test-support/sample-customs";
 
 const path = "/custom-items";

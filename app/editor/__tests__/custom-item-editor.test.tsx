@@ -2,10 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { createLineupCard } from "@/test-support/editor-cards";
 import {
-  advanceClock,
   dragOnField,
   expectEditorClosed,
-  launchDuringFirstSync,
   listDraftNames,
   listPlayerLabels,
   renderEditor,
@@ -13,7 +11,14 @@ import {
   waitForEditor,
 } from "@/test-support/editor-driver";
 import type { FakeServices } from "@/test-support/fakes/fake-services";
-import { enterText, launchApp, pressControl, renderApp } from "@/test-support/render-app";
+import {
+  advanceClock,
+  enterText,
+  launchApp,
+  launchDuringFirstSync,
+  pressControl,
+  renderApp,
+} from "@/test-support/render-app";
 import { buildCustom } from "@/test-support/sample-customs";
 
 const TIGER = buildCustom("front", "Tiger");

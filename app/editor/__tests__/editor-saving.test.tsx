@@ -3,10 +3,8 @@ import { act, screen } from "@testing-library/react-native";
 import * as cardInfo from "@/src/domain/card/card-info";
 import { createLineupCard } from "@/test-support/editor-cards";
 import {
-  advanceClock,
   dragOnField,
   expectEditorClosed,
-  launchDuringFirstSync,
   listDraftNames,
   renderEditor,
   saveCard,
@@ -18,9 +16,11 @@ import {
   type FakeServices,
 } from "@/test-support/fakes/fake-services";
 import {
+  advanceClock,
   enterText,
   flushUpdates,
   launchApp,
+  launchDuringFirstSync,
   pressControl,
   renderApp,
 } from "@/test-support/render-app";

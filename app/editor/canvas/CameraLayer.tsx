@@ -5,7 +5,8 @@ import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reani
 import { COLORS } from "@/src/constants/theme.constants";
 import { getVisibleRegion } from "@/src/domain/editor/camera";
 import type { Viewport } from "@/src/domain/scene/scene.types";
-import type { Camera, Size } from "@/src/types/editor.types";
+import type { Size } from "@/src/types/card.types";
+import type { Camera } from "@/src/types/editor.types";
 
 const styles = StyleSheet.create({
   stage: {

@@ -5,8 +5,9 @@ import { useApplyEdit, useEditorState } from "@/app/editor/EditorContext";
 import { GRID_STEP } from "@/src/constants/field.constants";
 import { toScreenPoint } from "@/src/domain/editor/camera";
 import { nudgeTarget } from "@/src/domain/editor/commit-drag";
+import type { Size } from "@/src/types/card.types";
 import type { CardPlayer } from "@/src/types/document.types";
-import type { Camera, Size } from "@/src/types/editor.types";
+import type { Camera } from "@/src/types/editor.types";
 
 const BUTTON_SIZE = 24;
 

@@ -3,7 +3,8 @@ import { useSharedValue, type SharedValue } from "react-native-reanimated";
 
 import { useEditorStore } from "@/app/editor/EditorContext";
 import { getFittedCamera, type CameraLimits } from "@/src/domain/editor/camera";
-import type { Camera, Size } from "@/src/types/editor.types";
+import type { Size } from "@/src/types/card.types";
+import type { Camera } from "@/src/types/editor.types";
 
 export type CanvasCamera = {
   /** Follows a pinch or a pan on the UI thread. */

@@ -11,7 +11,8 @@ import { getToolMenu, type AssignmentMenu } from "@/src/domain/editor/assignment
 import { toScreenPoint } from "@/src/domain/editor/camera";
 import { getMenuFrame } from "@/src/domain/editor/menu-placement";
 import { clampValue } from "@/src/domain/geometry/geometry.util";
-import type { Camera, Size } from "@/src/types/editor.types";
+import type { Size } from "@/src/types/card.types";
+import type { Camera } from "@/src/types/editor.types";
 
 /** Fits the longest word of a tile's name at a font scale of 1. */
 const MIN_TILE_WIDTH = 74;

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
 import { buildBreakdownCsv } from "@/test-support/breakdown-builder";
-import { buildTypedCard } from "@/test-support/call-documents";
+import { buildTypedCard } from "@/test-support/call-fixtures";
 import {
   chooseFile,
   continueToStep,

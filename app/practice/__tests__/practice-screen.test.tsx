@@ -4,7 +4,6 @@ import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { SWIPE_GESTURE_ID, TAP_GESTURE_ID } from "@/app/practice/PagingArea";
-import { launchDuringFirstSync } from "@/test-support/editor-driver";
 import { buildCard, buildCards, buildScript } from "@/test-support/fakes/sample-documents";
 import { buildScriptOfCards } from "@/test-support/library-fixtures";
 import {
@@ -12,7 +11,13 @@ import {
   drawPreset,
   drawPresetAgainst,
 } from "@/test-support/practice-documents";
-import { flushUpdates, launchApp, pressControl, renderApp } from "@/test-support/render-app";
+import {
+  flushUpdates,
+  launchApp,
+  launchDuringFirstSync,
+  pressControl,
+  renderApp,
+} from "@/test-support/render-app";
 
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),

@@ -1,6 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { launchDuringFirstSync } from "@/test-support/editor-driver";
 import { buildCard, buildCards, buildScript } from "@/test-support/fakes/sample-documents";
 import { buildRows, buildScriptOfCards, listIds } from "@/test-support/library-fixtures";
 import { buildPlaybookOfCards } from "@/test-support/print-fixtures";
@@ -8,6 +7,7 @@ import {
   enterText,
   flushUpdates,
   launchApp,
+  launchDuringFirstSync,
   pressControl,
   renderApp,
 } from "@/test-support/render-app";

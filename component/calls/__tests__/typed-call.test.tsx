@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { buildTypedCard } from "@/test-support/call-documents";
+import { buildTypedCard } from "@/test-support/call-fixtures";
 import type { FakeServicesOptions } from "@/test-support/fakes/fake-services";
 import { buildCard, buildScript } from "@/test-support/fakes/sample-documents";
 import { listScriptPlays } from "@/test-support/import-driver";

@@ -3,8 +3,8 @@ import { SIDELINE_X } from "@/src/constants/field.constants";
 import { clampValue, getDistance } from "@/src/domain/geometry/geometry.util";
 import type { Viewport } from "@/src/domain/scene/scene.types";
 import { FULL_FIELD_VIEWPORT, getDrawingBounds } from "@/src/domain/scene/viewport";
-import type { CardContent, CardDrawing, Point } from "@/src/types/card.types";
-import type { Camera, Size } from "@/src/types/editor.types";
+import type { CardContent, CardDrawing, Point, Size } from "@/src/types/card.types";
+import type { Camera } from "@/src/types/editor.types";
 
 /** `minScale` is the scale of 1× zoom. */
 export type CameraLimits = { size: Size; minScale: number };

@@ -5,8 +5,8 @@ import { toFieldPoint } from "@/src/domain/editor/camera";
 import { getDropPosition } from "@/src/domain/editor/drag-target";
 import { findHitTarget } from "@/src/domain/editor/hit-test";
 import { getDistance } from "@/src/domain/geometry/geometry.util";
-import type { CardDrawing, Point } from "@/src/types/card.types";
-import type { Camera, EditTarget, Pointer, Size } from "@/src/types/editor.types";
+import type { CardDrawing, Point, Size } from "@/src/types/card.types";
+import type { Camera, EditTarget, Pointer } from "@/src/types/editor.types";
 
 /** `origin`, `position` and `stroke` are in yards. `origin` is where the pointer went down. */
 export type GestureState = { pointers: Pointer[] } & (

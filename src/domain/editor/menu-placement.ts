@@ -1,5 +1,4 @@
-import type { Point } from "@/src/types/card.types";
-import type { Size } from "@/src/types/editor.types";
+import type { Point, Size } from "@/src/types/card.types";
 
 export type MenuFrame = Size & { left: number; top: number };
 

@@ -10,12 +10,12 @@ export type CallNumbers = Record<string, number>;
 export type BandCall = { number: number; text: string; card?: PlayCard };
 
 /** Identifies an entry's call: its "our call", whatever its case and spacing, else its card. */
-export function getCallKey({ card, ownCall }: PrintEntry): string {
+export function getBandCallKey({ card, ownCall }: PrintEntry): string {
   return ownCall ? `call:${normalizeText(ownCall)}` : `card:${card.id}`;
 }
 
 export function listCallKeys(source: PrintSource): string[] {
-  return [...new Set(listEntries(source).map(getCallKey))];
+  return [...new Set(listEntries(source).map(getBandCallKey))];
 }
 
 /**
@@ -48,7 +48,7 @@ export function listBandCalls(
   const cardsByName = new Map(libraryCards.map((card) => [normalizeText(card.name), card]));
   const calls = new Map<string, BandCall>();
   for (const entry of listEntries(source)) {
-    const key = getCallKey(entry);
+    const key = getBandCallKey(entry);
     const number = callNumbers[key];
     if (number === undefined || calls.has(key)) continue;
     const card = entry.ownCall ? cardsByName.get(normalizeText(entry.ownCall)) : entry.card;

@@ -6,7 +6,8 @@ import {
   splitTop,
   type TextStyle,
 } from "@/src/domain/print/page-elements";
-import type { Box, Page, PageElement, Paper, Size } from "@/src/domain/print/print.types";
+import type { Box, Page, PageElement, Paper } from "@/src/domain/print/print.types";
+import type { Size } from "@/src/types/card.types";
 
 export const POINTS_PER_INCH = 72;
 /** Clears the unprintable border of common office printers. */

@@ -1,9 +1,9 @@
 import type { SceneDrawing, SceneOptions, ScenePrimitive } from "@/src/domain/scene/scene.types";
+import type { Size } from "@/src/types/card.types";
 import type { Hash, PlayCard } from "@/src/types/document.types";
 
 // Page geometry is in points (1/72 inch), from the top left corner of the paper.
 
-export type Size = { width: number; height: number };
 export type Box = Size & { x: number; y: number };
 
 /** A card's drawing. Its scene is built only when its page is drawn. */

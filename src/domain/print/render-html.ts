@@ -1,9 +1,10 @@
 import { FONTS } from "@/src/constants/theme.constants";
 import { PAGE_MARGIN } from "@/src/domain/print/page-frame";
 import { buildPageLayers } from "@/src/domain/print/page-layers";
-import type { Page, PrintDocument, Size } from "@/src/domain/print/print.types";
+import type { Page, PrintDocument } from "@/src/domain/print/print.types";
 import { renderPrimitives, renderSvg } from "@/src/domain/scene/render-svg";
 import type { FontName } from "@/src/domain/scene/scene.types";
+import type { Size } from "@/src/types/card.types";
 import { escapeMarkup } from "@/src/utils/markup.util";
 
 /** A TrueType file as a `data:` URL. */

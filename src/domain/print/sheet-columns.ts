@@ -1,5 +1,5 @@
 import { clampValue } from "@/src/domain/geometry/geometry.util";
-import { getCallKey, type CallNumbers } from "@/src/domain/print/band-calls";
+import { getBandCallKey, type CallNumbers } from "@/src/domain/print/band-calls";
 import { measureText } from "@/src/domain/print/font-metrics";
 import type { TextStyle } from "@/src/domain/print/page-elements";
 import { listEntries } from "@/src/domain/print/print-source";
@@ -100,7 +100,7 @@ export function defineColumns(
     {
       title: "Band",
       width: NUMBER_COLUMN_WIDTH,
-      text: { style: NUMBER_STYLE, getValue: (entry) => callNumbers[getCallKey(entry)] },
+      text: { style: NUMBER_STYLE, getValue: (entry) => callNumbers[getBandCallKey(entry)] },
     },
     NOTES_COLUMN,
   ];

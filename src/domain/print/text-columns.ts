@@ -1,9 +1,10 @@
 /** Sets a list of short lines, such as an assignment for each position, in columns. */
 import { measureText } from "@/src/domain/print/font-metrics";
 import { createTextBlock } from "@/src/domain/print/page-elements";
-import type { Box, Size } from "@/src/domain/print/print.types";
+import type { Box } from "@/src/domain/print/print.types";
 import { getTextBlockHeight, type Typeface } from "@/src/domain/print/text-fitting";
 import type { TextPrimitive } from "@/src/domain/scene/scene.types";
+import type { Size } from "@/src/types/card.types";
 import { chunkArray } from "@/src/utils/array.util";
 
 /** Up to this many lines stay in one column. */

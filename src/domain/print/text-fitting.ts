@@ -1,7 +1,7 @@
 import { clampValue } from "@/src/domain/geometry/geometry.util";
 import { measureText } from "@/src/domain/print/font-metrics";
-import type { Size } from "@/src/domain/print/print.types";
 import type { FontName } from "@/src/domain/scene/scene.types";
+import type { Size } from "@/src/types/card.types";
 
 export type Typeface = { font: FontName; fontSize: number };
 

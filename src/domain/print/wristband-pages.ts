@@ -7,7 +7,6 @@ import type {
   PageElement,
   PrintDocument,
   PrintOptions,
-  Size,
 } from "@/src/domain/print/print.types";
 import {
   choosePanelGrid,
@@ -15,6 +14,7 @@ import {
   layoutPanel,
   type Panel,
 } from "@/src/domain/print/wristband-panel";
+import type { Size } from "@/src/types/card.types";
 import { chunkArray } from "@/src/utils/array.util";
 
 const CUT_MARK_OFFSET = 2;

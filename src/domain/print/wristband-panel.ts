@@ -19,10 +19,10 @@ import type {
   Box,
   PageElement,
   PrintOptions,
-  Size,
   WristbandOptions,
 } from "@/src/domain/print/print.types";
 import { fitTextBlock } from "@/src/domain/print/text-fitting";
+import type { Size } from "@/src/types/card.types";
 
 const TITLE_HEIGHT = 11;
 const MAX_CALL_ROW_HEIGHT = 28;

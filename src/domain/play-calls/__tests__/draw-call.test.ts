@@ -12,7 +12,7 @@ import { parseCall } from "@/src/domain/play-calls/parse-call";
 import { suggestSpellings } from "@/src/domain/play-calls/suggestions";
 import { getAliasMeaning, listAliasTargets } from "@/src/domain/play-calls/term-aliases";
 import { buildPresetCard, listPresetCards } from "@/src/domain/presets/preset-cards";
-import { buildCallCard, drawText, PRESET_CONTEXT } from "@/test-support/call-fixtures";
+import { buildTypedCard, drawText, PRESET_CONTEXT } from "@/test-support/call-fixtures";
 
 function getPosition(card, slotId) {
   const { x, y } = card.players.find((player) => player.slotId === slotId);
@@ -185,7 +185,7 @@ describe("random text", () => {
 
   it("always gives a card that the store accepts", () => {
     const property = fc.property(texts, (text) => {
-      expect(buildCallCard(text).name).not.toBe("");
+      expect(buildTypedCard(text).name).not.toBe("");
     });
     fc.assert(property, { seed: 8, numRuns: 1500 });
   });

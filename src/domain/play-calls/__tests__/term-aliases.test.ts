@@ -2,7 +2,7 @@ import { drawCall } from "@/src/domain/play-calls/draw-call";
 import { createCardFinder } from "@/src/domain/play-calls/find-card";
 import { createAlias } from "@/src/domain/play-calls/term-aliases";
 import {
-  buildCallCard,
+  buildTypedCard,
   createAliasContext,
   drawText,
   parseLines,
@@ -77,21 +77,21 @@ it("keeps a confirmed formation usable as a modifier", () => {
 });
 
 describe("an alias of the coach's own card", () => {
-  const card = buildCallCard("Trips Rt X Post Z Dig", {
+  const card = buildTypedCard("Trips Rt X Post Z Dig", {
     name: "Trips Rt Zebra",
     callKey: undefined,
   });
   const context = createAliasContext(
     [
-      ["play", "ZEBRA", "card", "card"],
-      ["formation", "MAMMOTH", "card", "card"],
+      ["play", "ZEBRA", "card", "card-1"],
+      ["formation", "MAMMOTH", "card", "card-1"],
     ],
     [card],
   );
   const findCardId = createCardFinder([card], context);
 
   it("uses that card, whatever the defense", () => {
-    expect(findCardId(parseRow("TRIPS RT,ZEBRA,,OVER,3", context))).toBe("card");
+    expect(findCardId(parseRow("TRIPS RT,ZEBRA,,OVER,3", context))).toBe("card-1");
   });
 
   it("makes a flipped copy for the other direction", () => {
@@ -117,7 +117,7 @@ describe("an alias of the coach's own card", () => {
   });
 
   it("is unknown again once the card is deleted", () => {
-    const contextWithoutCard = createAliasContext([["play", "ZEBRA", "card", "card"]]);
+    const contextWithoutCard = createAliasContext([["play", "ZEBRA", "card", "card-1"]]);
     expect(parseRow("TRIPS,ZEBRA,,,", contextWithoutCard).issues).toEqual([
       "“ZEBRA” isn't a known word.",
     ]);

@@ -3,7 +3,7 @@ import { analyzeFormation, isOnLine } from "@/src/domain/alignment/analyze-forma
 import type { CalledMotion, CalledRoute } from "@/src/domain/play-calls/call.types";
 import {
   analyzeToward,
-  findPlayer,
+  findPlayerByLetter,
   resolveSide,
   type Fitting,
 } from "@/src/domain/play-calls/drawing/fitting";
@@ -17,7 +17,7 @@ import type { CardPlayer, Direction } from "@/src/types/document.types";
 export function fitRoutes(fitting: Fitting, routes: CalledRoute[]): void {
   const { layout, formationName } = fitting;
   for (const { letter, routeId } of routes) {
-    const player = findPlayer(fitting, letter);
+    const player = findPlayerByLetter(fitting, letter);
     if (player && analyzeFormation(layout.offense).eligibles.includes(player)) {
       layout.routes.push({ slotId: player.slotId, presetKey: `route:${routeId}` });
     } else {
@@ -56,7 +56,7 @@ function chooseMotionPlayer(
 
 /** Call it before `fitConcepts`, because it changes the formation. */
 export function alignMotionPlayer(fitting: Fitting, { letter }: CalledMotion): void {
-  const player = letter === undefined ? undefined : findPlayer(fitting, letter);
+  const player = letter === undefined ? undefined : findPlayerByLetter(fitting, letter);
   const offense = player && isOnLine(player) && stepOffLine(fitting.layout.offense, player);
   if (!offense) return;
   fitting.layout.offense = offense;
@@ -74,7 +74,7 @@ export function fitMotion(
   const player =
     letter === undefined
       ? chooseMotionPlayer(fitting, motionId, side)
-      : findPlayer(fitting, letter);
+      : findPlayerByLetter(fitting, letter);
   if (layout.play?.conceptId === "jet-sweep") {
     const runner = findJetRunner(analyzeToward(fitting, layout.play.playSide));
     layout.isMotionInPlay =

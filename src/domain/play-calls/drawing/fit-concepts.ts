@@ -3,7 +3,7 @@ import { getOppositeDirection } from "@/src/domain/card/flip-card";
 import type { CalledConcept } from "@/src/domain/play-calls/call.types";
 import {
   analyzeToward,
-  findPlayer,
+  findPlayerByLetter,
   resolveSide,
   type Fitting,
 } from "@/src/domain/play-calls/drawing/fitting";
@@ -117,7 +117,8 @@ function findReceiverSide(
   fitting: Fitting,
   { conceptId, letter }: CalledConcept,
 ): Direction | undefined {
-  const player = letter && conceptId in FEATURED_ROUTES ? findPlayer(fitting, letter) : undefined;
+  const player =
+    letter && conceptId in FEATURED_ROUTES ? findPlayerByLetter(fitting, letter) : undefined;
   return player && (player.x < 0 ? "left" : "right");
 }
 

@@ -23,6 +23,6 @@ export function resolveSide(fitting: Fitting, side: CalledSide | undefined): Dir
   return isListedSideStrong === (side === "strong") ? listedSide : getOppositeDirection(listedSide);
 }
 
-export function findPlayer({ layout }: Fitting, letter: string): CardPlayer | undefined {
+export function findPlayerByLetter({ layout }: Fitting, letter: string): CardPlayer | undefined {
   return layout.offense.find((player) => player.letter.toUpperCase() === letter);
 }

@@ -3,7 +3,7 @@ import { buildPlannedCard, planImport } from "@/src/domain/play-calls/import/imp
 import { listScriptItems, selectTopItems } from "@/src/domain/play-calls/import/script-items";
 import { buildBreakdownCsv } from "@/test-support/breakdown-builder";
 import {
-  buildCallCard,
+  buildTypedCard,
   parseLines,
   PRESET_CONTEXT,
   readSample,
@@ -105,9 +105,9 @@ describe("planImport", () => {
 
   it("leaves a reused card out of what Undo deletes", () => {
     const plan = createPlan(listItems(["Trips Rt Flood", "Ace Lt"]), [
-      buildCallCard("Trips Rt Flood"),
+      buildTypedCard("Trips Rt Flood"),
     ]);
-    expect(plan.reusedCardIds).toEqual(["card"]);
+    expect(plan.reusedCardIds).toEqual(["card-1"]);
     expect(plan.createdIds).toEqual([plan.script.id, plan.script.rows[1].cardId]);
   });
 
