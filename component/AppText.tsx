@@ -36,7 +36,7 @@ export const MAX_FONT_SCALE = 2;
 /** The largest font scale in headers, tabs, search fields and segmented controls. */
 export const MAX_BAR_FONT_SCALE = 1.2;
 
-export type TextTone = keyof typeof TONE_CLASSES;
+type TextTone = keyof typeof TONE_CLASSES;
 
 type AppTextProps = TextProps & { variant?: keyof typeof VARIANT_CLASSES; tone?: TextTone };
 

@@ -100,7 +100,7 @@ const EDITS = {
   },
 } satisfies Record<string, (card: CardContent, input: EditInput) => CardContent>;
 
-export type RandomEdit = EditInput & { name: keyof typeof EDITS };
+type RandomEdit = EditInput & { name: keyof typeof EDITS };
 
 export function applyRandomEdit(card: CardContent, edit: RandomEdit): CardContent {
   return EDITS[edit.name](card, edit);

@@ -11,7 +11,7 @@ const ROW_SPACING = 24;
 
 export const LIST_PADDING = 8;
 
-export type DraggedRowPosition = {
+type DraggedRowPosition = {
   /** The row's top edge, relative to the viewport. */
   rowTop: number;
   /** The pointer's vertical distance from the start of the drag. */

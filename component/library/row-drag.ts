@@ -20,7 +20,7 @@ const ACTIVATION_DISTANCE = 3;
 const DROP_DURATION_MILLISECONDS = 100;
 export const NO_GESTURE = -1;
 
-export type ListBounds = { rowHeight: number; minIndex: number; maxIndex: number };
+type ListBounds = { rowHeight: number; minIndex: number; maxIndex: number };
 
 /** The state of a drag, shared with the UI thread. */
 export type RowDrag = {
@@ -53,7 +53,7 @@ export function useRowDrag({ rowHeight, minIndex, maxIndex }: ListBounds): RowDr
   };
 }
 
-export type DragCallbacks = {
+type DragCallbacks = {
   onLift: (index: number) => void;
   /** A cancelled drag reports equal indexes. */
   onDrop: (fromIndex: number, toIndex: number) => void;

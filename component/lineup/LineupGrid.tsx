@@ -13,7 +13,7 @@ const ALL_GROUPS = "All";
 /** Keeps a whole tile, with its name, in view on a phone in landscape. */
 const SHORT_WINDOW_ASPECT_RATIO = 2.4;
 
-export type LineupOption = {
+type LineupOption = {
   key: string;
   title: string;
   detail: string;

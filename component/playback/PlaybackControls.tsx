@@ -9,7 +9,7 @@ import { usePlayback } from "@/component/playback/use-playback";
 import type { AnimationTimeline } from "@/src/domain/animation/animation.types";
 import { useKeyCommands } from "@/src/hooks/use-key-commands";
 
-export type SpeedProps = { isHalfSpeed: boolean; onChangeHalfSpeed: (value: boolean) => void };
+type SpeedProps = { isHalfSpeed: boolean; onChangeHalfSpeed: (value: boolean) => void };
 
 type PlaybackControlsProps = SpeedProps & {
   /** Its `durationSeconds` must be above 0. */

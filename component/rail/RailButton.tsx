@@ -16,7 +16,7 @@ const SIZE_CLASSES = {
   large: { landscape: "max-h-36", portrait: "mx-0.5 h-16" },
 };
 
-export type RailButtonProps = {
+type RailButtonProps = {
   label: string;
   icon: ToolIconName;
   onPress: () => void;

@@ -6,7 +6,7 @@ import { SPECIAL_TEAMS_PLAYS } from "@/src/domain/presets/special-teams/special-
 import type { CardRequest } from "@/src/types/card.types";
 
 /** `name` is the sheet's path under the output directory, without an extension. */
-export type ContactSheet = { name: string; requests: CardRequest[] };
+type ContactSheet = { name: string; requests: CardRequest[] };
 
 const CARDS_PER_SHEET = 9;
 const UNLIKE_FORMATION_IDS = [

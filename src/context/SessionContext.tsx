@@ -19,7 +19,7 @@ import {
   type SessionState,
 } from "@/src/services/session/session.service";
 
-export type Session = SessionState & SessionActions;
+type Session = SessionState & SessionActions;
 
 const SessionContext = createContext<Session | null>(null);
 

@@ -3,7 +3,7 @@ import { useCallback } from "react";
 
 import { useAccount } from "@/src/context/SessionContext";
 
-export type EditGuard = <Result>(edit: () => Result) => Result | undefined;
+type EditGuard = <Result>(edit: () => Result) => Result | undefined;
 
 /** Returns a function that runs `edit` if the plan allows it, and opens the paywall otherwise. */
 export function useEditGuard(): EditGuard {

@@ -3,7 +3,7 @@ import { useEditGuard } from "@/src/hooks/use-edit-guard";
 import { getErrorMessage } from "@/src/services/error-messages";
 import { showToast } from "@/src/stores/toast.store";
 
-export type SaveChange = (save: () => Promise<unknown>) => Promise<boolean>;
+type SaveChange = (save: () => Promise<unknown>) => Promise<boolean>;
 
 type UndoableChange = {
   message: string;

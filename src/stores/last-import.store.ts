@@ -1,7 +1,7 @@
 import { create } from "zustand";
 
 /** `createdIds` are the documents that Undo deletes. */
-export type LastImport = { scriptId: string; createdIds: string[]; message: string };
+type LastImport = { scriptId: string; createdIds: string[]; message: string };
 
 /** Only the latest import can be undone, because a later one may reuse the cards of an earlier. */
 export const useLastImportStore = create<{ lastImport: LastImport | null }>(() => ({

@@ -2,7 +2,7 @@ import { create } from "zustand";
 
 import { getErrorMessage } from "@/src/services/error-messages";
 
-export type Toast = {
+type Toast = {
   message: string;
   tone?: "info" | "danger";
   action?: { label: string; onPress: () => void };

@@ -14,7 +14,6 @@ export type {
   AccountSettings,
   ActionLine,
   CardPlayer,
-  CoverageAssignments,
   CustomCoverage,
   CustomFormation,
   CustomFront,
@@ -39,8 +38,6 @@ export type Shade = CardPlayer["shaded"];
 export type Hash = ScriptRow["hash"];
 export type HashLevel = FieldOptions["hashLevel"];
 export type LineKind = ActionLine["kind"];
-export type LineStyle = ActionLine["style"];
-export type LineEnd = ActionLine["end"];
 export type LinePurpose = NonNullable<ActionLine["purpose"]>;
 export type TermKind = TermOverride["targetKind"];
 export type AliasColumnKind = TermAlias["columnKind"];

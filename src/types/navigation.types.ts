@@ -1,9 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { CustomKind } from "@/src/domain/customs/custom.types";
 import type { WizardDraft } from "@/src/types/new-card.types";
-
-export type CustomItemKind = "formation" | "front" | "coverage";
 
 export type TabParamList = {
   Cards: undefined;
@@ -36,7 +35,7 @@ export type RootStackParamList = {
   CustomItem: { itemId: string };
   /** Edits `itemId`, or creates an item from the given starting lineup. */
   CustomItemEditor: {
-    kind: CustomItemKind;
+    kind: CustomKind;
     itemId?: string;
     formationId?: string;
     frontId?: string;

@@ -1,4 +1,4 @@
-export type Emitter<Event> = {
+type Emitter<Event> = {
   subscribe(listener: (event: Event) => void): () => void;
   emit(event: Event): void;
 };

@@ -1,4 +1,4 @@
-export type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, in call order. A failure stops no later task. */
 export function createTaskQueue(): TaskQueue {

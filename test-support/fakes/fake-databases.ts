@@ -2,7 +2,7 @@ import initSqlJs, { type Database, type SqlJsStatic } from "sql.js";
 
 import type { SqlDatabase, SqlDatabaseOpener, SqlValue } from "@/src/types/services.types";
 
-export type FakeDatabases = SqlDatabaseOpener & {
+type FakeDatabases = SqlDatabaseOpener & {
   /** In-memory SQLite databases by name. They outlive their connections, as files do. */
   files: Map<string, Database>;
   importFile(name: string, bytes: Uint8Array): void;

@@ -6,10 +6,10 @@ import type { FakeServer } from "@/test-support/fakes/fake-server";
 
 export const FAKE_API_URL = "https://api.example.test";
 
-export type RecordedRequest = HttpRequest & { path: string };
+type RecordedRequest = HttpRequest & { path: string };
 
 /** Replaces or delays a response. Throwing loses it; `forward` asks the server. */
-export type Interceptor = (
+type Interceptor = (
   request: RecordedRequest,
   forward: () => FakeResponse,
 ) => FakeResponse | Promise<FakeResponse>;

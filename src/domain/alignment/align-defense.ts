@@ -20,7 +20,7 @@ import type { Pressure } from "@/src/domain/presets/pressures";
 import type { CardDrawing } from "@/src/types/card.types";
 import type { PlayerSlot } from "@/src/types/document.types";
 
-export type DefenseRequest = {
+type DefenseRequest = {
   /** Unflipped, because customs are stored unflipped. Empty for a card without an offense. */
   offense: readonly PlayerSlot[];
   /** Selects the stored alignment of a custom front or coverage. */

@@ -2,7 +2,7 @@ import { getOppositeDirection } from "@/src/domain/card/flip-card";
 import type { Point } from "@/src/types/card.types";
 import type { Direction, PlayerSlot } from "@/src/types/document.types";
 
-export type ReceiverAlignment = "tightEnd" | "wing" | "detached";
+type ReceiverAlignment = "tightEnd" | "wing" | "detached";
 
 export type Receiver<Player extends PlayerSlot = PlayerSlot> = {
   player: Player;

@@ -22,7 +22,7 @@ import type {
 } from "@/src/types/document.types";
 import { solveAssignment } from "@/src/utils/assignment.util";
 
-export type CustomCoverageRequest = {
+type CustomCoverageRequest = {
   coverage: CustomCoverage;
   formationId?: string;
   frontId: string;

@@ -10,7 +10,7 @@ export type DefensiveUnit =
 
 export type RushAssignment = { type: "rush"; side: FormationSide; gap: Gap; isLoop?: boolean };
 export type ZoneAssignment = { type: "zone"; side: FormationSide; zoneId: ZoneId };
-export type ManAssignment = { type: "man"; target: PlayerSlot };
+type ManAssignment = { type: "man"; target: PlayerSlot };
 export type Assignment = RushAssignment | ZoneAssignment | ManAssignment;
 
 /** The working record of one alignment. Each step of `alignDefense` updates it in place. */

@@ -24,9 +24,6 @@ import {
 } from "@/src/domain/presets/defense-menu-items";
 import type { CardDrawing } from "@/src/types/card.types";
 import type { CardPlayer } from "@/src/types/document.types";
-
-export type { DefenseMenu };
-
 type DefenseCard = CardDrawing & { flipped?: boolean };
 
 const NO_ASSIGNMENT: AssignmentDrawing = { lines: [], zones: [] };

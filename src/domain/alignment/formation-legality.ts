@@ -7,7 +7,7 @@ import {
 } from "@/src/domain/alignment/analyze-formation";
 import type { ActionLine, PlayerSlot } from "@/src/types/document.types";
 
-export type FormationProblem = {
+type FormationProblem = {
   /** False for what draws no flag but is usually a mistake, such as a covered receiver. */
   isIllegal: boolean;
   message: string;

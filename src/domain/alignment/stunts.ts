@@ -6,7 +6,7 @@ import { findLowestCost } from "@/src/domain/plays/player-positions";
 import type { StuntId } from "@/src/domain/presets/defense-menu-items";
 import type { CardPlayer } from "@/src/types/document.types";
 
-export type StuntCall = { defender: CardPlayer; rush: RushAssignment };
+type StuntCall = { defender: CardPlayer; rush: RushAssignment };
 
 /** `side` is the side of `defender`, and `teammates` are all defenders, he included. */
 type StuntRequest = {

@@ -21,7 +21,7 @@ const SPARE_LINEBACKER_COUNT = 3;
 /** Two defenders on the edge who are closer than this cover the same ground. */
 export const MIN_OVERHANG_SPACING = 2.5;
 
-export type WalkOutOptions = { isTwoHigh: boolean; isPressure: boolean };
+type WalkOutOptions = { isTwoHigh: boolean; isPressure: boolean };
 
 type WalkOutRequest = WalkOutOptions & {
   formation: FormationAnalysis;

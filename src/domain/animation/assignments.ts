@@ -9,7 +9,7 @@ export const ENGAGED_DISTANCE = 1.7;
 /** A line without a player continues the line that ends within this many yards of its start. */
 const MAX_CONTINUATION_GAP = 1.5;
 
-export type Assignment = {
+type Assignment = {
   kind: LineKind;
   path: Point[];
   purpose?: LinePurpose;

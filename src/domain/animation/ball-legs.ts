@@ -16,7 +16,7 @@ const FLIGHT_TIMINGS = {
   kick: { baseSeconds: 0.7, speed: 18 },
 };
 
-export type FlightType = keyof typeof FLIGHT_TIMINGS;
+type FlightType = keyof typeof FLIGHT_TIMINGS;
 
 /** A held ball is drawn at the edge of the marker, which keeps the letter readable. */
 const HELD_OFFSET: Point = { x: 0.85, y: 0.45 };

@@ -20,7 +20,7 @@ const PLANT_DISTANCE = 1.2;
 const ONSIDE_MARGIN = 1.8;
 
 /** `path` starts at the tee. */
-export type FreeKick = { kicker: CardPlayer; path: Point[] };
+type FreeKick = { kicker: CardPlayer; path: Point[] };
 
 /** Finds a kicker's ball flight on a card without a snapper. Its first corner is the tee. */
 export function findFreeKick({ players, lines }: CardDrawing): FreeKick | undefined {

@@ -7,7 +7,7 @@ import { getUnitVector } from "@/src/domain/scene/line-curve";
 import type { Point } from "@/src/types/card.types";
 
 /** In yards per second. `startSpeed` and `endSpeed` default to a standstill. */
-export type RunSpeeds = { topSpeed: number; startSpeed?: number; endSpeed?: number };
+type RunSpeeds = { topSpeed: number; startSpeed?: number; endSpeed?: number };
 
 /** In yards. Speed changes only between steps. */
 const STEP_LENGTH = 0.6;

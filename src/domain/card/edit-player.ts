@@ -6,7 +6,7 @@ import { getDistance } from "@/src/domain/geometry/geometry.util";
 import type { CardDrawing, Point } from "@/src/types/card.types";
 import type { CardPlayer, Shade, Team } from "@/src/types/document.types";
 
-export type PlayerProperties = Pick<CardPlayer, "letter" | "number" | "color" | "shaded">;
+type PlayerProperties = Pick<CardPlayer, "letter" | "number" | "color" | "shaded">;
 
 const NEXT_SHADES: Record<Shade, Shade> = { none: "left", left: "right", right: "none" };
 

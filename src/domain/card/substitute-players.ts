@@ -5,7 +5,7 @@ import type { CardPlayer, Team } from "@/src/types/document.types";
 import { solveAssignment } from "@/src/utils/assignment.util";
 
 /** The player of the new lineup who takes over from each `slotId` of the old one. */
-export type Successors = Map<string, CardPlayer>;
+type Successors = Map<string, CardPlayer>;
 
 const TEAMS: Team[] = ["offense", "defense"];
 const UNMATCHED_COST = 1000;

@@ -18,12 +18,12 @@ import type {
 } from "@/src/types/document.types";
 import { getNameSortKey, sortByKey } from "@/src/utils/sort.util";
 
-export type { Formation, Personnel };
+export type { Formation };
 export type Front = PresetFront | CustomFront;
 export type Coverage = PresetCoverage | CustomCoverage;
 
 /** The coach's documents, deleted ones included. */
-export type CatalogDocuments = {
+type CatalogDocuments = {
   formations: readonly CustomFormation[];
   fronts: readonly CustomFront[];
   coverages: readonly CustomCoverage[];

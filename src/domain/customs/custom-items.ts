@@ -18,7 +18,7 @@ import { DEFENSIVE_PERSONNELS, OFFENSIVE_PERSONNELS } from "@/src/domain/presets
 import type { PlayerRole } from "@/src/types/card.types";
 import type { PlayerSlot } from "@/src/types/document.types";
 
-export type CustomRequest = {
+type CustomRequest = {
   card: SourceCard;
   name: string;
   catalog: Catalog;

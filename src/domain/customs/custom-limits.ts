@@ -4,7 +4,7 @@ import { formatCount } from "@/src/utils/format.util";
 
 export const LIMIT_REACHED_MESSAGE = "Limit reached for your plan.";
 
-export type CustomUsage = {
+type CustomUsage = {
   count: number;
   /** Also true above the limit, which a downgrade can cause. */
   isAtLimit: boolean;

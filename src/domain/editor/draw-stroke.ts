@@ -25,7 +25,7 @@ export const STROKE_APPEARANCES: Record<StrokeKind, LineAppearance> = {
 };
 
 /** `points` are in yards, and `scale` is the screen points per yard at which they were drawn. */
-export type Stroke = { lineId: string; kind: StrokeKind; points: Point[]; scale: number };
+type Stroke = { lineId: string; kind: StrokeKind; points: Point[]; scale: number };
 
 /** Adds the line that a freehand stroke means. A stroke that starts on a player belongs to him. */
 export function drawStroke<T extends CardDrawing>(card: T, stroke: Stroke): T {

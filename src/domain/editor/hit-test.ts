@@ -8,7 +8,7 @@ import type { CardDrawing, Point } from "@/src/types/card.types";
 import type { ActionLine, Team, Zone } from "@/src/types/document.types";
 import type { EditTarget } from "@/src/types/editor.types";
 
-export type Handle = { target: EditTarget; position: Point };
+type Handle = { target: EditTarget; position: Point };
 
 const ZONE_CORNERS: Point[] = [
   { x: -1, y: -1 },

@@ -1,6 +1,6 @@
 import type { Point, Size } from "@/src/types/card.types";
 
-export type MenuFrame = Size & { left: number; top: number };
+type MenuFrame = Size & { left: number; top: number };
 
 const MAX_MENU_WIDTH = 340;
 const MAX_MENU_HEIGHT = 400;

@@ -17,7 +17,7 @@ const FLOWS: Record<CardStart, WizardFlow> = {
 
 export const CARD_STARTS = Object.keys(FLOWS) as CardStart[];
 
-export type StepPosition = {
+type StepPosition = {
   /** Counts required steps from 1. An optional step has the number of the last required one. */
   stepNumber: number;
   stepCount: number;

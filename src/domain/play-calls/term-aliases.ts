@@ -8,8 +8,8 @@ import { MOTIONS } from "@/src/domain/presets/motions";
 import type { AliasColumnKind, AliasTargetKind, TermAlias } from "@/src/types/document.types";
 import type { DocumentInput } from "@/src/types/storage.types";
 
-export type AliasWord = Pick<TermAlias, "token" | "columnKind">;
-export type AliasTargetOption = { target: AliasTarget; name: string };
+type AliasWord = Pick<TermAlias, "token" | "columnKind">;
+type AliasTargetOption = { target: AliasTarget; name: string };
 
 export const COLUMN_KIND_LABELS: Record<AliasColumnKind, string> = {
   call: "Call",

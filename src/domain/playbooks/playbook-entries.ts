@@ -2,7 +2,7 @@ import type { CardPosition } from "@/src/domain/playbooks/edit-playbook";
 import type { VisibleSection } from "@/src/domain/scripts/visible-rows";
 import type { CardSummary } from "@/src/types/storage.types";
 
-export type PlaybookSectionSummary = VisibleSection<CardSummary>;
+type PlaybookSectionSummary = VisibleSection<CardSummary>;
 
 /** A line of the playbook's list: a section's heading, which has no `card`, or one of its cards. */
 export type PlaybookEntry = { key: string; section: PlaybookSectionSummary; card?: CardSummary };

@@ -41,7 +41,7 @@ export function fitPointsToField(points: LinePoint[], maxX = MAX_LINE_X): LinePo
   return distinctPoints.length >= 2 ? distinctPoints : fittedPoints;
 }
 
-export type LineRequest = {
+type LineRequest = {
   id: string;
   player: CardPlayer;
   role: LineRole;

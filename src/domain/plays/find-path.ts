@@ -9,7 +9,7 @@ import type { Point } from "@/src/types/card.types";
 import type { LinePoint } from "@/src/types/document.types";
 
 /** `cost` is in yards of detour, and ranks the options of one stage. */
-export type PathOption = { point: LinePoint; cost: number };
+type PathOption = { point: LinePoint; cost: number };
 
 /** A path passes through one option of each stage, in order, and may skip an optional stage. */
 export type PathStage = { options: PathOption[]; isOptional: boolean };

@@ -5,7 +5,7 @@ import { MOTIONS, type MotionId } from "@/src/domain/presets/motions";
 import { ROUTES, type RouteId } from "@/src/domain/presets/routes";
 import type { CardPlayer } from "@/src/types/document.types";
 
-export type OffenseMenu = "route" | "block" | "motion";
+type OffenseMenu = "route" | "block" | "motion";
 
 export type MenuChoice = (
   | { menu: "route"; itemId: RouteId }

@@ -20,7 +20,7 @@ import { ROUTES, type RouteId, type RoutePreset } from "@/src/domain/presets/rou
 import type { Point } from "@/src/types/card.types";
 import type { LinePoint } from "@/src/types/document.types";
 
-export type PathContext = {
+type PathContext = {
   start: Point;
   side: SideSign;
   /** The other offensive players, whose markers the path goes around. */

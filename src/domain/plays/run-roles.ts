@@ -22,7 +22,7 @@ import type { CardPlayer } from "@/src/types/document.types";
 
 type Formation = FormationAnalysis<CardPlayer>;
 
-export type KeyBlocker = { blocker: CardPlayer; keyBlock: KeyBlock };
+type KeyBlocker = { blocker: CardPlayer; keyBlock: KeyBlock };
 
 export type RunRoles = {
   quarterback: CardPlayer;

@@ -5,7 +5,7 @@ import { searchPresetCards, type PresetFilters } from "@/src/domain/presets/pres
 import { getNameSortKey, sortByKey } from "@/src/utils/sort.util";
 
 export type Facet = "playType" | "formationId" | "frontId";
-export type FacetOption = { value: string; name: string };
+type FacetOption = { value: string; name: string };
 
 /** Lists every value of `facet`, in the team's terminology. Formations and fronts are sorted by name. */
 export function listFacetOptions(facet: Facet, catalog: Catalog): FacetOption[] {

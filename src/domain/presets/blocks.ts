@@ -1,12 +1,12 @@
-export type BlockGroup = "line" | "pull" | "other";
+type BlockGroup = "line" | "pull" | "other";
 
 /** The defenders that a block can take. A block with "none" protects an area. */
-export type BlockTargetLevel = "line" | "edge" | "second" | "any" | "none";
+type BlockTargetLevel = "line" | "edge" | "second" | "any" | "none";
 
 /** How the blocker gets to his defender. */
-export type BlockApproach = "direct" | "combo" | "pull" | "arc";
+type BlockApproach = "direct" | "combo" | "pull" | "arc";
 
-export type BlockWaypoint = {
+type BlockWaypoint = {
   /** "player" is relative to the blocker; "hole" is relative to the hole on the line of scrimmage. */
   origin: "player" | "hole";
   /** Yards toward the play side. */
@@ -15,7 +15,7 @@ export type BlockWaypoint = {
   isCorner?: false;
 };
 
-export type BlockPreset = {
+type BlockPreset = {
   name: string;
   group: BlockGroup;
   targetLevel: BlockTargetLevel;

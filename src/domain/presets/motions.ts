@@ -1,4 +1,4 @@
-export type MotionWaypoint = {
+type MotionWaypoint = {
   /** The share of the player's distance from the ball that remains; negative is across the ball. */
   widthRatio: number;
   /** Yards added toward the player's sideline. */

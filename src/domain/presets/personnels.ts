@@ -18,7 +18,7 @@ export type OffensivePersonnel = Personnel & {
   wideReceivers: SkillLetter[];
 };
 
-export type DefensivePersonnel = Personnel & { linemanCount: number; linebackerCount: number };
+type DefensivePersonnel = Personnel & { linemanCount: number; linebackerCount: number };
 
 function defineOffense(
   runningBacks: SkillLetter[],

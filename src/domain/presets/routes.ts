@@ -1,6 +1,6 @@
-export type RouteGroup = "quick" | "medium" | "deep" | "back" | "screen";
+type RouteGroup = "quick" | "medium" | "deep" | "back" | "screen";
 
-export type RouteWaypoint = {
+type RouteWaypoint = {
   /** Yards from the player toward his sideline. */
   outward: number;
   /** Yards from the line of scrimmage, so that a break has the same depth from any alignment. */

@@ -5,7 +5,7 @@ import { layoutScriptSheet } from "@/src/domain/print/script-sheet";
 import { layoutWristbands } from "@/src/domain/print/wristband-pages";
 import type { PlayCard } from "@/src/types/document.types";
 
-export type LayoutRequest = {
+type LayoutRequest = {
   source: PrintSource;
   options: PrintOptions;
   /** Holds a number for every call of `source`; see `assignCallNumbers`. */

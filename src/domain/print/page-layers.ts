@@ -4,7 +4,7 @@ import { flattenScene } from "@/src/domain/scene/flatten-scene";
 import type { ScenePrimitive } from "@/src/domain/scene/scene.types";
 
 /** `transform` is an SVG transform from the units of `primitives` to points. */
-export type PageLayer = { primitives: ScenePrimitive[]; transform?: string };
+type PageLayer = { primitives: ScenePrimitive[]; transform?: string };
 
 function buildDiagramLayer({ box, drawing, options }: PageDiagram): PageLayer {
   const scene = buildCardScene(drawing, { ...options, aspectRatio: box.width / box.height });

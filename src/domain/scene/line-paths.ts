@@ -16,7 +16,7 @@ export type EndShape = "triangle" | "hollowTriangle" | "dart" | "chevron" | "tee
 /** `endSize` is the length of an arrowhead or a T-end, in yards. */
 export type LineShape = { isZigzag: boolean; endShape: EndShape; endSize: number };
 
-export type LinePaths = { body: string; end: string };
+type LinePaths = { body: string; end: string };
 
 const ZIGZAG_STEP = 0.5;
 const ZIGZAG_AMPLITUDE = 0.28;

@@ -11,7 +11,7 @@ import type {
 import type { ActionLine, LineKind, LinePurpose } from "@/src/types/document.types";
 
 /** Everything about a line's look that does not depend on its points. */
-export type LineAppearance = { shape: LineShape; bodyStyle: PathStyle; endStyle: PathStyle };
+type LineAppearance = { shape: LineShape; bodyStyle: PathStyle; endStyle: PathStyle };
 
 type LineProperties = Pick<ActionLine, "kind" | "purpose" | "style" | "end" | "color">;
 

@@ -17,7 +17,7 @@ export type HttpRequest = {
   signal: AbortSignal;
 };
 
-export type HttpResponse = { status: number; text(): Promise<string> };
+type HttpResponse = { status: number; text(): Promise<string> };
 
 export type HttpOptions = {
   apiUrl: string;
@@ -32,7 +32,7 @@ type Call = [
 ];
 
 /** Both methods reject with an `ApiError` or a `NetworkError`. */
-export type HttpClient = {
+type HttpClient = {
   send(...call: Call): Promise<void>;
   requestJson<Result>(schema: ZodType<Result>, ...call: Call): Promise<Result>;
 };

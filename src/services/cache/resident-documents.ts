@@ -4,7 +4,7 @@ import type { SmallDocumentKind } from "@/src/services/storage/document-reader";
 import type { DocumentStore } from "@/src/services/storage/document-store.service";
 import type { DocumentOfKind, StoredDocument } from "@/src/types/document.types";
 
-export type ListResidentDocuments<Kinds extends SmallDocumentKind> = <Kind extends Kinds>(
+type ListResidentDocuments<Kinds extends SmallDocumentKind> = <Kind extends Kinds>(
   kind: Kind,
 ) => DocumentOfKind<Kind>[];
 

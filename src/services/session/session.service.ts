@@ -37,7 +37,7 @@ export type SessionActions = {
   deleteAccount(): Promise<void>;
 };
 
-export type SessionService = {
+type SessionService = {
   state: StoreApi<SessionState>;
   actions: SessionActions;
   /** Stops syncing and closes the database. The stored session remains. */

@@ -5,7 +5,7 @@ import type { CardSummary } from "@/src/types/storage.types";
 type SqlBoolean = 0 | 1;
 
 /** The columns that derive from the document itself. */
-export type RecordContent = {
+type RecordContent = {
   id: string;
   kind: string;
   name: string | null;
@@ -18,7 +18,7 @@ export type RecordContent = {
   body: string;
 };
 
-export type RecordSyncState = {
+type RecordSyncState = {
   /** The `updatedAt` of the server version that `body` is, or that its edit started from. */
   baseUpdatedAt: string | null;
   /** Set while `body` holds an edit that the server has not acknowledged. */

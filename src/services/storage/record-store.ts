@@ -49,7 +49,7 @@ export type Transaction = {
   takeEditNumber(): number;
 };
 
-export type Commit = { changes: DocumentChange[]; hasNewEdits: boolean };
+type Commit = { changes: DocumentChange[]; hasNewEdits: boolean };
 
 /** Transactions over the `documents` table, with a notification after each commit. */
 export type RecordStore = Pick<DeviceDatabase, "read" | "close"> & {

@@ -1,7 +1,7 @@
 import { getRetryDelay } from "@/src/services/sync/retry-delay";
 import type { Services } from "@/src/types/services.types";
 
-export type ChangeListener = { reconnect(): void; stop(): void };
+type ChangeListener = { reconnect(): void; stop(): void };
 
 /** Keeps the event socket open, with backoff, and calls `onChange` for each of its messages. */
 export function listenForServerChanges(

@@ -7,7 +7,7 @@ import type { StoredDocument } from "@/src/types/document.types";
 /** `reason` is "superseded" for a version that lost a conflict. */
 export type DocumentRevision = Omit<Revision, "document"> & { document: StoredDocument };
 
-export type RevisionPage = { revisions: DocumentRevision[]; nextBefore: number | undefined };
+type RevisionPage = { revisions: DocumentRevision[]; nextBefore: number | undefined };
 
 /** Omits the versions that this app cannot read. A document that never synced has none. */
 export async function fetchRevisionPage(

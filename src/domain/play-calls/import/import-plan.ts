@@ -17,7 +17,7 @@ import type { CardSummary, DocumentInput } from "@/src/types/storage.types";
 import { groupByKey } from "@/src/utils/array.util";
 import { limitTextLength } from "@/src/utils/format.util";
 
-export type PlanRequest = {
+type PlanRequest = {
   items: readonly ScriptItem[];
   scriptName: string;
   /** The coach's cards that are not deleted. */

@@ -5,7 +5,7 @@ import type { ImportRow, Sheet } from "@/src/domain/play-calls/import/import.typ
 import { parseRows } from "@/src/domain/play-calls/import/parse-rows";
 import { createTable } from "@/src/domain/play-calls/import/table";
 
-export type PreviewRow = Pick<
+type PreviewRow = Pick<
   ImportRow,
   "odk" | "hash" | "formationDirection" | "playDirection" | "formationLabel" | "playLabel"
 > &

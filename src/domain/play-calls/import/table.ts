@@ -13,7 +13,7 @@ import type {
   TableColumn,
 } from "@/src/domain/play-calls/import/import.types";
 
-export type HeaderMatch = { index: number; roleCount: number };
+type HeaderMatch = { index: number; roleCount: number };
 export type ColumnValue = { value: string; rowCount: number };
 
 const SAMPLE_VALUE_COUNT = 3;

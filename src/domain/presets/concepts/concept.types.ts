@@ -25,7 +25,7 @@ export type FormationNeed =
 
 type ConceptBase = { id: string; name: string; needs: FormationNeed[] };
 
-export type RunFake = {
+type RunFake = {
   /** Positive toward the passing strength. */
   holeX: number;
   /** The direction in which the line steps; 0 is a pass set. */
@@ -72,7 +72,7 @@ export type Carrier =
   | "jetRunner"
   | "backsideWing";
 
-export type BackfieldAction =
+type BackfieldAction =
   | "handoff"
   | "counter"
   | "toss"

@@ -2,7 +2,7 @@ import type { DefensivePosition } from "@/src/domain/presets/defensive-positions
 import type { Technique } from "@/src/domain/presets/techniques";
 
 export type PassSide = "passStrong" | "passWeak";
-export type StrengthSide = PassSide | "runStrong" | "runWeak";
+type StrengthSide = PassSide | "runStrong" | "runWeak";
 
 /** Where one defender aligns before he adjusts to the receivers. */
 export type AlignmentRule = {
