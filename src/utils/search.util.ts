@@ -14,14 +14,17 @@ export function normalizeText(text: string): string {
 type TextMatcher = (normalizedText: string) => boolean;
 
 /**
- * A number after `previousWord` matches in that phrase, or else only as a whole number, so that
- * "cover 3" does not match "4-3 over cover 2".
+ * Matches `words[index]`. A number after another word matches only whole or in a phrase with its
+ * neighbor, so that "cover 3" does not match "4-3 over cover 2", and "4 3" does.
  */
-function createWordMatcher(word: string, previousWord: string | undefined): TextMatcher {
-  if (previousWord === undefined || !DIGITS.test(word)) return (text) => text.includes(word);
-  const phrase = `${previousWord} ${word}`;
+function createWordMatcher(word: string, index: number, words: string[]): TextMatcher {
+  if (index === 0 || !DIGITS.test(word)) return (text) => text.includes(word);
+  const previousWord = words[index - 1];
+  const nextWord = words[index + 1];
+  const phrases = [`${previousWord} ${word}`, `${previousWord}-${word}`];
+  if (nextWord !== undefined) phrases.push(`${word}-${nextWord}`);
   const wholeNumber = new RegExp(`(^|[^\\d-]|\\D-)${word}(?!-?\\d)`);
-  return (text) => text.includes(phrase) || wholeNumber.test(text);
+  return (text) => phrases.some((phrase) => text.includes(phrase)) || wholeNumber.test(text);
 }
 
 /**
@@ -30,6 +33,6 @@ function createWordMatcher(word: string, previousWord: string | undefined): Text
  */
 export function createSearchMatcher(query: string): TextMatcher {
   const words = normalizeText(query).split(" ");
-  const matchers = words.map((word, index) => createWordMatcher(word, words[index - 1]));
+  const matchers = words.map(createWordMatcher);
   return (normalizedText) => matchers.every((isMatch) => isMatch(normalizedText));
 }

@@ -32,6 +32,22 @@ describe("createSearchMatcher", () => {
     expect(createSearchMatcher(query)(text)).toBe(true);
   });
 
+  it.each([
+    ["4 3", "4-3 over"],
+    ["3 3 5", "3-3-5 stack"],
+    ["over 4 3", "4-3 over"],
+  ])("finds a front whose hyphens are typed as spaces, %j in %j", (query, text) => {
+    expect(createSearchMatcher(query)(text)).toBe(true);
+  });
+
+  it("keeps the order of numbers that are typed with spaces", () => {
+    expect(createSearchMatcher("3 4")("4-3 over")).toBe(false);
+  });
+
+  it("finds adjacent numbers of the query that are apart in the text", () => {
+    expect(createSearchMatcher("cover 3 11")("11 personnel cover 3")).toBe(true);
+  });
+
   it("matches every text when the query is blank", () => {
     expect(createSearchMatcher("  ")("trips rt flood")).toBe(true);
   });
