@@ -6,6 +6,7 @@ import { AppText } from "@/component/AppText";
 import { RAISED_SHADOW } from "@/src/constants/theme.constants";
 import { useKeyboardHeight } from "@/src/hooks/use-keyboard";
 import { useBottomControlsHeight } from "@/src/hooks/use-toast-clearance";
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import { hideToast, useToastStore } from "@/src/stores/toast.store";
 
 const MESSAGE_DURATION_MILLISECONDS = 3_000;
@@ -13,11 +14,18 @@ const MESSAGE_DURATION_MILLISECONDS = 3_000;
 const EXTENDED_DURATION_MILLISECONDS = 10_000;
 const CONTROL_GAP = 12;
 
-export function ToastHost(): ReactElement | null {
-  const toast = useToastStore((state) => state.toast);
+/** The keyboard raises a screen's footer, except in a short window, where it hides the footer. */
+function useBottomOffset(): number {
   const insets = useSafeAreaInsets();
   const controlsHeight = useBottomControlsHeight();
   const keyboardHeight = useKeyboardHeight();
+  const isFooterHidden = useWindowLayout().isShort && keyboardHeight > 0;
+  return insets.bottom + keyboardHeight + (isFooterHidden ? 0 : controlsHeight) + CONTROL_GAP;
+}
+
+export function ToastHost(): ReactElement | null {
+  const toast = useToastStore((state) => state.toast);
+  const bottomOffset = useBottomOffset();
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -37,7 +45,7 @@ export function ToastHost(): ReactElement | null {
       testID="toast"
       pointerEvents={action ? "box-none" : "none"}
       className="absolute inset-x-4 items-center"
-      style={{ bottom: insets.bottom + Math.max(controlsHeight, keyboardHeight) + CONTROL_GAP }}
+      style={{ bottom: bottomOffset }}
     >
       <View
         style={RAISED_SHADOW}

@@ -10,6 +10,11 @@ async function reportHeight(role: string, name: string, height: number) {
   fireEvent(control, "layout", { nativeEvent: { layout: { height } } });
 }
 
+async function showKeyboard(height: number) {
+  const endCoordinates = { screenY: Dimensions.get("window").height - height, height };
+  await act(async () => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates }));
+}
+
 function renderToast() {
   act(() => showToast({ message: "Saved." }));
   return screen.getByTestId("toast");
@@ -21,11 +26,19 @@ beforeEach(() => {
 
 afterEach(() => act(async () => DeviceEventEmitter.emit("keyboardDidHide", {})));
 
-it("stays above the keyboard", async () => {
+it("stays directly above the keyboard in landscape", async () => {
   await renderApp();
-  const endCoordinates = { screenY: 160, height: 200 };
-  await act(async () => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates }));
+  await reportHeight("button", "New Card", 56);
+  await showKeyboard(200);
   expect(renderToast()).toHaveStyle({ bottom: 212 });
+});
+
+it("stays above a sticky footer that the keyboard has raised", async () => {
+  Dimensions.set({ window: { width: 360, height: 640, scale: 2, fontScale: 1 } });
+  await renderApp({ path: "/passkeys" });
+  await reportHeight("button", "Add a passkey", 74);
+  await showKeyboard(200);
+  expect(renderToast()).toHaveStyle({ bottom: 286 });
 });
 
 it("stays above a sticky footer in landscape", async () => {
