@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { SignInScreen } from "@/app/auth/sign-in-screen";
 import { LaunchMessage } from "@/app/launch/LaunchMessage";
@@ -7,6 +7,11 @@ import { usePendingLink } from "@/app/launch/use-pending-link";
 import { AppNavigation } from "@/app/navigation/AppNavigation";
 import { Logo } from "@/component/Logo";
 import { useSession } from "@/src/context/SessionContext";
+
+const STORAGE_ADVICE =
+  Platform.OS === "web"
+    ? "Check that it has free space, and that this is not a private browser window."
+    : "Check that it has free space.";
 
 /** Shows sign-in outside the navigator, so that a link's destination survives it. */
 export function SessionGate(): ReactElement {
@@ -31,7 +36,7 @@ export function SessionGate(): ReactElement {
       return (
         <LaunchMessage
           title="Could not open your library"
-          message="Chalkdeck could not read this device's storage. Check that it has free space, and that this is not a private browser window."
+          message={`Chalkdeck could not read this device's storage. ${STORAGE_ADVICE}`}
           action={{ label: "Retry", onPress: session.restoreSession }}
         />
       );

@@ -33,6 +33,13 @@ it("opens the library on Retry after a storage failure", async () => {
   expect(await screen.findByRole("tab", { name: "Cards" })).toBeSelected();
 });
 
+it("names no browser as a cause of a storage failure on a phone", async () => {
+  const services = await createFakeServices();
+  jest.spyOn(services.databases, "openDatabase").mockRejectedValueOnce(new Error("Disk full"));
+  await launchApp(services);
+  expect(await screen.findByText(/Check that it has free space/)).not.toHaveTextContent(/browser/);
+});
+
 it("shows a not-found screen for an unknown link", async () => {
   await renderApp({ path: "/no-such-page" });
   expect(await screen.findByText("We could not find that page")).toBeOnTheScreen();
