@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import { View } from "react-native";
 
 import type { ScriptRowSummary } from "@/app/scripts/ScriptRowContent";
 import { ScriptRowFields } from "@/app/scripts/ScriptRowFields";
@@ -79,7 +80,7 @@ export function ScriptRowSheet(props: ScriptRowSheetProps): ReactElement {
 
   const handleRepeat = (): void => saveAndClose(actions.repeatRow);
   const footer = (
-    <>
+    <View className="flex-1 flex-row items-center gap-2">
       <IconButton
         icon="trash-outline"
         color="dangerStrong"
@@ -98,7 +99,7 @@ export function ScriptRowSheet(props: ScriptRowSheetProps): ReactElement {
         onPress={saveAndClose}
         className="flex-1"
       />
-    </>
+    </View>
   );
   const errorMessage = formState.errors.root?.message;
   return (
