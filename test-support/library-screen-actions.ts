@@ -2,18 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { State, type PanGesture } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { TEST_CODE, TEST_EMAIL } from "@/test-support/fakes/fake-server";
-import { enterText, flushUpdates, pressControl, renderApp } from "@/test-support/render-app";
-
-/** Signs in on a new device, whose first pull never returns. */
-export async function signInWithPendingSync(options: Parameters<typeof renderApp>[0]) {
-  const services = await renderApp({ ...options, isSignedIn: false });
-  services.network.interceptor = (request, forward) =>
-    request.path.startsWith("/sync/pull") ? new Promise(() => undefined) : forward();
-  await enterText("Email", TEST_EMAIL);
-  await pressControl("Email me a code");
-  await enterText("Six-digit code", TEST_CODE);
-}
+import { flushUpdates, pressControl } from "@/test-support/render-app";
 
 /** Presses the buttons one after another, as through a menu. */
 export async function pressButtons(...names: string[]) {

@@ -1,12 +1,13 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState, type ReactElement } from "react";
-import { BackHandler, Platform, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "@/component/AppText";
 import { Button } from "@/component/Button";
 import { TextField } from "@/component/TextField";
 import { useSession } from "@/src/context/SessionContext";
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES } from "@/src/generated/limits.gen";
+import { interceptAndroidBack } from "@/src/hooks/use-android-back";
 import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import { getSignInErrorMessage } from "@/src/services/error-messages";
 
@@ -23,14 +24,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
   const error = verification.error ?? resend.error;
 
   // Sign-in is outside the navigator, so Android's Back would otherwise leave the app.
-  useEffect(() => {
-    if (Platform.OS !== "android") return undefined;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onChangeEmail();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onChangeEmail]);
+  useEffect(() => interceptAndroidBack(onChangeEmail), [onChangeEmail]);
 
   function submitCode(digits: string): void {
     if (digits.length < SIGN_IN_CODE_LENGTH || verification.isPending) return;

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
 import { useEditorStore } from "@/app/editor/EditorContext";
-import { DRAFT_INTERVAL_MS } from "@/src/constants/editor.constants";
+import { DRAFT_INTERVAL_MILLISECONDS } from "@/src/constants/editor.constants";
 import { useServices } from "@/src/context/ServicesContext";
 import type { CustomItemRequest } from "@/src/domain/editor/custom-item-card";
 import { useDraftService } from "@/src/hooks/use-drafts";
@@ -38,10 +38,10 @@ function useDraftAutosave(cardId: string, customItem: CustomItemRequest | undefi
 
     function handleTimer(): void {
       updateDraft();
-      cancelTimer = clock.startTimer(handleTimer, DRAFT_INTERVAL_MS);
+      cancelTimer = clock.startTimer(handleTimer, DRAFT_INTERVAL_MILLISECONDS);
     }
 
-    let cancelTimer = clock.startTimer(handleTimer, DRAFT_INTERVAL_MS);
+    let cancelTimer = clock.startTimer(handleTimer, DRAFT_INTERVAL_MILLISECONDS);
     const unsubscribeFromForeground = foreground.subscribe((isForeground) => {
       if (!isForeground) updateDraft();
     });

@@ -4,12 +4,10 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 import type { PrintActions } from "@/app/print/use-print-actions";
 import { Button } from "@/component/Button";
 import { StickyFooter } from "@/component/StickyFooter";
-import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 /** The foot of the options. It is inside the screen's body, which already clears the side insets. */
 export function PrintFooter({ actions }: { actions: PrintActions }): ReactElement {
   const { isDisabled, activeDestination, canSharePdf, startJob } = actions;
-  const { isLargeFont } = useWindowLayout();
   const insets = useSafeAreaInsets();
   return (
     <SafeAreaInsetsContext value={{ ...insets, left: 0, right: 0 }}>
@@ -17,7 +15,7 @@ export function PrintFooter({ actions }: { actions: PrintActions }): ReactElemen
         {canSharePdf && (
           <Button
             label="Share PDF"
-            icon={isLargeFont ? undefined : "share-outline"}
+            icon="share-outline"
             variant="secondary"
             className="flex-1"
             isBusy={activeDestination === "pdf"}
@@ -27,7 +25,7 @@ export function PrintFooter({ actions }: { actions: PrintActions }): ReactElemen
         )}
         <Button
           label="Print"
-          icon={isLargeFont ? undefined : "print-outline"}
+          icon="print-outline"
           className="flex-1"
           isBusy={activeDestination === "printer"}
           isDisabled={isDisabled}

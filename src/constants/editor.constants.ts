@@ -11,4 +11,4 @@ export const HANDLE_RADIUS = 7;
 
 export const MAX_ZOOM = 4;
 export const MAX_UNDO_STEP_COUNT = 200;
-export const DRAFT_INTERVAL_MS = 10_000;
+export const DRAFT_INTERVAL_MILLISECONDS = 10_000;

@@ -2,12 +2,14 @@ import { act, screen } from "@testing-library/react-native";
 
 import { createFakeServices } from "@/test-support/fakes/fake-services";
 import { buildCard } from "@/test-support/fakes/sample-documents";
+import { listLabels, pressButtons } from "@/test-support/library-screen-actions";
 import {
-  listLabels,
-  pressButtons,
-  signInWithPendingSync,
-} from "@/test-support/library-screen-actions";
-import { enterText, launchApp, pressControl, renderApp } from "@/test-support/render-app";
+  enterText,
+  launchApp,
+  launchDuringFirstSync,
+  pressControl,
+  renderApp,
+} from "@/test-support/render-app";
 
 const documents = [
   buildCard({ id: "power", name: "Power", tags: ["Goal line"] }),
@@ -31,7 +33,7 @@ it("counts the cards in the subtitle", async () => {
 });
 
 it("leaves the count out of the subtitle until the first sync has ended", async () => {
-  await signInWithPendingSync({ documents });
+  await launchDuringFirstSync("/", documents);
   expect(await screen.findByText("Syncing…")).toBeOnTheScreen();
 });
 

@@ -3,8 +3,13 @@ import { screen } from "@testing-library/react-native";
 import { createFakeServices } from "@/test-support/fakes/fake-services";
 import { buildCard } from "@/test-support/fakes/sample-documents";
 import { buildPlaybook, buildScriptOfCards } from "@/test-support/library-fixtures";
-import { pressButtons, signInWithPendingSync } from "@/test-support/library-screen-actions";
-import { launchApp, pressControl, renderApp } from "@/test-support/render-app";
+import { pressButtons } from "@/test-support/library-screen-actions";
+import {
+  launchApp,
+  launchDuringFirstSync,
+  pressControl,
+  renderApp,
+} from "@/test-support/render-app";
 
 const path = "/recently-deleted";
 const documents = [buildCard({ name: "Power", deleted: true })];
@@ -38,7 +43,7 @@ it("explains itself when empty", async () => {
 });
 
 it("shows placeholders until the first sync has ended", async () => {
-  await signInWithPendingSync({ path, documents });
+  await launchDuringFirstSync(path, documents);
   expect(await screen.findByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
 });
 

@@ -7,7 +7,7 @@ import { moveCamera } from "@/src/domain/editor/camera";
 
 const PIXELS_PER_ZOOM_DOUBLING = 400;
 /** A wheel sends no end event, so the zoom ends after this long without a wheel event. */
-const WHEEL_IDLE_MS = 150;
+const WHEEL_IDLE_MILLISECONDS = 150;
 
 /** Zooms around the mouse pointer while the wheel turns over `viewRef`. */
 export function useWheelZoom(
@@ -24,7 +24,7 @@ export function useWheelZoom(
       );
       startMoving();
       cancelTimer?.();
-      cancelTimer = clock.startTimer(stopMoving, WHEEL_IDLE_MS);
+      cancelTimer = clock.startTimer(stopMoving, WHEEL_IDLE_MILLISECONDS);
     });
     return () => {
       cancelTimer?.();

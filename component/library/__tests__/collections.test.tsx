@@ -9,12 +9,14 @@ import {
   buildRows,
   buildScriptOfCards,
 } from "@/test-support/library-fixtures";
+import { listLabels, pressButtons } from "@/test-support/library-screen-actions";
 import {
-  listLabels,
-  pressButtons,
-  signInWithPendingSync,
-} from "@/test-support/library-screen-actions";
-import { enterText, launchApp, pressControl, renderApp } from "@/test-support/render-app";
+  enterText,
+  launchApp,
+  launchDuringFirstSync,
+  pressControl,
+  renderApp,
+} from "@/test-support/render-app";
 
 const cards = buildNamedCards("Power", "Flood");
 
@@ -63,7 +65,7 @@ describe.each([
   });
 
   it("shows placeholders until the first sync has ended", async () => {
-    await signInWithPendingSync({ path, documents });
+    await launchDuringFirstSync(path, documents);
     expect(await screen.findByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
   });
 
@@ -145,7 +147,7 @@ describe.each([
   });
 
   it("waits for the first sync before it calls an id unknown", async () => {
-    await signInWithPendingSync({ path: `${path}/${collection.id}`, documents });
+    await launchDuringFirstSync(`${path}/${collection.id}`, documents);
     expect(await screen.findByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
     expect(screen.queryByText(/could not find/)).toBeNull();
   });

@@ -24,6 +24,7 @@ import {
 } from "@/src/domain/presets/defense-menu-items";
 import type { CardDrawing } from "@/src/types/card.types";
 import type { CardPlayer } from "@/src/types/document.types";
+
 type DefenseCard = CardDrawing & { flipped?: boolean };
 
 const NO_ASSIGNMENT: AssignmentDrawing = { lines: [], zones: [] };
