@@ -17,11 +17,13 @@ type SearchHeaderProps = {
 /** A header with a search row, which joins the title row where height is scarce or width is ample. */
 export function SearchHeader(props: SearchHeaderProps): ReactElement {
   const { actions, searchField, searchActions, ...headerProps } = props;
-  const { isShort, isWide } = useWindowLayout();
+  const { isShort, isWide, isLargeFont } = useWindowLayout();
   if (isShort || isWide) {
+    const minWidthClass = isLargeFont ? "min-w-[248px]" : "min-w-[216px]";
     const rowActions = (
       <>
-        <View className="min-w-[216px] max-w-sm flex-1">{searchField}</View>
+        {/* Not `flex-1`: Yoga adds a share of the free width to the minimum, at the title's cost. */}
+        <View className={`w-1/3 max-w-sm ${minWidthClass}`}>{searchField}</View>
         {actions}
         {searchActions}
       </>
