@@ -4,7 +4,7 @@ import type { PlayCard } from "@/src/types/document.types";
 
 /** Coprime with the number of presets in practice, so consecutive cards are of different kinds. */
 const PRESET_STRIDE = 397;
-const CARD_INTERVAL_MS = 7 * 3_600_000;
+const CARD_INTERVAL_MILLISECONDS = 7 * 3_600_000;
 
 /** Fully drawn cards with the ids "card-1" to "card-COUNT", each older than the one before. */
 export function buildSampleCards(count: number): PlayCard[] {
@@ -13,7 +13,7 @@ export function buildSampleCards(count: number): PlayCard[] {
     buildPresetCard(presets[(index * PRESET_STRIDE) % presets.length]!, PRESET_CATALOG),
   );
   return Array.from({ length: count }, (_, index) => {
-    const time = new Date(Date.now() - 120_000 - index * CARD_INTERVAL_MS).toISOString();
+    const time = new Date(Date.now() - 120_000 - index * CARD_INTERVAL_MILLISECONDS).toISOString();
     return {
       ...contents[index % contents.length]!,
       id: `card-${index + 1}`,
