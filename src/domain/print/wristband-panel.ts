@@ -95,13 +95,27 @@ function layoutCallText(text: string, box: Box, style: TextStyle): PageElement[]
   return createTextBlock(block.lines, box, { ...style, fontSize: block.fontSize });
 }
 
-function layoutCallRow(call: BandCall, box: Box, digitCount: number): PageElement[] {
+/** The median of the font sizes at which each of `calls` fits a row of the size of `box`. */
+function getMedianFontSize(calls: BandCall[], box: Box): number | undefined {
+  const { style, textBox } = splitCallRow(box, countDigits(calls));
+  const fontSizes = calls
+    .map(({ text }) => fitTextBlock(text, style, textBox, MIN_FONT_SIZE)?.fontSize ?? MIN_FONT_SIZE)
+    .sort((first, second) => first - second);
+  return fontSizes[Math.floor(fontSizes.length / 2)];
+}
+
+function layoutCallRow(
+  call: BandCall,
+  box: Box,
+  digitCount: number,
+  maxFontSize?: number,
+): PageElement[] {
   const { style, numberBox, textBox } = splitCallRow(box, digitCount);
   const numberStyle: TextStyle = { ...style, fill: COLORS.paper, anchor: "middle" };
   return [
     createRectangle(numberBox, { fill: COLORS.ink, stroke: COLORS.paper, strokeWidth: 0.4 }),
     ...createTextLine(String(call.number), numberBox, numberStyle),
-    ...layoutCallText(call.text, textBox, style),
+    ...layoutCallText(call.text, textBox, { ...style, fontSize: maxFontSize ?? style.fontSize }),
   ];
 }
 
@@ -134,6 +148,8 @@ export function layoutPanel(panel: Panel, box: Box, options: PrintOptions): Page
   const titleStyle: TextStyle = { font: "display", fontSize: 8 };
   const digitCount = countDigits(calls);
   const hasDiagrams = options.wristband.content === "diagrams";
+  // Short calls are no larger than the usual one, so that the rows look even.
+  const maxFontSize = getMedianFontSize(calls, getGridCell(tableBox, grid, 0, 0));
   // The cells after the last call are ruled too, so that a coach can write in more.
   const cells = Array.from({ length: grid.columnCount * grid.rowCount }, (_, index) => {
     const cell = hasDiagrams
@@ -143,7 +159,7 @@ export function layoutPanel(panel: Panel, box: Box, options: PrintOptions): Page
     if (!call) return [createRectangle(cell, CELL_STROKE)];
     const content = hasDiagrams
       ? layoutDiagramCell(call, cell, digitCount, options)
-      : layoutCallRow(call, cell, digitCount);
+      : layoutCallRow(call, cell, digitCount, maxFontSize);
     return [createRectangle(cell, CELL_STROKE), ...content];
   });
   return [

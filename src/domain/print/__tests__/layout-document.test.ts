@@ -209,6 +209,19 @@ describe("wristbands", () => {
     expect(listTexts(page).join("|")).toContain("3 of 3|4|Play 3");
   });
 
+  it("prints a short call no larger than the usual call of its panel", () => {
+    const source = createScript(3);
+    const calls = [
+      "Iso",
+      "Singleback Rt Counter Lt vs Nickel Over",
+      "Singleback Lt Counter Rt vs Nickel Over",
+    ];
+    source.sections[0].entries.forEach((entry, index) => (entry.ownCall = calls[index]));
+    const [page] = layoutBands(source, { panelCount: 1, widthInches: 2 }).pages;
+    const longCallLine = page.find(({ text }) => text?.startsWith("Singleback"));
+    expect(findText(page, "Iso").fontSize).toBe(longCallLine.fontSize);
+  });
+
   it("spells out a long call that has no diagram", () => {
     const ownCall = "Over Cobra Fire Zone Check Palms to Trips Alert Screen";
     const source = createScript(6);
