@@ -13,3 +13,8 @@ it.each([
   const clearance = Math.max(left - x, x - left - width, top - y, y - top - height);
   expect(clearance).toBeGreaterThanOrEqual(24);
 });
+
+it("puts a portrait menu in the backfield when it fits under the player", () => {
+  const frame = getMenuFrame({ width: 378, height: 716 }, { x: 290, y: 447 });
+  expect(frame).toEqual({ left: 0, top: 476, width: 378, height: 240 });
+});
