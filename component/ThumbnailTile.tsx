@@ -7,6 +7,8 @@ import { preventNumberBreaks } from "@/src/utils/format.util";
 
 type ThumbnailTileProps = {
   title: string;
+  /** Layout classes, such as padding that clears a control. */
+  titleClassName?: string;
   /** The picture. It sets its own aspect ratio. */
   children: ReactNode;
   /** A caption, or a row of pills. */
@@ -21,6 +23,7 @@ type ThumbnailTileProps = {
 
 export function ThumbnailTile({
   title,
+  titleClassName = "",
   children,
   detail,
   onPress,
@@ -44,7 +47,7 @@ export function ThumbnailTile({
       >
         <View className="border-b border-border bg-paper">{children}</View>
         <View className="grow justify-between gap-1 px-2.5 py-2">
-          <AppText variant="labelSmall" numberOfLines={2}>
+          <AppText variant="labelSmall" numberOfLines={2} className={titleClassName}>
             {preventNumberBreaks(title)}
           </AppText>
           {typeof detail === "string" ? (
@@ -55,9 +58,14 @@ export function ThumbnailTile({
             detail
           )}
         </View>
-        {isSelected && <View className="absolute inset-0 rounded-[11px] border border-primary" />}
         {(isSelected || role === "checkbox") && <SelectionMark isSelected={isSelected} />}
       </Pressable>
+      {isSelected && (
+        <View
+          pointerEvents="none"
+          className="absolute inset-0 rounded-xl border-2 border-primary"
+        />
+      )}
       {cornerAction ? <View className="absolute right-0 top-0">{cornerAction}</View> : null}
     </View>
   );

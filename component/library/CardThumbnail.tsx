@@ -12,8 +12,7 @@ type CardThumbnailProps = { cardId: string; hash?: Hash };
 /** Loads one card's drawing, so a list reads only the drawings that are on screen. */
 export const CardThumbnail = memo(function CardThumbnail({ cardId, hash }: CardThumbnailProps) {
   const card = useDocument("card", cardId, { includeDeleted: true }).data;
-  if (!card)
-    return <View className="bg-background" style={{ aspectRatio: THUMBNAIL_ASPECT_RATIO }} />;
+  if (!card) return <View className="bg-control" style={{ aspectRatio: THUMBNAIL_ASPECT_RATIO }} />;
   return (
     <CardDiagram
       drawing={card}

@@ -28,13 +28,14 @@ export function CardTile(props: CardTileProps): ReactElement {
     <View className="grow">
       <ThumbnailTile
         title={card.name}
+        titleClassName="pr-4"
         role={isSelected === undefined ? "button" : "checkbox"}
         isSelected={isSelected}
         onPress={onPress}
         onLongPress={onLongPress}
         detail={
           <View className="flex-row flex-wrap items-center justify-between gap-1">
-            <SidePill side={card.side} />
+            {card.needsDrawing ? <NeedsDrawingPill /> : <SidePill side={card.side} />}
             <AppText variant="caption" tone={isSelected ? "secondary" : "muted"}>
               {capitalizeText(formatRelativeTime(card.updatedAt, now))}
             </AppText>
@@ -42,34 +43,28 @@ export function CardTile(props: CardTileProps): ReactElement {
         }
       >
         <CardThumbnail cardId={card.id} />
-        {card.needsDrawing && (
-          <View className="absolute left-1.5 right-9 top-2 flex-row">
-            <NeedsDrawingPill />
-          </View>
-        )}
       </ThumbnailTile>
       {onOpenMenu && <MenuButton label={`Actions for ${card.name}`} onPress={onOpenMenu} />}
     </View>
   );
 }
 
-/** Sits in the picture's bottom corner, beside the backfield, where it rarely covers a line. */
+/** Sits under the picture, beside the title, where it covers no player. */
 function MenuButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   return (
-    <View
-      pointerEvents="box-none"
-      className="absolute top-0 w-full items-end justify-end"
-      style={{ aspectRatio: THUMBNAIL_ASPECT_RATIO }}
-    >
+    <View pointerEvents="box-none" className="absolute top-0 w-full items-end">
+      <View
+        pointerEvents="none"
+        className="w-full"
+        style={{ aspectRatio: THUMBNAIL_ASPECT_RATIO }}
+      />
       <Pressable
         role="button"
         aria-label={label}
         onPress={() => onPress()}
-        className="h-11 w-11 items-end justify-end pb-0.5 pr-1.5 hover:opacity-80 active:opacity-50"
+        className="h-11 w-11 items-end pr-2 pt-2.5 hover:opacity-80 active:opacity-50"
       >
-        <View className="h-4 w-7 items-center justify-center rounded-full bg-control/90">
-          <Icon name="ellipsis-horizontal" size={15} color="secondary" />
-        </View>
+        <Icon name="ellipsis-horizontal" size={16} color="secondary" />
       </Pressable>
     </View>
   );
