@@ -40,7 +40,7 @@ export function Button({
   const { isShort, isLargeFont } = useWindowLayout();
   // A large label needs the width of the icon and the padding in a footer of two buttons.
   const isIconVisible = !isBusy && !isLargeFont;
-  const padding = isLargeFont ? "p-2" : "px-4 py-2";
+  const padding = isLargeFont && variant !== "text" ? "p-2" : "px-4 py-2";
   const height = isShort ? "min-h-11" : "min-h-[50px]";
   const opacity = isDisabled ? "opacity-40" : "hover:opacity-90 active:opacity-70";
   return (

@@ -22,7 +22,7 @@ test("the browser's Back returns one wizard step at a time", async ({ page }) =>
   await page.goBack();
   await expect(page.getByRole("radio", { name: "Doubles" })).toBeChecked();
   await page.goBack();
-  await expect(page.getByRole("heading", { name: "Pick a personnel" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Pick personnel" })).toBeVisible();
 });
 
 test("a reload keeps the wizard's choices and its Back", async ({ page }) => {

@@ -16,8 +16,8 @@ function describeOmittedRows({
   unselectedRowCount,
 }: PlanSummaryProps): string {
   if (unselectedRowCount === 0) return "By your filters";
-  if (filteredOutRowCount === 0) return "Not ticked";
-  return `${formatCount(filteredOutRowCount, "row")} by your filters, the rest not ticked`;
+  if (filteredOutRowCount === 0) return "Not selected";
+  return `${formatCount(filteredOutRowCount, "row")} by your filters, the rest not selected`;
 }
 
 /** What the import will create, and how many rows of the file it leaves out. */
@@ -37,7 +37,7 @@ export function PlanSummary(props: PlanSummaryProps): ReactElement {
         <ListRow
           icon="albums-outline"
           title={formatCount(newCards.length, "new card")}
-          subtitle="Equal calls share a card"
+          subtitle="Repeated calls share a card"
         />
       )}
       {undrawnCount > 0 && (

@@ -17,7 +17,7 @@ export function CardPreview({ card }: { card: CardContent }): ReactElement {
         <AppText variant="cardTitle" numberOfLines={2}>
           {card.name}
         </AppText>
-        {cardInfo !== "" && (
+        {cardInfo !== "" && cardInfo !== card.name && (
           <AppText variant="caption" tone="secondary" numberOfLines={2}>
             {cardInfo}
           </AppText>

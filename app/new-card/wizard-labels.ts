@@ -10,7 +10,7 @@ export const START_LABELS: Record<CardStart, string> = {
 };
 
 const STEP_SUBJECTS: Record<Exclude<WizardStep, "start">, string> = {
-  personnel: "a personnel",
+  personnel: "personnel",
   formation: "a formation",
   play: "a play",
   front: "a front",

@@ -38,12 +38,12 @@ export function SyncSection(): ReactElement {
   const status = useSyncStatus();
   const { lastSyncedAt, rejectedDocuments, pendingCount, failureCount, isOffline } = status;
   const isUpToDate = pendingCount === 0 && failureCount === 0 && !isOffline;
+  // A rejected document has its own row, which says how to send it again.
+  const retryNotice = rejectedDocuments.length > 0 ? "" : " Chalkdeck keeps trying.";
   return (
     <ListSection
       title="Sync"
-      footnote={
-        isUpToDate ? undefined : "Your changes are safe on this device. Chalkdeck keeps trying."
-      }
+      footnote={isUpToDate ? undefined : `Your changes are safe on this device.${retryNotice}`}
     >
       <ListRow
         icon={getSyncIcon(isOffline, isUpToDate)}

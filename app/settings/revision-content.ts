@@ -1,6 +1,6 @@
 import type { CardDrawing } from "@/src/types/card.types";
 import type { PlayerSlot, StoredDocument, Team } from "@/src/types/document.types";
-import { formatCount, formatNameList } from "@/src/utils/format.util";
+import { formatCount } from "@/src/utils/format.util";
 
 function createAlignmentDrawing(slots: PlayerSlot[], team: Team): CardDrawing {
   return {
@@ -40,11 +40,9 @@ export function describeContent(document: StoredDocument): string {
     case "card":
       return document.notes;
     case "playbook":
-      return formatNameList(
-        document.sections.map(
-          ({ title, cardIds }) => `${title}: ${formatCount(cardIds.length, "card")}`,
-        ),
-      );
+      return document.sections
+        .map(({ title, cardIds }) => `${title}: ${formatCount(cardIds.length, "card")}`)
+        .join(" · ");
     case "front":
       return formatCount(Object.keys(document.alignmentsByFormation).length, "alignment");
     case "coverage":

@@ -43,7 +43,9 @@ export function CallPreview(props: CallPreviewProps): ReactElement {
   return (
     <Panel className="flex-row">
       {isSideBySide && (
-        <View className={`border-r border-border ${isCompact ? "w-1/3" : "w-1/2"}`}>{diagram}</View>
+        <View className={`justify-center border-r border-border ${isCompact ? "w-1/3" : "w-1/2"}`}>
+          {diagram}
+        </View>
       )}
       <View className="flex-1">
         <View className="flex-row items-center gap-2 px-3 py-2">

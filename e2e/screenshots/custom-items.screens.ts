@@ -52,7 +52,7 @@ test("custom items on the Division plan", async ({ page }) => {
   const account = await createAccount();
   await setPlan(account, "division");
   await signIn(page, account, "/custom-items");
-  await page.getByText("0 of 0").waitFor();
+  await page.getByText("0 formations").waitFor();
   await captureScreen(page, "custom-items-division");
 });
 

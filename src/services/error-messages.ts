@@ -8,7 +8,7 @@ import {
 } from "@/src/services/storage/document-validation";
 
 const DOCUMENT_ERROR_MESSAGES: Record<DocumentErrorReason, string> = {
-  invalid: "Something in it can't be saved. Check the name, or undo the last change.",
+  invalid: "Something in it can't be saved. Check the name and your last change.",
   tooLarge: "This is too large to save. Shorten it, or split it in two.",
   missing: "This was deleted, possibly on another device.",
   unreadable: "This was changed by a newer version of Chalkdeck. Update the app to edit it.",

@@ -63,7 +63,7 @@ describe("limits", () => {
 
   it("allows none on the Division plan", async () => {
     await renderApp({ path, plan: { tier: "division" } });
-    expect(screen.getByText("0 of 0")).toBeOnTheScreen();
+    expect(screen.getByText("0 formations")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "New formation" })).toBeDisabled();
   });
 

@@ -29,7 +29,7 @@ describe("picking the plays", () => {
     expect(screen.getByRole("checkbox", { name: "Trips Rt Flood, 2 times" })).toBeChecked();
   });
 
-  it("lists a row without a call, not ticked", async () => {
+  it("lists a row without a call, not selected", async () => {
     await openStep(STEP, FILE);
     expect(screen.getByRole("checkbox", { name: "No call, Row 6" })).not.toBeChecked();
   });
@@ -52,7 +52,7 @@ describe("picking the plays", () => {
     ]);
   });
 
-  it("takes only the ticked plays", async () => {
+  it("takes only the selected plays", async () => {
     const services = await openStep(STEP, FILE);
     await pressControl("Select none");
     await pressControl("Doubles Rt Mesh, Row 5", "checkbox");

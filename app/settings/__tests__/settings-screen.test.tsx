@@ -50,7 +50,7 @@ it("opens the paywall when the server refuses a push with 403", async () => {
   expect(await screen.findByText("Every plan has every feature")).toBeOnTheScreen();
 });
 
-it("shows why the server rejected a document", async () => {
+async function renderWithRejectedChange() {
   const { network } = await renderWithPendingChange();
   network.interceptor = (request, forward) => {
     const response = forward();
@@ -60,7 +60,16 @@ it("shows why the server rejected a document", async () => {
   };
   network.isOnline = true;
   await pressControl("Sync now");
+}
+
+it("shows why the server rejected a document", async () => {
+  await renderWithRejectedChange();
   expect(await screen.findByText(/Too large to sync/)).toBeOnTheScreen();
+});
+
+it("does not promise to retry a rejected document", async () => {
+  await renderWithRejectedChange();
+  expect(await screen.findByText("Your changes are safe on this device.")).toBeOnTheScreen();
 });
 
 it("exports the coach's cards as JSON", async () => {

@@ -42,7 +42,7 @@ describe("in the library's search field", () => {
 
   it("says what it assumed", async () => {
     await typeCall("Trips Flood");
-    expect(screen.getByText(/direction given\. It is drawn right/)).toBeOnTheScreen();
+    expect(screen.getByText(/direction given\. It is drawn to the right/)).toBeOnTheScreen();
   });
 
   it("says which word it did not understand", async () => {

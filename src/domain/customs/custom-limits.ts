@@ -8,13 +8,14 @@ type CustomUsage = {
   count: number;
   /** Also true above the limit, which a downgrade can cause. */
   isAtLimit: boolean;
-  /** Such as "7 of 10", or "7 fronts" without a limit. */
+  /** Such as "7 of 10", or "7 fronts" on a plan that allows none or any number. */
   label: string;
 };
 
 /** Counts the customs of `kind` that are not deleted. `limit` is Infinity for an unlimited plan. */
 export function getCustomUsage(catalog: Catalog, kind: CustomKind, limit: number): CustomUsage {
   const count = catalog.listItems(kind).filter((item) => item.isCustom).length;
-  const label = Number.isFinite(limit) ? `${count} of ${limit}` : formatCount(count, kind);
+  const hasQuota = limit > 0 && Number.isFinite(limit);
+  const label = hasQuota ? `${count} of ${limit}` : formatCount(count, kind);
   return { count, isAtLimit: count >= limit, label };
 }

@@ -81,7 +81,7 @@ export const COVER_2_MAN: CoverageDefinition = {
 export const COVER_3_SKY: CoverageDefinition = {
   id: "cover-3-sky",
   name: "Cover 3 Sky",
-  description: "Three deep; the safety has the flat",
+  description: "Three deep; safety or nickel has the flat",
   passStrongCorner: DEEP_THIRD,
   passWeakCorner: DEEP_THIRD,
   safeties: { shell: "oneHigh" },

@@ -113,8 +113,8 @@ describe("issues", () => {
 
 describe("assumptions", () => {
   it.each([
-    ["Trips Flood", "No formation direction given. It is drawn right."],
-    ["Trips Flood Lt", "No formation direction given. It is drawn left."],
+    ["Trips Flood", "No formation direction given. It is drawn to the right."],
+    ["Trips Flood Lt", "No formation direction given. It is drawn to the left."],
     ["Pro Lt Power", "No play direction given. Power is drawn to the left."],
     ["Trips Rt vs Nickel", "“Nickel” is taken as Nickel Over."],
     ["Trips Rt vs Cover 2", "No front given. It is drawn as 4-3 Over."],

@@ -88,7 +88,7 @@ function fitFormation(formation: Formation, parts: CallParts, context: CallConte
   const left = right.issues.length > 0 ? fitOffense(formation, "left", parts, context) : right;
   const fitting = left.issues.length < right.issues.length ? left : right;
   fitting.assumptions.unshift(
-    `No formation direction given. It is drawn ${fitting.layout.direction}.`,
+    `No formation direction given. It is drawn to the ${fitting.layout.direction}.`,
   );
   return fitting;
 }
@@ -139,7 +139,7 @@ function fitSpecialTeams(parts: CallParts): Fitting {
   const calledDirection = side === "left" || side === "right" ? side : parts.direction;
   const fitting = createFitting(calledDirection ?? "right");
   if (play.isOneSided && !calledDirection) {
-    fitting.assumptions.push("No direction given. It is drawn right.");
+    fitting.assumptions.push("No direction given. It is drawn to the right.");
   }
   if ((parts.formationId ?? parts.frontId ?? parts.coverageId) || hasPlayerAssignments(parts)) {
     fitting.issues.push(`${play.name} has its own unit, so the rest of the call isn't drawn.`);

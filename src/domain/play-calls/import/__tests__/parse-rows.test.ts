@@ -113,7 +113,7 @@ describe("directions", () => {
   it("shows a balanced formation's direction as assumed", () => {
     expect(parseRow(header, "L,DBLS,BAL,MESH,")).toMatchObject({
       formationDirection: null,
-      call: { assumptions: ["No formation direction given. It is drawn right."] },
+      call: { assumptions: ["No formation direction given. It is drawn to the right."] },
     });
   });
 
