@@ -4,6 +4,7 @@ import Svg, { Defs, G, LinearGradient, Rect, Stop } from "react-native-svg";
 import { ScenePrimitives } from "@/component/card/ScenePrimitives";
 import { COLORS, NIGHT_PLAYER_COLORS } from "@/src/constants/theme.constants";
 import { DEFAULT_FIELD_OPTIONS } from "@/src/constants/field.constants";
+import { toCardPlayer } from "@/src/domain/card/card-player";
 import { PRESET_CATALOG } from "@/src/domain/catalog/catalog";
 import { setMenuLine } from "@/src/domain/plays/menu-lines";
 import { buildCardScene } from "@/src/domain/scene/build-card-scene";
@@ -36,7 +37,7 @@ function recolorForNight(primitive: ScenePrimitive): ScenePrimitive {
 function buildArtworkScene(): CardScene {
   const slots = PRESET_CATALOG.getFormation("trips")?.players ?? [];
   let drawing: CardDrawing = {
-    players: slots.map((slot) => ({ ...slot, team: "offense", shaded: "none" })),
+    players: slots.map((slot) => toCardPlayer(slot, "offense")),
     lines: [],
     zones: [],
   };

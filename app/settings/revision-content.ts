@@ -1,10 +1,11 @@
+import { toCardPlayer } from "@/src/domain/card/card-player";
 import type { CardDrawing } from "@/src/types/card.types";
 import type { PlayerSlot, StoredDocument, Team } from "@/src/types/document.types";
 import { formatCount } from "@/src/utils/format.util";
 
 function createAlignmentDrawing(slots: PlayerSlot[], team: Team): CardDrawing {
   return {
-    players: slots.map((slot) => ({ ...slot, team, shaded: "none" })),
+    players: slots.map((slot) => toCardPlayer(slot, team)),
     lines: [],
     zones: [],
   };
