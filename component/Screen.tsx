@@ -1,18 +1,15 @@
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 
-import { useIsKeyboardVisible } from "@/src/hooks/use-keyboard";
+import { useIsScreenFooterHidden } from "@/src/hooks/use-keyboard";
 import { useScreenInsets } from "@/src/hooks/use-screen-insets";
-import { useWindowLayout } from "@/src/hooks/use-window-layout";
 
 type ScreenProps = { header: ReactNode; footer?: ReactNode; children: ReactNode };
 
 /** A light screen: header, a body clear of the side insets and the keyboard, optional footer. */
 export function Screen({ header, footer, children }: ScreenProps): ReactElement {
   const insets = useScreenInsets();
-  const { isShort } = useWindowLayout();
-  // On a phone in landscape, the header, the footer and the keyboard would leave the body no height.
-  const isFooterHidden = useIsKeyboardVisible() && isShort;
+  const isFooterHidden = useIsScreenFooterHidden();
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
       {header}

@@ -4,9 +4,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/component/AppText";
 import { RAISED_SHADOW } from "@/src/constants/theme.constants";
-import { useKeyboardHeight } from "@/src/hooks/use-keyboard";
+import { useIsScreenFooterHidden, useKeyboardHeight } from "@/src/hooks/use-keyboard";
 import { useBottomControlsHeight } from "@/src/hooks/use-toast-clearance";
-import { useWindowLayout } from "@/src/hooks/use-window-layout";
 import { hideToast, useToastStore } from "@/src/stores/toast.store";
 
 const MESSAGE_DURATION_MILLISECONDS = 3_000;
@@ -19,7 +18,7 @@ function useBottomOffset(): number {
   const insets = useSafeAreaInsets();
   const controlsHeight = useBottomControlsHeight();
   const keyboardHeight = useKeyboardHeight();
-  const isFooterHidden = useWindowLayout().isShort && keyboardHeight > 0;
+  const isFooterHidden = useIsScreenFooterHidden();
   return insets.bottom + keyboardHeight + (isFooterHidden ? 0 : controlsHeight) + CONTROL_GAP;
 }
 

@@ -1,6 +1,8 @@
 import { useSyncExternalStore } from "react";
 import { Keyboard } from "react-native";
 
+import { useWindowLayout } from "@/src/hooks/use-window-layout";
+
 function subscribeToKeyboard(onChange: () => void): () => void {
   const subscriptions = [
     Keyboard.addListener("keyboardDidShow", onChange),
@@ -19,4 +21,10 @@ export function useKeyboardHeight(): number {
   return useSyncExternalStore(subscribeToKeyboard, () =>
     Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0,
   );
+}
+
+/** On a phone in landscape, the header, the footer and the keyboard would leave the body no height. */
+export function useIsScreenFooterHidden(): boolean {
+  const { isShort } = useWindowLayout();
+  return useIsKeyboardVisible() && isShort;
 }
