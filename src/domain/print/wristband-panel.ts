@@ -149,7 +149,9 @@ export function layoutPanel(panel: Panel, box: Box, options: PrintOptions): Page
   const digitCount = countDigits(calls);
   const hasDiagrams = options.wristband.content === "diagrams";
   // Short calls are no larger than the usual one, so that the rows look even.
-  const maxFontSize = getMedianFontSize(calls, getGridCell(tableBox, grid, 0, 0));
+  const maxFontSize = hasDiagrams
+    ? undefined
+    : getMedianFontSize(calls, getGridCell(tableBox, grid, 0, 0));
   // The cells after the last call are ruled too, so that a coach can write in more.
   const cells = Array.from({ length: grid.columnCount * grid.rowCount }, (_, index) => {
     const cell = hasDiagrams
